@@ -1,0 +1,153 @@
+import * as v from 'valibot';
+import { Nothing, text } from '../api/fields';
+import { route } from '../api/route';
+import { Address } from './address';
+import { Email, NewPassword, Password, PayoutMethod, PaypalEmail, PersonName, User } from './user';
+
+const Session = v.object({ token: v.string() });
+const MailedToken = text('The link', 1000);
+
+export const AuthenticatorCode = v.pipe(
+  v.string(),
+  v.transform((code) => code.replace(/\s/g, '')),
+  v.regex(/^\d{6}$/, 'Enter the six digits from your authenticator app.'),
+);
+
+export const signUp = route({
+  method: 'POST',
+  path: '/api/accounts',
+  access: 'public',
+  summary: 'Create an account and sign in',
+  body: v.object({ email: Email, password: NewPassword }),
+  answer: Session,
+});
+
+export const signIn = route({
+  method: 'POST',
+  path: '/api/sessions',
+  access: 'public',
+  summary: 'Sign in. An account with an authenticator is refused with `code_required` until it sends `code`',
+  body: v.object({ email: Email, password: Password, code: v.optional(AuthenticatorCode) }),
+  answer: Session,
+});
+
+export const signOut = route({
+  method: 'DELETE',
+  path: '/api/sessions/current',
+  access: 'user',
+  summary: 'End this session',
+});
+
+export const getMe = route({
+  method: 'GET',
+  path: '/api/me',
+  access: 'user',
+  summary: 'Read your account',
+  answer: User,
+});
+
+export const updateMe = route({
+  method: 'PATCH',
+  path: '/api/me',
+  access: 'user',
+  summary: 'Change your profile. Refused with `password_required` where the change redirects money',
+  body: v.partial(
+    v.object({
+      name: PersonName,
+      address: Address,
+      payoutMethod: PayoutMethod,
+      paypalEmail: v.nullable(PaypalEmail),
+      password: Password,
+    }),
+  ),
+  answer: User,
+});
+
+export const deleteMe = route({
+  method: 'DELETE',
+  path: '/api/me',
+  access: 'user',
+  summary: 'Delete your account. Refused with `deletion_blocked` and its `blockers` while a shipment is open',
+  body: v.object({ confirm: v.literal('DELETE', 'Type DELETE to confirm.'), password: Password }),
+});
+
+export const DeletionBlocked = v.object({
+  blockers: v.array(v.object({ shipmentId: v.nullable(v.string()), reason: v.string() })),
+});
+export type DeletionBlocked = v.InferOutput<typeof DeletionBlocked>;
+
+export const downloadMyData = route({
+  method: 'GET',
+  path: '/api/me/data',
+  access: 'user',
+  summary: 'Download everything stored about you',
+  download: 'application/json',
+});
+
+export const changePassword = route({
+  method: 'POST',
+  path: '/api/me/password',
+  access: 'user',
+  summary: 'Change your password. Every session ends, and a new one is returned',
+  body: v.object({ password: Password, newPassword: NewPassword }),
+  answer: Session,
+});
+
+export const requestPasswordReset = route({
+  method: 'POST',
+  path: '/api/password-resets',
+  access: 'public',
+  summary: 'Email a link to /reset-password, if the account exists',
+  body: v.object({ email: Email }),
+});
+
+export const resetPassword = route({
+  method: 'POST',
+  path: '/api/password-resets/complete',
+  access: 'public',
+  summary: 'Set a new password with the emailed token. Every session ends',
+  body: v.object({ token: MailedToken, newPassword: NewPassword }),
+});
+
+export const resendEmailConfirmation = route({
+  method: 'POST',
+  path: '/api/me/email-confirmation',
+  access: 'user',
+  summary: 'Email a new link to /confirm-email',
+  body: Nothing,
+});
+
+export const confirmEmail = route({
+  method: 'POST',
+  path: '/api/email-confirmations',
+  access: 'public',
+  summary: 'Confirm an email address with the emailed token',
+  body: v.object({ token: MailedToken }),
+});
+
+export const startAuthenticator = route({
+  method: 'POST',
+  path: '/api/me/authenticator',
+  access: 'user',
+  summary: 'Get a secret for an authenticator app',
+  body: v.object({ password: Password }),
+  answer: v.object({ secret: v.string(), uri: v.string(), qrCodeSvg: v.string() }),
+});
+
+export const confirmAuthenticator = route({
+  method: 'PUT',
+  path: '/api/me/authenticator',
+  access: 'user',
+  summary: 'Turn the authenticator on with its first code. Other sessions end',
+  body: v.object({ code: AuthenticatorCode }),
+  answer: User,
+});
+
+export const removeAuthenticator = route({
+  method: 'DELETE',
+  path: '/api/me/authenticator',
+  access: 'user',
+  summary: 'Turn the authenticator off',
+  body: v.object({ password: Password, code: AuthenticatorCode }),
+  answer: User,
+});

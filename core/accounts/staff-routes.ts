@@ -1,0 +1,32 @@
+import * as v from 'valibot';
+import { route } from '../api/route';
+import { Email } from './user';
+
+const Team = v.object({
+  staff: v.array(v.object({ id: v.string(), name: v.string(), email: v.string(), hasAuthenticator: v.boolean() })),
+});
+
+export const listStaff = route({
+  method: 'GET',
+  path: '/api/staff/members',
+  access: 'staff',
+  summary: 'List the staff',
+  answer: Team,
+});
+
+export const addStaff = route({
+  method: 'POST',
+  path: '/api/staff/members',
+  access: 'staff',
+  summary: 'Give an existing account the staff role',
+  body: v.object({ email: Email }),
+  answer: Team,
+});
+
+export const removeStaff = route({
+  method: 'DELETE',
+  path: '/api/staff/members/:id',
+  access: 'staff',
+  summary: 'Take the staff role away, from anyone but the last member',
+  answer: Team,
+});

@@ -1,0 +1,55 @@
+import * as v from 'valibot';
+import { Address, StateCode } from '../accounts/address';
+import { Email, PayoutMethod } from '../accounts/user';
+import { requiredLine, singleLine } from '../api/fields';
+import { route } from '../api/route';
+import { Terms } from './terms';
+
+export const BusinessSettings = v.object({
+  name: requiredLine('Business name', 60),
+  warehouseAddress: Address,
+  supportEmail: Email,
+  supportPhone: singleLine('Support phone', 30),
+  /** Days in queues, reports and notices are counted here. */
+  timeZone: v.picklist(
+    [
+      'America/New_York',
+      'America/Chicago',
+      'America/Denver',
+      'America/Phoenix',
+      'America/Los_Angeles',
+      'America/Anchorage',
+      'Pacific/Honolulu',
+    ],
+    'Choose a U.S. time zone.',
+  ),
+  servedStates: v.pipe(v.array(StateCode), v.nonEmpty('Serve at least one state.'), v.maxLength(62)),
+  terms: Terms,
+});
+export type BusinessSettings = v.InferOutput<typeof BusinessSettings>;
+
+export const Business = v.object({
+  ...BusinessSettings.entries,
+  sandbox: v.boolean(),
+  /** False until staff have saved the settings. A live server takes no shipment before then. */
+  configured: v.boolean(),
+  payoutMethods: v.array(PayoutMethod),
+});
+export type Business = v.InferOutput<typeof Business>;
+
+export const getBusiness = route({
+  method: 'GET',
+  path: '/api/business',
+  access: 'public',
+  summary: "Read the business's name, contact and terms",
+  answer: Business,
+});
+
+export const saveBusiness = route({
+  method: 'PUT',
+  path: '/api/staff/business',
+  access: 'staff',
+  summary: 'Change the settings. Shipments already submitted keep their terms',
+  body: BusinessSettings,
+  answer: Business,
+});

@@ -1,0 +1,46 @@
+import * as v from 'valibot';
+import { Instant } from '../api/fields';
+import { Cents } from '../money/cents';
+import { Category, type Condition, conditionsOf } from './categories';
+
+/** A condition with no offer is one that we don't buy. */
+export const Offers = v.object({
+  sealed: v.optional(Cents),
+  complete: v.optional(Cents),
+  loose: v.optional(Cents),
+});
+export type Offers = v.InferOutput<typeof Offers>;
+
+export const CatalogItem = v.object({
+  id: v.string(),
+  sku: v.string(),
+  name: v.string(),
+  brand: v.string(),
+  category: Category,
+  /** The product line, card set or game platform. */
+  series: v.string(),
+  /** The set, box or card number. */
+  number: v.string(),
+  year: v.nullable(v.number()),
+  barcodes: v.array(v.string()),
+  /** Empty where the item has no photo. */
+  imageUrl: v.string(),
+  offers: Offers,
+  active: v.boolean(),
+  /** Set where the category's usual weight would be far off. */
+  weightOz: v.nullable(v.number()),
+  updatedAt: Instant,
+});
+export type CatalogItem = v.InferOutput<typeof CatalogItem>;
+
+type Priced = Pick<CatalogItem, 'category' | 'offers' | 'active'>;
+
+export const offerFor = (item: Priced, condition: Condition): Cents | undefined =>
+  item.active && conditionsOf(item.category).includes(condition) ? item.offers[condition] : undefined;
+
+export const offeredConditions = (item: Priced): Condition[] =>
+  conditionsOf(item.category).filter((condition) => offerFor(item, condition) !== undefined);
+
+/** What tells an item from its near-twins: "Playstation · #12 · 1997". */
+export const detailOf = ({ series, number, year }: Pick<CatalogItem, 'series' | 'number' | 'year'>): string =>
+  [series, number && `#${number.replace(/^#/, '')}`, year].filter(Boolean).join(' · ');

@@ -1,0 +1,20 @@
+import * as v from 'valibot';
+import { PayoutMethod } from '../accounts/user';
+import { Instant } from '../api/fields';
+import { Cents } from '../money/cents';
+
+export const Payout = v.object({
+  id: v.string(),
+  shipmentId: v.string(),
+  method: PayoutMethod,
+  amountCents: Cents,
+  /** PayPal's item id, or the check's number. */
+  providerRef: v.nullable(v.string()),
+  state: v.picklist(['queued', 'sent', 'failed']),
+  /** What a queued payout waits for, where it is not simply on its way. */
+  waitingFor: v.nullable(v.picklist(['release', 'checkToBeMailed', 'sellerToClaim', 'staff'])),
+  /** Why it failed, in words for the seller. */
+  failure: v.nullable(v.string()),
+  issuedAt: v.nullable(Instant),
+});
+export type Payout = v.InferOutput<typeof Payout>;

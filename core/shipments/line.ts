@@ -1,0 +1,46 @@
+import * as v from 'valibot';
+import { Category, Condition } from '../catalog/categories';
+import { Cents } from '../money/cents';
+
+export const ISSUE_REASON_NAMES = {
+  damaged: 'Damaged',
+  wrongCondition: 'Wrong condition',
+  incomplete: 'Incomplete',
+  wrongItem: 'Wrong item',
+  notGenuine: 'Not genuine',
+  missing: 'Missing',
+  betterThanDeclared: 'Better than declared',
+  priceExpired: 'Price expired',
+  unlisted: 'Not on the list',
+};
+export type IssueReason = keyof typeof ISSUE_REASON_NAMES;
+export const ISSUE_REASONS = Object.keys(ISSUE_REASON_NAMES) as IssueReason[];
+export const IssueReason = v.picklist(ISSUE_REASONS, `Choose a reason: ${ISSUE_REASONS.join(', ')}.`);
+
+export const LineState = v.picklist(['pending', 'ok', 'revised', 'accepted', 'rejected', 'returned']);
+export type LineState = v.InferOutput<typeof LineState>;
+
+export const ShipmentLine = v.object({
+  id: v.string(),
+  catalogItemId: v.string(),
+  name: v.string(),
+  /** Series, number and year, as they were at submit. */
+  detail: v.string(),
+  category: Category,
+  condition: Condition,
+  qty: v.number(),
+  /** Per unit, like `revisedCents`. Zero for an item that was in the box but not on the list. */
+  offerCents: Cents,
+  revisedCents: v.nullable(Cents),
+  issueReason: v.nullable(IssueReason),
+  issueNote: v.nullable(v.string()),
+  issuePhotoUrls: v.array(v.string()),
+  lineState: LineState,
+});
+export type ShipmentLine = v.InferOutput<typeof ShipmentLine>;
+
+export const Answer = v.picklist(['accept', 'reject'], 'Answer "accept" or "reject".');
+export type Answer = v.InferOutput<typeof Answer>;
+
+export const unitsIn = (lines: readonly { qty: number }[]): number =>
+  lines.reduce((units, line) => units + line.qty, 0);

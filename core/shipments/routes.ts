@@ -1,0 +1,141 @@
+import * as v from 'valibot';
+import { PayoutMethod } from '../accounts/user';
+import { Id, NextPage, Nothing, PageQuery, requiredText, wholeNumber } from '../api/fields';
+import { route } from '../api/route';
+import { Condition } from '../catalog/categories';
+import { Cents, Price } from '../money/cents';
+import { MAX_CART_UNITS, MAX_LINE_QTY, MAX_PARCEL_OZ, MAX_SHIPMENT_UNITS } from './limits';
+import { Answer } from './line';
+import { Shipment } from './shipment';
+
+const Wanted = v.object({ catalogItemId: Id, condition: Condition });
+
+export const CartLine = v.object({
+  ...Wanted.entries,
+  qty: wholeNumber('The quantity', 1, MAX_LINE_QTY),
+  quotedCents: Price,
+});
+export type CartLine = v.InferOutput<typeof CartLine>;
+
+export const QuotedLine = v.object({
+  ...Wanted.entries,
+  /** Null where we no longer buy the item in this condition. */
+  offerCents: v.nullable(Cents),
+  /** How many more of the item we take, over all its conditions. Null where there is no limit. */
+  unitsWanted: v.nullable(v.number()),
+});
+export type QuotedLine = v.InferOutput<typeof QuotedLine>;
+
+/** What `prices_changed`, `not_bought` and `buy_limit` carry beside their message. */
+export const Requote = v.object({ lines: v.array(QuotedLine), shippingFeeCents: Cents });
+export type Requote = v.InferOutput<typeof Requote>;
+
+export const quoteCart = route({
+  method: 'POST',
+  path: '/api/quotes',
+  access: 'public',
+  summary: "Get today's offers for a cart's lines",
+  body: v.object({
+    lines: v.pipe(v.array(Wanted), v.maxLength(MAX_CART_UNITS, 'A cart holds at most 5,000 items.')),
+  }),
+  answer: v.object({ lines: v.array(QuotedLine) }),
+});
+
+export const submitShipment = route({
+  method: 'POST',
+  path: '/api/shipments',
+  access: 'user',
+  summary: 'Submit one box. The same `Idempotency-Key` always gives the same shipment',
+  idempotent: true,
+  body: v.object({
+    lines: v.pipe(
+      v.array(CartLine, 'Send the lines as a list.'),
+      v.nonEmpty('Add at least one item.'),
+      v.maxLength(MAX_SHIPMENT_UNITS, `A shipment holds at most ${MAX_SHIPMENT_UNITS} items.`),
+    ),
+    payoutMethod: PayoutMethod,
+    quotedShippingFeeCents: v.optional(Price),
+    /** The packed box on the seller's scale. Without it, the weight is estimated from the items. */
+    weightOz: v.optional(wholeNumber('The weight in ounces', 1, MAX_PARCEL_OZ)),
+  }),
+  answer: Shipment,
+});
+
+export const listShipments = route({
+  method: 'GET',
+  path: '/api/shipments',
+  access: 'user',
+  summary: 'List your shipments, newest first, 50 a page',
+  query: PageQuery,
+  answer: v.object({
+    shipments: v.array(Shipment),
+    next: NextPage,
+    /** Over all pages. An account may hold 20. */
+    unusedLabels: v.number(),
+  }),
+});
+
+export const getShipment = route({
+  method: 'GET',
+  path: '/api/shipments/:id',
+  access: 'user',
+  summary: 'Read one of your shipments',
+  answer: Shipment,
+});
+
+/** A seller's action on one of their shipments. */
+export const sellerAction = { method: 'POST', access: 'user', body: Nothing, answer: Shipment } as const;
+
+export const cancelShipment = route({
+  ...sellerAction,
+  path: '/api/shipments/:id/cancel',
+  summary: 'Cancel a shipment that has not shipped, and void its label',
+});
+
+export const answerRevision = route({
+  ...sellerAction,
+  path: '/api/shipments/:id/lines/:lineId/answer',
+  summary: 'Accept or reject a revised offer. An answer is final',
+  body: v.object({ answer: Answer }),
+});
+
+export const acceptAllRevisions = route({
+  ...sellerAction,
+  path: '/api/shipments/:id/accept-all',
+  summary: 'Accept every revised offer that is still open',
+});
+
+/** A member of staff's action on anybody's shipment but their own. */
+export const staffAction = { ...sellerAction, access: 'staff' } as const;
+
+export const recordCarrierScan = route({
+  ...staffAction,
+  path: '/api/staff/shipments/:id/carrier-scan',
+  summary: "Record the carrier's first scan",
+});
+
+export const receiveShipment = route({
+  ...staffAction,
+  path: '/api/staff/shipments/:id/receive',
+  summary: 'Record that the box has arrived',
+});
+
+export const settleLostParcel = route({
+  ...staffAction,
+  path: '/api/staff/shipments/:id/lost',
+  summary: 'Settle a parcel that the carrier lost: pay it in full, or close it with a reason',
+  body: v.variant(
+    'outcome',
+    [
+      v.object({ outcome: v.literal('pay') }),
+      v.object({ outcome: v.literal('close'), reason: requiredText('The reason', 500) }),
+    ],
+    'Choose "pay" or "close".',
+  ),
+});
+
+export const recordReturnSent = route({
+  ...staffAction,
+  path: '/api/staff/shipments/:id/return-sent',
+  summary: 'Record that the rejected items have left',
+});
