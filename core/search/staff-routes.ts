@@ -1,0 +1,91 @@
+import * as v from 'valibot';
+import { requiredLine } from '../api/fields';
+import { route } from '../api/route';
+import { FoundItems, SearchQuery } from './routes';
+
+export const searchWholeCatalog = route({
+  method: 'GET',
+  path: '/api/staff/search',
+  access: 'staff',
+  summary: 'Find up to 30 items by words, barcode or SKU, inactive ones too',
+  query: SearchQuery,
+  answer: FoundItems,
+});
+
+export const MAX_NICKNAMES = 1000;
+
+const phrase = (label: string) =>
+  v.pipe(
+    requiredLine(label, 60),
+    v.check((text) => text === '' || /[\p{L}\p{N}]/u.test(text), `${label} needs a letter or a digit.`),
+  );
+
+export const NewNickname = v.object({ nickname: phrase('The nickname'), meaning: phrase('What it means') });
+export type NewNickname = v.InferOutput<typeof NewNickname>;
+
+export const Nickname = v.object({ id: v.string(), nickname: v.string(), meaning: v.string() });
+export type Nickname = v.InferOutput<typeof Nickname>;
+
+const Nicknames = v.object({ nicknames: v.array(Nickname) });
+
+export const listNicknames = route({
+  method: 'GET',
+  path: '/api/staff/search/nicknames',
+  access: 'staff',
+  summary: "List the words that sellers type in place of the catalog's own",
+  answer: Nicknames,
+});
+
+export const addNickname = route({
+  method: 'POST',
+  path: '/api/staff/search/nicknames',
+  access: 'staff',
+  summary: 'Add a nickname. One nickname may have several meanings',
+  body: NewNickname,
+  answer: Nicknames,
+});
+
+export const changeNickname = route({
+  method: 'PUT',
+  path: '/api/staff/search/nicknames/:id',
+  access: 'staff',
+  summary: 'Change a nickname or its meaning',
+  body: NewNickname,
+  answer: Nicknames,
+});
+
+export const removeNickname = route({
+  method: 'DELETE',
+  path: '/api/staff/search/nicknames/:id',
+  access: 'staff',
+  summary: 'Remove a nickname',
+  answer: Nicknames,
+});
+
+export const MissKind = v.picklist(['search', 'barcode'], 'Choose search or barcode.');
+export type MissKind = v.InferOutput<typeof MissKind>;
+
+export const Miss = v.object({
+  id: v.string(),
+  kind: MissKind,
+  text: v.string(),
+  count: v.number(),
+  lastDay: v.string(),
+});
+export type Miss = v.InferOutput<typeof Miss>;
+
+export const listMisses = route({
+  method: 'GET',
+  path: '/api/staff/search/misses',
+  access: 'staff',
+  summary: 'List the 200 commonest searches or barcodes that found nothing and still would',
+  query: v.object({ kind: v.optional(MissKind) }),
+  answer: v.object({ misses: v.array(Miss) }),
+});
+
+export const dismissMiss = route({
+  method: 'DELETE',
+  path: '/api/staff/search/misses/:id',
+  access: 'staff',
+  summary: 'Take an entry off that list',
+});
