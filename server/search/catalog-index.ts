@@ -1,0 +1,134 @@
+import { gtinsOf } from '@toyback/core/catalog/barcodes';
+import type { Category } from '@toyback/core/catalog/categories';
+import type { CatalogItem } from '@toyback/core/catalog/item';
+import { MAX_RESULTS } from '@toyback/core/search/routes';
+import type { NewNickname } from '@toyback/core/search/staff-routes';
+import { Finder } from './engine/finder';
+import { type Filter, kindsIn, Shelf } from './engine/shelf';
+import { Shortlist } from './engine/shortlist';
+import { WordIndex } from './engine/word-index';
+import { ItemStore } from './storage/item-store';
+import { KeyedItems } from './storage/keyed-items';
+import { wordsOf } from './words';
+
+export interface SearchOptions extends Filter {
+  limit?: number;
+}
+
+/** 75192 is set 75192-1, and 4 is card 004/102. */
+const numberKey = (number: string): string => wordsOf(number.replace(/(?<=\d)(-1|\s*\/.*)$/, '')).join('');
+
+const isDescribedAlike = (a: CatalogItem, b: CatalogItem): boolean =>
+  a.name === b.name &&
+  a.number === b.number &&
+  a.series === b.series &&
+  a.brand === b.brand &&
+  a.year === b.year &&
+  a.category === b.category;
+
+/** The whole catalog in memory, for finding. Every look-up is synchronous. */
+export class CatalogIndex {
+  private readonly items = new ItemStore();
+  private readonly shelf = new Shelf();
+  private readonly words = new WordIndex();
+  private readonly finder = new Finder(this.words, this.shelf);
+  private readonly ids = new KeyedItems(this.items, (item) => [item.id]);
+  private readonly skus = new KeyedItems(this.items, (item) => [item.sku.toLowerCase()]);
+  private readonly gtins = new KeyedItems(this.items, (item) => item.barcodes.flatMap(gtinsOf));
+  private readonly numbers = new KeyedItems(this.items, (item) => (item.number ? [numberKey(item.number)] : []));
+  private readonly spareSlots: number[] = [];
+
+  put(item: CatalogItem): void {
+    const [known] = this.ids.find(item.id);
+    const slot = known?.slot ?? this.spareSlots.pop() ?? this.shelf.size;
+    const before = known?.item;
+    this.items.put(slot, item);
+    this.shelf.put(slot, item);
+    if (!before || !isDescribedAlike(before, item)) this.words.put(slot, item);
+    if (!before) this.ids.change(slot, before, item);
+    if (before?.sku !== item.sku) this.skus.change(slot, before, item);
+    if (before?.number !== item.number) this.numbers.change(slot, before, item);
+    if (before?.barcodes.join() !== item.barcodes.join()) this.gtins.change(slot, before, item);
+  }
+
+  remove(id: string): void {
+    for (const { slot, item } of this.ids.find(id)) {
+      for (const keyed of [this.ids, this.skus, this.numbers, this.gtins]) keyed.change(slot, item, undefined);
+      for (const part of [this.items, this.shelf, this.words]) part.remove(slot);
+      this.spareSlots.push(slot);
+    }
+  }
+
+  setNicknames(nicknames: NewNickname[]): void {
+    this.finder.setNicknames(nicknames);
+  }
+
+  /** What a nickname stands for, as folded text: "PS 2" gives "playstation 2". */
+  meaningsOf(nickname: string): string[] {
+    return this.finder.meaningsOf(nickname);
+  }
+
+  /** What a person typed: words, a barcode or, with `inactive`, a SKU. Best first. */
+  search(text: string, options: SearchOptions = {}): CatalogItem[] {
+    return this.open(this.searchSlots(text, options));
+  }
+
+  /** The same search as the API's answer, already serialised. */
+  searchAsJson(text: string, options: SearchOptions): { json: Buffer; count: number } {
+    const slots = this.searchSlots(text, options);
+    return { json: this.items.answer(slots), count: slots.length };
+  }
+
+  /** Candidates for a name from another catalog, best first. They may lack some of its words. */
+  similar(text: string, options: SearchOptions = {}): CatalogItem[] {
+    return this.open(this.finder.similar(text, kindsIn(options), options.limit ?? MAX_RESULTS));
+  }
+
+  /** Cheapest first, so that a chase figure never stands before its common twin. */
+  byBarcode(code: string, options: SearchOptions = {}): CatalogItem[] {
+    return this.open(this.barcodeSlots(code, kindsIn(options)).slice(0, options.limit));
+  }
+
+  /** Every active item with this set, box or card number. A low number has thousands: use `similar` for those. */
+  byNumber(number: string, category?: Category): CatalogItem[] {
+    const kinds = kindsIn({ category });
+    return this.numbers.find(numberKey(number), (slot) => this.shelf.isAmong(slot, kinds)).map(({ item }) => item);
+  }
+
+  private open(slots: number[]): CatalogItem[] {
+    return slots.map((slot) => this.items.get(slot));
+  }
+
+  private searchSlots(typed: string, options: SearchOptions): number[] {
+    const { category, inactive, limit = MAX_RESULTS } = options;
+    const text = typed.trim();
+    const kinds = kindsIn(options);
+    if (text === '') return category ? this.dearestSlots(kinds, limit) : [];
+
+    for (const code of text.length < 8 ? [] : [text, ...(text.match(/\d{11,}/g) ?? [])]) {
+      const slots = this.barcodeSlots(code, kinds);
+      if (slots.length > 0) return slots.slice(0, limit);
+    }
+    const byWords = this.finder.search(text, kinds, limit);
+    if (!inactive) return byWords;
+    const bySku = this.skus.find(text.toLowerCase(), (slot) => this.shelf.isAmong(slot, kinds));
+    return [...new Set([...bySku.map(({ slot }) => slot), ...byWords])].slice(0, limit);
+  }
+
+  private barcodeSlots(code: string, kinds: number): number[] {
+    const found = gtinsOf(code).flatMap((gtin) => this.gtins.find(gtin, (slot) => this.shelf.isAmong(slot, kinds)));
+    found.sort(
+      (a, b) => this.shelf.topOffer(a.slot) - this.shelf.topOffer(b.slot) || a.item.name.length - b.item.name.length,
+    );
+    return [...new Set(found.map(({ slot }) => slot))];
+  }
+
+  private dearestSlots(kinds: number, limit: number): number[] {
+    const shortlist = new Shortlist(limit, (slot) => slot);
+    for (let slot = 0; slot < this.shelf.size; slot++) {
+      const cost = -this.shelf.topOffer(slot);
+      if (cost < shortlist.ceiling && this.shelf.isAmong(slot, kinds)) shortlist.offer(slot, cost);
+    }
+    return shortlist.slots;
+  }
+}

@@ -1,0 +1,76 @@
+import type { NewNickname } from '@toyback/core/search/staff-routes';
+import { nicknameKey, Phrasebook } from './phrasebook';
+import type { Skipping } from './placement';
+import { type QueryWord, queryWords } from './query-words';
+import { Ranker } from './ranker';
+import { Reader, type Reading } from './readings';
+import type { Shelf } from './shelf';
+import type { WordIndex } from './word-index';
+
+const FEWEST_WORDS_TO_SKIP_ONE = 3;
+const MAX_SKIPS_IN_SIMILAR = 4;
+
+const maskWhere = (words: QueryWord[], holds: (word: QueryWord) => boolean): number =>
+  words.reduce((mask, word, at) => (holds(word) ? mask | (1 << at) : mask), 0);
+
+const countNeeded = (words: QueryWord[]): number => words.filter((word) => !word.isFiller).length;
+
+/** Finds slots by words, assuming as little as it can about what was meant. */
+export class Finder {
+  private readonly index: WordIndex;
+  private readonly ranker: Ranker;
+  private phrasebook = new Phrasebook([]);
+
+  constructor(index: WordIndex, shelf: Shelf) {
+    this.index = index;
+    this.ranker = new Ranker(index, shelf);
+  }
+
+  setNicknames(nicknames: NewNickname[]): void {
+    this.phrasebook = new Phrasebook(nicknames);
+  }
+
+  meaningsOf(text: string): string[] {
+    return this.phrasebook.meaningsOf(nicknameKey(text)).map((words) => words.join(' '));
+  }
+
+  /** Takes the words at face value; failing that, doubts each; failing that, lets one go. */
+  search(text: string, kinds: number, limit: number): number[] {
+    const words = queryWords(text, this.index.vocabulary, this.phrasebook);
+    const trusting = this.read(words, { doubtful: false, typing: true });
+    const plainly = this.rank(words, trusting, kinds, limit);
+    if (plainly.length > 0) return plainly;
+
+    const repaired = this.rank(words, this.read(words, { doubtful: true, typing: true }), kinds, limit);
+    if (repaired.length > 0 || countNeeded(words) < FEWEST_WORDS_TO_SKIP_ONE) return repaired;
+
+    // A number is never let go: it is what tells one item from the next.
+    const skippable = maskWhere(words, (word) => !/\d/.test(word.text));
+    return this.rank(words, trusting, kinds, limit, { skippable, maxSkips: 1, needsWholeName: true });
+  }
+
+  /** For a finished name from another catalog: an item may lack up to half of its words. */
+  similar(text: string, kinds: number, limit: number): number[] {
+    const words = queryWords(text, this.index.vocabulary, this.phrasebook);
+    const maxSkips = Math.min(countNeeded(words) >> 1, MAX_SKIPS_IN_SIMILAR);
+    const readings = this.read(words, { doubtful: false, typing: false });
+    return this.rank(words, readings, kinds, limit, { skippable: maskWhere(words, () => true), maxSkips });
+  }
+
+  private read(words: QueryWord[], manner: { doubtful: boolean; typing: boolean }): Reading[] {
+    return new Reader(this.index.vocabulary, this.phrasebook).read(words, manner);
+  }
+
+  private rank(
+    words: QueryWord[],
+    readings: Reading[],
+    kinds: number,
+    limit: number,
+    leeway: Partial<Skipping> = {},
+  ): number[] {
+    const { skippable = 0, maxSkips = 0, needsWholeName = false } = leeway;
+    const skipping = { fillers: maskWhere(words, (word) => word.isFiller), skippable, maxSkips, needsWholeName };
+    const hasDigits = words.some((word) => /\d/.test(word.text));
+    return this.ranker.rank({ readings, wordCount: words.length, skipping, kinds, limit, hasDigits });
+  }
+}

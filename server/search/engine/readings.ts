@@ -1,0 +1,137 @@
+import { isDigits, otherNumerals } from '../numerals';
+import { COST } from './costs';
+import { LONGEST_NICKNAME, type Phrasebook } from './phrasebook';
+import type { QueryWord } from './query-words';
+import { splitsOf } from './splits';
+import { repairsOf } from './typos';
+import type { Phrase, Vocabulary } from './vocabulary';
+
+/** One way to understand the typed words from `from` up to `to`: as any of `heads`, followed by all of `tail`. */
+export interface Reading {
+  from: number;
+  to: number;
+  heads: number[];
+  tail: Phrase;
+  cost: number;
+}
+
+/** A word with no more uses than this may be a misspelling that the catalog happens to share. */
+const RARE = 3;
+const SHORTEST_COMPOUND_PREFIX = 3;
+
+/** Lists what each word of a search may mean. `doubtful` also questions the words that look right. */
+export class Reader {
+  private readonly vocabulary: Vocabulary;
+  private readonly phrasebook: Phrasebook;
+  private readings: Reading[] = [];
+  private from = 0;
+  private to = 0;
+
+  constructor(vocabulary: Vocabulary, phrasebook: Phrasebook) {
+    this.vocabulary = vocabulary;
+    this.phrasebook = phrasebook;
+  }
+
+  read(words: QueryWord[], { doubtful, typing }: { doubtful: boolean; typing: boolean }): Reading[] {
+    this.readings = [];
+    for (let from = 0; from < words.length; from++) {
+      let joined = '';
+      for (let to = from + 1; to <= Math.min(words.length, from + LONGEST_NICKNAME); to++) {
+        joined += words[to - 1]?.text;
+        this.from = from;
+        this.to = to;
+        const isOpen = typing && to === words.length;
+        this.readNicknames(joined);
+        if (to === from + 1) this.readWord(joined, isOpen, doubtful);
+        else if (!isDigits(joined)) this.readJoined(joined, isOpen, doubtful);
+      }
+    }
+    return this.readings;
+  }
+
+  private readWord(word: string, isOpen: boolean, doubtful: boolean): void {
+    const { vocabulary } = this;
+    const term = vocabulary.termOf(word);
+    const uses = vocabulary.usesOf(term);
+    const before = this.readings.length;
+    this.addTerm(term, 0);
+    for (const numeral of otherNumerals(word)) {
+      const isDoubtful = /^([ivx]|0\d+)$/.test(word) || /^[ivx]$/.test(numeral);
+      this.addTerm(vocabulary.termOf(numeral), isDoubtful ? COST.doubtfulNumeral : COST.otherNumeral);
+    }
+    if (isOpen) this.addCompletions(word, COST.unfinished, uses);
+    if (isDigits(word)) return;
+
+    const isUnknown = this.readings.length === before && this.phrasebook.meaningsOf(word).length === 0;
+    const thorough = doubtful || isUnknown;
+    if (word.length > 2)
+      this.addTerm(vocabulary.termOf(word.endsWith('s') ? word.slice(0, -1) : `${word}s`), COST.plural);
+    if (!isOpen && thorough && word.length > 2) this.addCompletions(word, COST.unfinishedMidway, uses);
+    const splitting = thorough
+      ? { maxParts: 4, shortestPart: 1, unfinished: isOpen }
+      : { maxParts: 2, shortestPart: uses > RARE ? 3 : 1, unfinished: false };
+    for (const split of splitsOf(vocabulary, word, splitting)) {
+      const isWhole = split.reduce((letters, part) => letters + vocabulary.wordOf(part).length, 0) === word.length;
+      this.addPhrase(split, COST.joinedOrSplit + (isWhole ? 0 : COST.unlikelyCompletion));
+    }
+    if (thorough || uses <= RARE) {
+      for (const [repair, cost] of repairsOf(vocabulary, word, { thorough, unfinished: isOpen })) {
+        this.addTerm(repair, cost + this.rarityCost(repair));
+      }
+    }
+  }
+
+  private readJoined(joined: string, isOpen: boolean, doubtful: boolean): void {
+    this.addTerm(this.vocabulary.termOf(joined), COST.joinedOrSplit);
+    if (this.to - this.from > 2) return;
+    if (isOpen) this.addCompletions(joined, COST.joinedOrSplit + COST.unfinished, 0);
+    if (!doubtful) return;
+    for (const [repair, cost] of repairsOf(this.vocabulary, joined, { thorough: false, unfinished: false })) {
+      this.addTerm(repair, COST.joinedOrSplit + COST.unlikelyTypo + cost);
+    }
+  }
+
+  private readNicknames(key: string): void {
+    const termsOf = (words: string[]): Phrase => words.map((word) => this.vocabulary.termOf(word));
+    for (const meaning of this.phrasebook.meaningsOf(key)) this.addPhrase(termsOf(meaning), COST.nickname);
+    for (const category of this.phrasebook.categoriesOf(key)) this.addPhrase(termsOf(category), 0);
+  }
+
+  /** Completions of one cost share a reading: a single letter has thousands. */
+  private addCompletions(prefix: string, baseCost: number, usesAsTyped: number): void {
+    const { vocabulary } = this;
+    const byCost: number[][] = [];
+    for (const term of vocabulary.trie.completions(prefix)) {
+      const lettersLeft = Math.min(vocabulary.wordOf(term).length - prefix.length, 4);
+      const isUnlikely = vocabulary.usesOf(term) * 8 < usesAsTyped;
+      const extra = (isUnlikely ? COST.unlikelyCompletion : 0) + 2 * lettersLeft + this.rarityCost(term);
+      byCost[extra] ??= [];
+      byCost[extra].push(term);
+      if (prefix.length < SHORTEST_COMPOUND_PREFIX) continue;
+      for (const parts of vocabulary.partsOf(term)) {
+        if (vocabulary.wordOf(parts[0] ?? 0).length < prefix.length)
+          this.addPhrase(parts, baseCost + COST.joinedOrSplit);
+      }
+    }
+    byCost.forEach((heads, extra) => void this.add(heads, [], baseCost + extra));
+  }
+
+  /** Among guesses, the commoner word is the likelier. */
+  private rarityCost(term: number): number {
+    const uses = this.vocabulary.usesOf(term);
+    return uses >= 64 ? 0 : uses >= 8 ? 4 : 8;
+  }
+
+  private addTerm(term: number, cost: number): void {
+    if (this.vocabulary.usesOf(term) > 0) this.add([term], [], cost);
+    for (const parts of this.vocabulary.partsOf(term)) this.addPhrase(parts, cost + COST.joinedOrSplit);
+  }
+
+  private addPhrase(phrase: Phrase, cost: number): void {
+    if (phrase.every((term) => this.vocabulary.usesOf(term) > 0)) this.add(phrase.slice(0, 1), phrase.slice(1), cost);
+  }
+
+  private add(heads: number[], tail: Phrase, cost: number): void {
+    this.readings.push({ from: this.from, to: this.to, heads, tail, cost });
+  }
+}

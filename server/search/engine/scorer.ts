@@ -1,0 +1,112 @@
+import { withRoom } from '../storage/with-room';
+import { COST, UNTYPED_COST, untypedNameCost } from './costs';
+import { Placement, type Skipping } from './placement';
+import { MAX_WORDS } from './query-words';
+import type { Reading } from './readings';
+import { fieldIn, MINOR, NUMBER, roleIn, termIn } from './tokens';
+import type { WordIndex } from './word-index';
+
+/** Marks a term that only follows another in a phrase. */
+const IN_TAIL = 1 << MAX_WORDS;
+
+export const maskOf = (from: number, to: number): number => (1 << to) - (1 << from);
+
+function countBits(mask: number): number {
+  let count = 0;
+  for (let rest = mask; rest !== 0; rest &= rest - 1) count++;
+  return count;
+}
+
+/** Costs items against one search at a time. Most are turned away by a single pass over their tokens. */
+export class Scorer {
+  private readonly index: WordIndex;
+  private readonly placement = new Placement();
+  /** By term: the typed words that it can answer, and where its readings are in `readingLists`. */
+  private masks: Int32Array = new Int32Array(1024);
+  private listNumbers: Int32Array = new Int32Array(1024);
+  private readingLists: Reading[][] = [];
+  private readings: Reading[] = [];
+  private required = 0;
+  private maxSkips = 0;
+
+  constructor(index: WordIndex) {
+    this.index = index;
+  }
+
+  begin(readings: Reading[], wordCount: number, skipping: Skipping): void {
+    for (const { heads, tail } of this.readings) {
+      for (const term of heads) this.masks[term] = this.listNumbers[term] = 0;
+      for (const term of tail) this.masks[term] = 0;
+    }
+    this.masks = withRoom(this.masks, this.index.vocabulary.size);
+    this.listNumbers = withRoom(this.listNumbers, this.index.vocabulary.size);
+    this.readingLists = [[]];
+    this.readings = readings;
+    for (const reading of readings) this.mark(reading);
+    this.required = maskOf(0, wordCount) & ~skipping.fillers;
+    this.maxSkips = skipping.maxSkips;
+    this.placement.beginSearch(this.index.tokens.values, wordCount, skipping);
+  }
+
+  /** More than `ceiling` where the item does not fit that well, or at all. */
+  costOf(slot: number, ceiling: number): number {
+    const { masks, required } = this;
+    const tokens = this.index.tokens.values;
+    const start = this.index.tokens.start(slot);
+    const end = this.index.tokens.end(slot);
+    let answered = 0;
+    let answeredByName = 0;
+    let untyped = 0;
+    let hasNumber = false;
+    for (let at = start; at < end; at++) {
+      const token = tokens[at] ?? 0;
+      const mask = masks[termIn(token)] ?? 0;
+      const role = roleIn(token);
+      answered |= mask;
+      if (mask === 0) untyped += UNTYPED_COST[role] ?? 0;
+      else if (role <= MINOR) answeredByName |= mask;
+      else if (role === NUMBER) hasNumber = true;
+    }
+    const skips = countBits(required & ~answered);
+    if (skips > this.maxSkips) return ceiling + 1;
+    const leavesName = (required & answered & ~answeredByName) !== 0;
+    const atLeast =
+      skips * COST.skippedWord + (leavesName ? COST.number : 0) + (hasNumber ? 0 : untypedNameCost(untyped));
+    return atLeast > ceiling ? atLeast : this.place(start, end, ceiling);
+  }
+
+  private mark(reading: Reading): void {
+    const { masks, listNumbers, readingLists } = this;
+    const mask = maskOf(reading.from, reading.to);
+    const alone = readingLists.push([reading]) - 1;
+    for (const term of reading.heads) {
+      masks[term] = (masks[term] ?? 0) | mask;
+      const earlier = listNumbers[term] ?? 0;
+      listNumbers[term] = earlier === 0 ? alone : readingLists.push([...(readingLists[earlier] ?? []), reading]) - 1;
+    }
+    for (const term of reading.tail) masks[term] = (masks[term] ?? 0) | IN_TAIL;
+  }
+
+  private place(start: number, end: number, ceiling: number): number {
+    const tokens = this.index.tokens.values;
+    this.placement.beginItem(start, end);
+    for (let at = start; at < end; at++) {
+      const list = this.listNumbers[termIn(tokens[at] ?? 0)] ?? 0;
+      if (list === 0) continue;
+      for (const reading of this.readingLists[list] ?? []) {
+        if (this.follows(reading.tail, at, end)) this.placement.addHit(reading, at);
+      }
+    }
+    return this.placement.cheapest(ceiling);
+  }
+
+  private follows(tail: number[], head: number, end: number): boolean {
+    const tokens = this.index.tokens.values;
+    if (head + tail.length >= end) return false;
+    for (let part = 0; part < tail.length; part++) {
+      const token = tokens[head + 1 + part] ?? 0;
+      if (termIn(token) !== tail[part] || fieldIn(token) !== fieldIn(tokens[head] ?? 0)) return false;
+    }
+    return true;
+  }
+}

@@ -1,0 +1,79 @@
+import { withRoom } from './with-room';
+
+const [HASH, SLOT, NEXT, ENTRY_SIZE] = [0, 1, 2, 3];
+const NONE = 0;
+
+/** FNV-1a. */
+function hashOf(key: string): number {
+  let hash = 0x811c9dc5;
+  for (let at = 0; at < key.length; at++) hash = Math.imul(hash ^ key.charCodeAt(at), 0x01000193);
+  return hash ^ (hash >>> 15);
+}
+
+/**
+ * From texts to the slots that carry them, in a tenth of a Map's memory: it keeps hashes, not texts.
+ * Two texts may share a hash, so the caller checks each slot that it gets.
+ */
+export class KeyIndex {
+  private buckets: Int32Array = new Int32Array(1024);
+  private entries: Int32Array = new Int32Array(1024);
+  private used = ENTRY_SIZE;
+  private readonly spare: number[] = [];
+
+  add(key: string, slot: number): void {
+    const entry = this.spare.pop() ?? this.extend();
+    this.entries[entry + HASH] = hashOf(key);
+    this.entries[entry + SLOT] = slot;
+    this.link(entry);
+  }
+
+  remove(key: string, slot: number): void {
+    const hash = hashOf(key);
+    let before = NONE;
+    for (let entry = this.first(hash); entry !== NONE; before = entry, entry = this.next(entry)) {
+      if (this.entries[entry + HASH] !== hash || this.entries[entry + SLOT] !== slot) continue;
+      if (before === NONE) this.buckets[this.bucketOf(hash)] = this.next(entry);
+      else this.entries[before + NEXT] = this.next(entry);
+      this.spare.push(entry);
+      return;
+    }
+  }
+
+  candidates(key: string): number[] {
+    const hash = hashOf(key);
+    const slots: number[] = [];
+    for (let entry = this.first(hash); entry !== NONE; entry = this.next(entry)) {
+      if (this.entries[entry + HASH] === hash) slots.push(this.entries[entry + SLOT] ?? 0);
+    }
+    return slots;
+  }
+
+  private bucketOf(hash: number): number {
+    return hash & (this.buckets.length - 1);
+  }
+
+  private first(hash: number): number {
+    return this.buckets[this.bucketOf(hash)] ?? NONE;
+  }
+
+  private next(entry: number): number {
+    return this.entries[entry + NEXT] ?? NONE;
+  }
+
+  private link(entry: number): void {
+    const hash = this.entries[entry + HASH] ?? 0;
+    this.entries[entry + NEXT] = this.first(hash);
+    this.buckets[this.bucketOf(hash)] = entry;
+  }
+
+  /** Called only when no entry is spare, so every entry below `used` is live. */
+  private extend(): number {
+    if (this.used > this.buckets.length * ENTRY_SIZE) {
+      this.buckets = new Int32Array(this.buckets.length * 2);
+      for (let entry = ENTRY_SIZE; entry < this.used; entry += ENTRY_SIZE) this.link(entry);
+    }
+    this.used += ENTRY_SIZE;
+    this.entries = withRoom(this.entries, this.used);
+    return this.used - ENTRY_SIZE;
+  }
+}

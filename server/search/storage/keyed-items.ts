@@ -1,0 +1,28 @@
+import type { CatalogItem } from '@toyback/core/catalog/item';
+import type { ItemStore } from './item-store';
+import { KeyIndex } from './key-index';
+
+/** Finds stored items by one kind of key, such as their barcodes. */
+export class KeyedItems {
+  private readonly index = new KeyIndex();
+  private readonly items: ItemStore;
+  private readonly keysOf: (item: CatalogItem) => string[];
+
+  constructor(items: ItemStore, keysOf: (item: CatalogItem) => string[]) {
+    this.items = items;
+    this.keysOf = keysOf;
+  }
+
+  change(slot: number, before: CatalogItem | undefined, after: CatalogItem | undefined): void {
+    if (before) for (const key of this.keysOf(before)) this.index.remove(key, slot);
+    if (after) for (const key of this.keysOf(after)) this.index.add(key, slot);
+  }
+
+  find(key: string, isWanted: (slot: number) => boolean = () => true): { slot: number; item: CatalogItem }[] {
+    return this.index
+      .candidates(key)
+      .filter(isWanted)
+      .map((slot) => ({ slot, item: this.items.get(slot) }))
+      .filter(({ item }) => this.keysOf(item).includes(key));
+  }
+}
