@@ -18,33 +18,37 @@ function expandUpcE(code: string): string | undefined {
   return `${code.slice(0, 6)}0000${pattern}${check}`;
 }
 
-/** Where the product code may end in a run of so many digits. The rest is a 2- or 5-digit add-on. */
-const CODE_LENGTHS: Record<number, number[]> = {
-  8: [8],
-  10: [10, 8],
-  11: [11],
-  12: [12],
-  13: [13, 8],
-  14: [14, 12],
-  15: [13],
-  17: [12],
-  18: [13],
-};
+/** Ten and eleven digits are a UPC that lost leading zeros in a spreadsheet. */
+const WHOLE_LENGTHS = [8, 10, 11, 12, 13, 14];
+
+/** By the length of a run of digits that ends in a 2- or 5-digit add-on, the length of its product code. */
+const LENGTH_BEFORE_ADD_ON: Record<number, number> = { 10: 8, 13: 8, 14: 12, 15: 13, 17: 12, 18: 13 };
+
+/** A keyboard scanner may put the symbology, such as "]E0", before the digits. */
+function digitsOf(code: string): string {
+  const digits = code.replace(/^\s*\]E\d|[\s+-]/g, '');
+  return /^\d+$/.test(digits) && /[1-9]/.test(digits) ? digits : '';
+}
+
+const asGtins = (readings: (string | undefined)[]): string[] =>
+  readings.flatMap((reading) => (reading && checksOut(reading) ? [reading.padStart(14, '0')] : []));
+
+/** What a code means if its last digits are an add-on. An EAN-8 never has one. */
+export function gtinsBeforeAddOn(code: string): string[] {
+  const digits = digitsOf(code);
+  const head = digits.slice(0, LENGTH_BEFORE_ADD_ON[digits.length] ?? 0);
+  return asGtins([head.length === 8 ? expandUpcE(head) : head]);
+}
 
 /**
  * Every product that a scanned, typed or stored code can mean, as 14-digit GTINs, likeliest first.
- * Empty where it is no barcode. Ten and eleven digits are a UPC that lost leading zeros in a spreadsheet.
+ * Empty where it is no barcode. Eight digits may be both a UPC-E and an EAN-8.
  */
 export function gtinsOf(code: string): string[] {
-  const digits = code.replace(/[\s-]/g, '');
-  if (!/^\d+$/.test(digits)) return [];
-  for (const length of CODE_LENGTHS[digits.length] ?? []) {
-    const head = digits.slice(0, length);
-    const readings = [expandUpcE(head), head].filter((reading) => reading !== undefined).filter(checksOut);
-    const withoutAddOn = length === 14 && checksOut(digits.slice(0, 12)) ? [digits.slice(0, 12)] : [];
-    if (readings.length > 0) return [...readings, ...withoutAddOn].map((gtin) => gtin.padStart(14, '0'));
-  }
-  return [];
+  const digits = digitsOf(code);
+  const whole = WHOLE_LENGTHS.includes(digits.length) ? asGtins([expandUpcE(digits), digits]) : [];
+  // One UPC in ten, with two digits added, also passes as a GTIN-14. Both readings stay.
+  return whole.length > 0 && digits.length !== 14 ? whole : [...whole, ...gtinsBeforeAddOn(digits)];
 }
 
 /** A GTIN as the box prints it: 12 digits for a UPC, 13 for an EAN. */

@@ -1,4 +1,4 @@
-import { gtinsOf } from '@toyback/core/catalog/barcodes';
+import { gtinsBeforeAddOn, gtinsOf } from '@toyback/core/catalog/barcodes';
 import type { Category } from '@toyback/core/catalog/categories';
 import type { CatalogItem } from '@toyback/core/catalog/item';
 import { MAX_RESULTS } from '@toyback/core/search/routes';
@@ -8,7 +8,7 @@ import { type Filter, kindsIn, Shelf } from './engine/shelf';
 import { Shortlist } from './engine/shortlist';
 import { WordIndex } from './engine/word-index';
 import { ItemStore } from './storage/item-store';
-import { KeyedItems } from './storage/keyed-items';
+import { type KeyedItem, KeyedItems } from './storage/keyed-items';
 import { wordsOf } from './words';
 
 export interface SearchOptions extends Filter {
@@ -16,7 +16,7 @@ export interface SearchOptions extends Filter {
 }
 
 /** 75192 is set 75192-1, and 4 is card 004/102. */
-const numberKey = (number: string): string => wordsOf(number.replace(/(?<=\d)(-1|\s*\/.*)$/, '')).join('');
+const numberWords = (number: string): string[] => wordsOf(number.replace(/(?<=\d)(-1|\s*\/.*)$/, ''));
 
 const isDescribedAlike = (a: CatalogItem, b: CatalogItem): boolean =>
   a.name === b.name &&
@@ -33,9 +33,7 @@ export class CatalogIndex {
   private readonly words = new WordIndex();
   private readonly finder = new Finder(this.words, this.shelf);
   private readonly ids = new KeyedItems(this.items, (item) => [item.id]);
-  private readonly skus = new KeyedItems(this.items, (item) => [item.sku.toLowerCase()]);
   private readonly gtins = new KeyedItems(this.items, (item) => item.barcodes.flatMap(gtinsOf));
-  private readonly numbers = new KeyedItems(this.items, (item) => (item.number ? [numberKey(item.number)] : []));
   private readonly spareSlots: number[] = [];
 
   put(item: CatalogItem): void {
@@ -46,14 +44,12 @@ export class CatalogIndex {
     this.shelf.put(slot, item);
     if (!before || !isDescribedAlike(before, item)) this.words.put(slot, item);
     if (!before) this.ids.change(slot, before, item);
-    if (before?.sku !== item.sku) this.skus.change(slot, before, item);
-    if (before?.number !== item.number) this.numbers.change(slot, before, item);
-    if (before?.barcodes.join() !== item.barcodes.join()) this.gtins.change(slot, before, item);
+    if (!before || before.barcodes.join() !== item.barcodes.join()) this.gtins.change(slot, before, item);
   }
 
   remove(id: string): void {
     for (const { slot, item } of this.ids.find(id)) {
-      for (const keyed of [this.ids, this.skus, this.numbers, this.gtins]) keyed.change(slot, item, undefined);
+      for (const keyed of [this.ids, this.gtins]) keyed.change(slot, item, undefined);
       for (const part of [this.items, this.shelf, this.words]) part.remove(slot);
       this.spareSlots.push(slot);
     }
@@ -68,7 +64,7 @@ export class CatalogIndex {
     return this.finder.meaningsOf(nickname);
   }
 
-  /** What a person typed: words, a barcode or, with `inactive`, a SKU. Best first. */
+  /** What a person typed: words or a barcode. Best first. */
   search(text: string, options: SearchOptions = {}): CatalogItem[] {
     return this.open(this.searchSlots(text, options));
   }
@@ -92,7 +88,9 @@ export class CatalogIndex {
   /** Every active item with this set, box or card number. A low number has thousands: use `similar` for those. */
   byNumber(number: string, category?: Category): CatalogItem[] {
     const kinds = kindsIn({ category });
-    return this.numbers.find(numberKey(number), (slot) => this.shelf.isAmong(slot, kinds)).map(({ item }) => item);
+    const words = numberWords(number);
+    const slots = this.words.numbered(words).filter((slot) => this.shelf.isAmong(slot, kinds));
+    return this.open(slots).filter((item) => numberWords(item.number).join() === words.join());
   }
 
   private open(slots: number[]): CatalogItem[] {
@@ -100,7 +98,7 @@ export class CatalogIndex {
   }
 
   private searchSlots(typed: string, options: SearchOptions): number[] {
-    const { category, inactive, limit = MAX_RESULTS } = options;
+    const { category, limit = MAX_RESULTS } = options;
     const text = typed.trim();
     const kinds = kindsIn(options);
     if (text === '') return category ? this.dearestSlots(kinds, limit) : [];
@@ -109,14 +107,14 @@ export class CatalogIndex {
       const slots = this.barcodeSlots(code, kinds);
       if (slots.length > 0) return slots.slice(0, limit);
     }
-    const byWords = this.finder.search(text, kinds, limit);
-    if (!inactive) return byWords;
-    const bySku = this.skus.find(text.toLowerCase(), (slot) => this.shelf.isAmong(slot, kinds));
-    return [...new Set([...bySku.map(({ slot }) => slot), ...byWords])].slice(0, limit);
+    return this.finder.search(text, kinds, limit);
   }
 
   private barcodeSlots(code: string, kinds: number): number[] {
-    const found = gtinsOf(code).flatMap((gtin) => this.gtins.find(gtin, (slot) => this.shelf.isAmong(slot, kinds)));
+    const carrying = (gtins: string[]): KeyedItem[] =>
+      gtins.flatMap((gtin) => this.gtins.find(gtin, (slot) => this.shelf.isAmong(slot, kinds)));
+    const asWhole = carrying(gtinsOf(code));
+    const found = asWhole.length > 0 ? asWhole : carrying(gtinsBeforeAddOn(code));
     found.sort(
       (a, b) => this.shelf.topOffer(a.slot) - this.shelf.topOffer(b.slot) || a.item.name.length - b.item.name.length,
     );

@@ -1,6 +1,6 @@
 import { plainNumber } from './numerals';
 
-const NOT_ASCII = /[^\0-\x7f]/;
+const NEEDS_FOLDING = /[^ -&(-_a-~]/;
 const WORD = /[\p{L}\p{N}]+/gu;
 
 /** Letters that Unicode does not take apart into a plain letter and an accent. */
@@ -8,7 +8,7 @@ const PLAIN_LETTERS: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø
 
 /** Lower case, without accents or apostrophes. A trademark sign becomes a word of its own. */
 export function fold(text: string): string {
-  if (!NOT_ASCII.test(text)) return text.toLowerCase().replace(/['`]/g, '');
+  if (!NEEDS_FOLDING.test(text)) return text.toLowerCase();
   return text
     .replaceAll('™', '-tm')
     .replace(/['`´‘’ʼ]/g, '')

@@ -7,14 +7,16 @@ export const COST = {
   joinedOrSplit: 12,
   nickname: 10,
   otherNumeral: 14,
-  /** "10" for "X", which is as often a letter, or "3" for "03", which is how a box prints its number. */
+  /** On top, where a number typed as a box prints it, "03", is found as the "3" of a name. */
+  boxNumberInName: 60,
+  /** "10" for "X", which is as often a letter. */
   doubtfulNumeral: 64,
   plural: 90,
   unfinished: 40,
   /** On top, where the word as typed is far commoner than its completion. */
   unlikelyCompletion: 130,
   unfinishedMidway: 200,
-  typo: 320,
+  typo: 400,
   /** On top, for a slip that fingers and spelling seldom make. */
   unlikelyTypo: 50,
 
@@ -26,12 +28,13 @@ export const COST = {
   brand: 45,
   year: 75,
   category: 70,
-  outOfOrder: 22,
+  outOfOrder: 30,
   wordUsedTwice: 130,
 
   // Typed words that the item lacks.
+  skippedMinor: 45,
   skippedFiller: 120,
-  skippedWord: 600,
+  skippedWord: 900,
 
   // The item's words that were not typed.
   untypedName: 100,

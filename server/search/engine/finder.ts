@@ -1,12 +1,17 @@
 import type { NewNickname } from '@toyback/core/search/staff-routes';
+import { MINOR_WORDS } from '../words';
+import { COST } from './costs';
 import { nicknameKey, Phrasebook } from './phrasebook';
 import type { Skipping } from './placement';
 import { type QueryWord, queryWords } from './query-words';
 import { Ranker } from './ranker';
 import { Reader, type Reading } from './readings';
 import type { Shelf } from './shelf';
+import type { Shortlist } from './shortlist';
 import type { WordIndex } from './word-index';
 
+/** Worse than a short name with one typo would be. */
+const POOR_FIT = COST.typo + COST.untypedName;
 const FEWEST_WORDS_TO_SKIP_ONE = 3;
 const MAX_SKIPS_IN_SIMILAR = 4;
 
@@ -39,14 +44,14 @@ export class Finder {
     const words = queryWords(text, this.index.vocabulary, this.phrasebook);
     const trusting = this.read(words, { doubtful: false, typing: true });
     const plainly = this.rank(words, trusting, kinds, limit);
-    if (plainly.length > 0) return plainly;
+    if (plainly.bestCost < POOR_FIT) return plainly.slots;
 
-    const repaired = this.rank(words, this.read(words, { doubtful: true, typing: true }), kinds, limit);
+    const repaired = this.rank(words, this.read(words, { doubtful: true, typing: true }), kinds, limit).slots;
     if (repaired.length > 0 || countNeeded(words) < FEWEST_WORDS_TO_SKIP_ONE) return repaired;
 
     // A number is never let go: it is what tells one item from the next.
     const skippable = maskWhere(words, (word) => !/\d/.test(word.text));
-    return this.rank(words, trusting, kinds, limit, { skippable, maxSkips: 1, needsWholeName: true });
+    return this.rank(words, trusting, kinds, limit, { skippable, maxSkips: 1, needsWholeName: true }).slots;
   }
 
   /** For a finished name from another catalog: an item may lack up to half of its words. */
@@ -54,7 +59,7 @@ export class Finder {
     const words = queryWords(text, this.index.vocabulary, this.phrasebook);
     const maxSkips = Math.min(countNeeded(words) >> 1, MAX_SKIPS_IN_SIMILAR);
     const readings = this.read(words, { doubtful: false, typing: false });
-    return this.rank(words, readings, kinds, limit, { skippable: maskWhere(words, () => true), maxSkips });
+    return this.rank(words, readings, kinds, limit, { skippable: maskWhere(words, () => true), maxSkips }).slots;
   }
 
   private read(words: QueryWord[], manner: { doubtful: boolean; typing: boolean }): Reading[] {
@@ -67,9 +72,16 @@ export class Finder {
     kinds: number,
     limit: number,
     leeway: Partial<Skipping> = {},
-  ): number[] {
+  ): Shortlist {
     const { skippable = 0, maxSkips = 0, needsWholeName = false } = leeway;
-    const skipping = { fillers: maskWhere(words, (word) => word.isFiller), skippable, maxSkips, needsWholeName };
+    const minors = maskWhere(words, (word) => MINOR_WORDS.has(word.text));
+    const skipping = {
+      minors,
+      fillers: maskWhere(words, (word) => word.isFiller),
+      skippable,
+      maxSkips,
+      needsWholeName,
+    };
     const hasDigits = words.some((word) => /\d/.test(word.text));
     return this.ranker.rank({ readings, wordCount: words.length, skipping, kinds, limit, hasDigits });
   }

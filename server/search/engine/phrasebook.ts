@@ -1,7 +1,7 @@
 import { CATEGORIES, type Category } from '@toyback/core/catalog/categories';
 import type { NewNickname } from '@toyback/core/search/staff-routes';
 import { typedWords } from '../words';
-import { categoryWord } from './tokens';
+import { CATEGORY_TERMS } from './tokens';
 
 /** A nickname may be typed as this many words. */
 export const LONGEST_NICKNAME = 6;
@@ -29,7 +29,7 @@ export class Phrasebook {
     for (const { nickname, meaning } of nicknames) add(this.meanings, nickname, typedWords(meaning));
     for (const category of CATEGORIES) {
       for (const word of CATEGORY_WORDS[category].flatMap((one) => [one, `${one}s`]))
-        add(this.categories, word, [categoryWord(category)]);
+        add(this.categories, word, [CATEGORY_TERMS[category]]);
     }
   }
 

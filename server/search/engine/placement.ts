@@ -8,8 +8,11 @@ const MAX_UNTYPED_SERIES = 5;
 
 /** How forgiving a search is about typed words that an item lacks. */
 export interface Skipping {
-  /** As masks of the typed words: those that any item may lack, and those of which it may lack `maxSkips`. */
+  /** A mask of the typed words that any item may lack. */
   fillers: number;
+  /** Those among them that are as slight as "the". */
+  minors: number;
+  /** The other words, of which an item may lack `maxSkips`. */
   skippable: number;
   maxSkips: number;
   /** An item that lacks a word must have had all of its own name typed, asides excepted. */
@@ -28,7 +31,7 @@ export class Placement {
   private best = 0;
   private steps = 0;
   private wordCount = 0;
-  private skipping: Skipping = { fillers: 0, skippable: 0, maxSkips: 0, needsWholeName: false };
+  private skipping: Skipping = { fillers: 0, minors: 0, skippable: 0, maxSkips: 0, needsWholeName: false };
 
   beginSearch(tokens: Int32Array, wordCount: number, skipping: Skipping): void {
     this.tokens = tokens;
@@ -67,12 +70,14 @@ export class Placement {
       if (reading?.from !== word) continue;
       const at = this.hitPlaces[hit] ?? 0;
       const after = at + 1 + reading.tail.length;
-      const added = reading.cost + this.arrivalCost(at, next) + this.use(at, after, 1);
+      const zeros = reading.dropsZeros && this.fieldAt(at) === NAME ? COST.boxNumberInName : 0;
+      const added = reading.cost + zeros + this.arrivalCost(at, next) + this.use(at, after, 1);
       this.place(reading.to, cost + added, after, skips);
       this.use(at, after, -1);
     }
-    const { fillers, skippable, maxSkips } = this.skipping;
-    if (fillers & (1 << word)) this.place(word + 1, cost + COST.skippedFiller, next, skips);
+    const { fillers, minors, skippable, maxSkips } = this.skipping;
+    if (fillers & (1 << word))
+      this.place(word + 1, cost + (minors & (1 << word) ? COST.skippedMinor : COST.skippedFiller), next, skips);
     else if (skippable & (1 << word) && skips < maxSkips)
       this.place(word + 1, cost + COST.skippedWord, next, skips + 1);
   }

@@ -33,6 +33,7 @@ export function queryWords(text: string, vocabulary: Vocabulary, phrasebook: Phr
   const words = typedWords(text).flatMap(partsOf).slice(0, MAX_WORDS);
   const isFiller = (word: string, at: number): boolean =>
     MINOR_WORDS.has(word) || SELLING_WORDS.has(word) || (setSizes.includes(word) && /\d$/.test(words[at - 1] ?? ''));
-  const allFiller = words.every(isFiller);
-  return words.map((word, at) => ({ text: word, isFiller: !allFiller && isFiller(word, at) }));
+  // In "the s" or "new toy", no other word says enough to stand alone.
+  const hasSubstance = words.some((word, at) => !isFiller(word, at) && (word.length > 2 || at < words.length - 1));
+  return words.map((word, at) => ({ text: word, isFiller: hasSubstance && isFiller(word, at) }));
 }

@@ -24,6 +24,7 @@ export interface Ranking {
 interface Lead {
   sources: { terms: number[]; cost: number }[];
   size: number;
+  leastCost: number;
 }
 
 /** Walks the postings of a search's rarest word, and keeps the items that fit the whole search best. */
@@ -41,11 +42,11 @@ export class Ranker {
     this.scorer = new Scorer(index);
   }
 
-  rank(ranking: Ranking): number[] {
+  rank(ranking: Ranking): Shortlist {
     const { readings, wordCount, skipping, limit } = ranking;
     const shortlist = new Shortlist(limit, (slot) => this.shelf.topOffer(slot));
     const leads = this.leadsOf(ranking);
-    if (leads.length === 0) return [];
+    if (leads.length === 0) return shortlist;
     this.scorer.begin(readings, wordCount, skipping);
     this.seenIn = withRoom(this.seenIn, this.shelf.size);
     this.search = (this.search + 1) | 0;
@@ -54,7 +55,7 @@ export class Ranker {
       for (const term of terms)
         if (cost <= shortlist.ceiling) this.walk(term, cost, typedWeight, ranking.kinds, shortlist);
     }
-    return shortlist.slots;
+    return shortlist;
   }
 
   private walk(term: number, leastCost: number, typedWeight: number, kinds: number, shortlist: Shortlist): void {
@@ -68,7 +69,7 @@ export class Ranker {
       if (seenIn[slot] === search || !shelf.isAmong(slot, kinds)) continue;
       seenIn[slot] = search;
       const standing = shelf.standing(slot);
-      const cost = standing + this.scorer.costOf(slot, shortlist.ceiling - standing);
+      const cost = standing + this.scorer.costOf(slot, leastCost, shortlist.ceiling - standing);
       if (cost <= shortlist.ceiling) shortlist.offer(slot, cost);
     }
   }
@@ -76,7 +77,11 @@ export class Ranker {
   /** An item that may lack n words has at least one of any n + 1. */
   private leadsOf({ readings, wordCount, skipping }: Ranking): Lead[] {
     const { postings } = this.index;
-    const leads: Lead[] = Array.from({ length: wordCount }, () => ({ sources: [], size: 0 }));
+    const leads: Lead[] = Array.from({ length: wordCount }, () => ({
+      sources: [],
+      size: 0,
+      leastCost: COST.skippedWord,
+    }));
     for (const { from, to, heads, tail, cost } of readings) {
       const terms =
         tail.length === 0
@@ -86,11 +91,16 @@ export class Ranker {
       for (const lead of leads.slice(from, to)) {
         lead.sources.push({ terms, cost });
         lead.size += size;
+        lead.leastCost = Math.min(lead.leastCost, to - from === 1 ? cost : 0);
       }
     }
     const rarest = leads.filter((_, word) => !(skipping.fillers & (1 << word))).sort((a, b) => a.size - b.size);
     const found = rarest.slice(0, skipping.maxSkips + 1).filter((lead) => lead.size > 0);
-    return found.filter((lead, place) => place === 0 || lead.size <= SKIPPING_BUDGET);
+    if (skipping.maxSkips > 0) return found.filter((lead, place) => place === 0 || lead.size <= SKIPPING_BUDGET);
+
+    const costOfOthers = rarest.slice(1).reduce((sum, lead) => sum + lead.leastCost, 0);
+    for (const source of found[0]?.sources ?? []) source.cost += costOfOthers;
+    return found;
   }
 }
 

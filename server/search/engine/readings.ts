@@ -13,11 +13,15 @@ export interface Reading {
   heads: number[];
   tail: Phrase;
   cost: number;
+  /** It reads "03" as "3". */
+  dropsZeros: boolean;
 }
 
 /** A word with no more uses than this may be a misspelling that the catalog happens to share. */
 const RARE = 3;
 const SHORTEST_COMPOUND_PREFIX = 3;
+
+const isLetter = (numeral: string): boolean => numeral.length === 1 && !isDigits(numeral);
 
 /** Lists what each word of a search may mean. `doubtful` also questions the words that look right. */
 export class Reader {
@@ -56,8 +60,9 @@ export class Reader {
     const before = this.readings.length;
     this.addTerm(term, 0);
     for (const numeral of otherNumerals(word)) {
-      const isDoubtful = /^([ivx]|0\d+)$/.test(word) || /^[ivx]$/.test(numeral);
-      this.addTerm(vocabulary.termOf(numeral), isDoubtful ? COST.doubtfulNumeral : COST.otherNumeral);
+      const cost = isLetter(word) || isLetter(numeral) ? COST.doubtfulNumeral : COST.otherNumeral;
+      const other = vocabulary.termOf(numeral);
+      if (vocabulary.usesOf(other) > 0) this.add([other], [], cost, word.startsWith('0') && !numeral.startsWith('0'));
     }
     if (isOpen) this.addCompletions(word, COST.unfinished, uses);
     if (isDigits(word)) return;
@@ -72,7 +77,7 @@ export class Reader {
       : { maxParts: 2, shortestPart: uses > RARE ? 3 : 1, unfinished: false };
     for (const split of splitsOf(vocabulary, word, splitting)) {
       const isWhole = split.reduce((letters, part) => letters + vocabulary.wordOf(part).length, 0) === word.length;
-      this.addPhrase(split, COST.joinedOrSplit + (isWhole ? 0 : COST.unlikelyCompletion));
+      this.addPhrase(split, COST.joinedOrSplit + (isWhole ? 0 : COST.typo));
     }
     if (thorough || uses <= RARE) {
       for (const [repair, cost] of repairsOf(vocabulary, word, { thorough, unfinished: isOpen })) {
@@ -131,7 +136,7 @@ export class Reader {
     if (phrase.every((term) => this.vocabulary.usesOf(term) > 0)) this.add(phrase.slice(0, 1), phrase.slice(1), cost);
   }
 
-  private add(heads: number[], tail: Phrase, cost: number): void {
-    this.readings.push({ from: this.from, to: this.to, heads, tail, cost });
+  private add(heads: number[], tail: Phrase, cost: number, dropsZeros = false): void {
+    this.readings.push({ from: this.from, to: this.to, heads, tail, cost, dropsZeros });
   }
 }

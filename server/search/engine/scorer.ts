@@ -48,8 +48,8 @@ export class Scorer {
     this.placement.beginSearch(this.index.tokens.values, wordCount, skipping);
   }
 
-  /** More than `ceiling` where the item does not fit that well, or at all. */
-  costOf(slot: number, ceiling: number): number {
+  /** More than `ceiling` where the item does not fit that well, or at all. Its readings cost at least `readingCost`. */
+  costOf(slot: number, readingCost: number, ceiling: number): number {
     const { masks, required } = this;
     const tokens = this.index.tokens.values;
     const start = this.index.tokens.start(slot);
@@ -65,13 +65,16 @@ export class Scorer {
       answered |= mask;
       if (mask === 0) untyped += UNTYPED_COST[role] ?? 0;
       else if (role <= MINOR) answeredByName |= mask;
-      else if (role === NUMBER) hasNumber = true;
+      else if (role === NUMBER && roleIn(tokens[at - 1] ?? 0) !== NUMBER) hasNumber = true;
     }
     const skips = countBits(required & ~answered);
     if (skips > this.maxSkips) return ceiling + 1;
     const leavesName = (required & answered & ~answeredByName) !== 0;
     const atLeast =
-      skips * COST.skippedWord + (leavesName ? COST.number : 0) + (hasNumber ? 0 : untypedNameCost(untyped));
+      readingCost +
+      skips * COST.skippedWord +
+      (leavesName ? COST.number : 0) +
+      (hasNumber ? 0 : untypedNameCost(untyped));
     return atLeast > ceiling ? atLeast : this.place(start, end, ceiling);
   }
 

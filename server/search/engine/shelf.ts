@@ -1,5 +1,5 @@
 import { CATEGORIES, type Category } from '@toyback/core/catalog/categories';
-import { type CatalogItem, offeredConditions } from '@toyback/core/catalog/item';
+import type { CatalogItem } from '@toyback/core/catalog/item';
 import { withRoom } from '../storage/with-room';
 
 const MAX_STANDING = 7;
@@ -43,10 +43,7 @@ export class Shelf {
     this.offers = withRoom(this.offers, slot);
     this.kinds[slot] = kindOf(item.category, item.active);
     this.standings[slot] = standingOf(item);
-    this.offers[slot] = offeredConditions(item).reduce(
-      (top, condition) => Math.max(top, item.offers[condition] ?? 0),
-      0,
-    );
+    this.offers[slot] = Math.max(item.offers.sealed ?? 0, item.offers.complete ?? 0, item.offers.loose ?? 0);
   }
 
   remove(slot: number): void {

@@ -15,6 +15,10 @@ export class Shortlist {
     this.tieOf = tieOf;
   }
 
+  get bestCost(): number {
+    return this.costs[0] ?? ANY_COST;
+  }
+
   offer(slot: number, cost: number): void {
     const { slots, costs } = this;
     let at = slots.length;

@@ -1,5 +1,6 @@
-import type { Category } from '@toyback/core/catalog/categories';
+import { CATEGORIES, type Category } from '@toyback/core/catalog/categories';
 import type { CatalogItem } from '@toyback/core/catalog/item';
+import { isDigits } from '../numerals';
 import { fold, MINOR_WORDS } from '../words';
 import type { Phrase, Vocabulary } from './vocabulary';
 
@@ -7,19 +8,25 @@ import type { Phrase, Vocabulary } from './vocabulary';
 export const [NAME, ASIDE, MINOR, NUMBER, SERIES, BRAND, YEAR, CATEGORY] = [0, 1, 2, 3, 4, 5, 6, 7];
 
 /** A token is a term and its role in one integer. */
-const tokenOf = (term: number, role: number): number => (term << 3) | role;
+export const tokenOf = (term: number, role: number): number => (term << 3) | role;
 export const termIn = (token: number): number => token >> 3;
 export const roleIn = (token: number): number => token & 7;
 export const fieldIn = (token: number): number => (roleIn(token) <= MINOR ? NAME : roleIn(token));
 
 /** No typed word has a colon, so only the category words lead to these. */
-export const categoryWord = (category: Category): string => `:${category}`;
+export const CATEGORY_TERMS = Object.fromEntries(CATEGORIES.map((each) => [each, `:${each}`])) as Record<
+  Category,
+  string
+>;
 
 export const MAX_TOKENS = 200;
 const MAX_REMEMBERED = 20_000;
-const PIECE = /[\p{L}\p{N}]+|[^\p{L}\p{N}]+/gu;
-const ASCII_PIECE = /[a-z0-9]+|[^a-z0-9]+/g;
-const STARTS_WORD = /^[\p{L}\p{N}]/u;
+const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
+
+const isInWord = (code: number): boolean =>
+  (code >= 0x61 && code <= 0x7a) ||
+  (code >= 0x30 && code <= 0x39) ||
+  (code > 0x7f && LETTER_OR_DIGIT.test(String.fromCharCode(code)));
 
 export type Described = Pick<CatalogItem, 'name' | 'number' | 'series' | 'brand' | 'year' | 'category'>;
 
@@ -31,6 +38,8 @@ export class Tokenizer {
 
   constructor(vocabulary: Vocabulary) {
     this.vocabulary = vocabulary;
+    // Added first, so that the minor words are the lowest terms.
+    for (const word of MINOR_WORDS) vocabulary.add(word);
   }
 
   tokensOf({ name, number, series, brand, year, category }: Described): number[] {
@@ -39,7 +48,7 @@ export class Tokenizer {
     for (const term of this.termsOfShared(series)) tokens.push(tokenOf(term, SERIES));
     for (const term of this.termsOfShared(brand)) tokens.push(tokenOf(term, BRAND));
     if (year !== null) tokens.push(tokenOf(this.vocabulary.add(String(year)), YEAR));
-    tokens.push(tokenOf(this.vocabulary.add(categoryWord(category)), CATEGORY));
+    tokens.push(tokenOf(this.vocabulary.add(CATEGORY_TERMS[category]), CATEGORY));
     return tokens.length > MAX_TOKENS ? tokens.slice(0, MAX_TOKENS) : tokens;
   }
 
@@ -53,32 +62,32 @@ export class Tokenizer {
     return terms;
   }
 
+  /** Goes letter by letter, since this loop is most of the time that a start takes. */
   private read(text: string, field: number, tokens: number[]): number[] {
     const folded = fold(text);
-    const pieces = folded.match(/[^\0-\x7f]/.test(folded) ? PIECE : ASCII_PIECE) ?? [];
-    let compound: Phrase = [];
-    let inBrackets = false;
-    let isWord = STARTS_WORD.test(folded);
-    for (const piece of pieces) {
-      if (isWord) {
-        const term = this.vocabulary.add(piece);
-        const roleInName = MINOR_WORDS.has(piece) ? MINOR : inBrackets ? ASIDE : NAME;
-        tokens.push(tokenOf(term, field === NAME ? roleInName : field));
-        compound.push(term);
-      } else if (piece !== '-' && piece !== '.') {
-        if (piece !== ' ') inBrackets = /[([]/.test(piece) || (inBrackets && !/[)\]]/.test(piece));
-        this.learn(compound, field);
-        compound = [];
+    let compoundStart = tokens.length;
+    let wordStart = 0;
+    let role = field;
+    for (let at = 0; at <= folded.length; at++) {
+      if (at < folded.length && isInWord(folded.charCodeAt(at))) continue;
+      const mark = at < folded.length ? folded[at] : ' ';
+      if (at > wordStart) {
+        const term = this.vocabulary.add(folded.slice(wordStart, at));
+        tokens.push(tokenOf(term, field === NAME && term <= MINOR_WORDS.size ? MINOR : role));
       }
-      isWord = !isWord;
+      if (mark !== '-' && mark !== '.') {
+        // Numbers are left alone: set 7519-2 is not set 75192.
+        if (tokens.length > compoundStart + 1 && field !== NUMBER) this.learn(tokens.slice(compoundStart).map(termIn));
+        compoundStart = tokens.length;
+      }
+      if (field === NAME && (mark === '(' || mark === '[')) role = ASIDE;
+      if (mark === ')' || mark === ']') role = field;
+      wordStart = at + 1;
     }
-    this.learn(compound, field);
     return tokens;
   }
 
-  /** Numbers are left alone: set 7519-2 is not set 75192. */
-  private learn(compound: Phrase, field: number): void {
-    if (compound.length < 2 || field === NUMBER) return;
-    if (compound.some((term) => /\D/.test(this.vocabulary.wordOf(term)))) this.vocabulary.addCompound(compound);
+  private learn(compound: Phrase): void {
+    if (compound.some((term) => !isDigits(this.vocabulary.wordOf(term)))) this.vocabulary.addCompound(compound);
   }
 }

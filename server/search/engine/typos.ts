@@ -2,7 +2,7 @@ import { COST } from './costs';
 import type { Vocabulary } from './vocabulary';
 
 const SHORTEST_REPAIRED = 4;
-const SHORTEST_WITH_TWO_TYPOS = 8;
+const SHORTEST_WITH_TWO_TYPOS = 7;
 const SHORTEST_UNFINISHED = 6;
 const VOWELS = 'aeiouy';
 const KEY_ROWS = ['qwertyuiop', 'asdfghjkl', 'zxcvbnm'];

@@ -1,7 +1,8 @@
+import { otherNumerals } from '../numerals';
 import { IntLists } from '../storage/int-lists';
 import { withRoom } from '../storage/with-room';
 import { UNTYPED_COST } from './costs';
-import { type Described, roleIn, Tokenizer, termIn } from './tokens';
+import { type Described, NUMBER, roleIn, Tokenizer, termIn, tokenOf } from './tokens';
 import { Vocabulary } from './vocabulary';
 
 /** Postings that no longer hold are swept once they outnumber the rest by this many. */
@@ -34,6 +35,21 @@ export class WordIndex {
     if (this.tokens.size(slot) === 0) return;
     for (const token of this.tokens.view(slot)) this.vocabulary.countUse(termIn(token), -1);
     this.tokens.replace(slot, []);
+  }
+
+  /** The slots whose number has the rarest of these words, however it is padded. */
+  numbered(words: string[]): number[] {
+    const { postings, vocabulary } = this;
+    const spellings = words.map((word) => [word, ...otherNumerals(word)].map((form) => vocabulary.termOf(form)));
+    const sizeOf = (terms: number[]): number => terms.reduce((sum, term) => sum + postings.size(term), 0);
+    const [rarest = []] = spellings.sort((a, b) => sizeOf(a) - sizeOf(b));
+    return [
+      ...new Set(
+        rarest.flatMap((term) =>
+          [...postings.view(term)].filter((slot) => this.tokens.view(slot).includes(tokenOf(term, NUMBER))),
+        ),
+      ),
+    ];
   }
 
   private post(term: number, slot: number): void {

@@ -2,6 +2,11 @@ import type { CatalogItem } from '@toyback/core/catalog/item';
 import type { ItemStore } from './item-store';
 import { KeyIndex } from './key-index';
 
+export interface KeyedItem {
+  slot: number;
+  item: CatalogItem;
+}
+
 /** Finds stored items by one kind of key, such as their barcodes. */
 export class KeyedItems {
   private readonly index = new KeyIndex();
@@ -18,7 +23,7 @@ export class KeyedItems {
     if (after) for (const key of this.keysOf(after)) this.index.add(key, slot);
   }
 
-  find(key: string, isWanted: (slot: number) => boolean = () => true): { slot: number; item: CatalogItem }[] {
+  find(key: string, isWanted: (slot: number) => boolean = () => true): KeyedItem[] {
     return this.index
       .candidates(key)
       .filter(isWanted)
