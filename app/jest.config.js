@@ -1,0 +1,17 @@
+/** These ship only as ES modules, which Jest can't load untransformed. */
+const ES_MODULES = ['@toyback', 'jotai', 'lucide-react-native', '@legendapp'];
+
+function project(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [packagesLeftAlone, ...otherIgnored] = preset.transformIgnorePatterns;
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/src/**/*.native.test.{ts,tsx}'],
+    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [packagesLeftAlone.replace('(?!(', `(?!(${ES_MODULES.join('|')}|`), ...otherIgnored],
+    setupFiles: ['<rootDir>/src/testing/native-modules.ts'],
+  };
+}
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };

@@ -1,0 +1,142 @@
+import { useMutation } from '@tanstack/react-query';
+import { addressLines } from '@toyback/core/accounts/address';
+import { downloadMyData } from '@toyback/core/accounts/routes';
+import type { User } from '@toyback/core/accounts/user';
+import Banknote from 'lucide-react-native/icons/banknote';
+import Download from 'lucide-react-native/icons/download';
+import FileText from 'lucide-react-native/icons/file-text';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Mail from 'lucide-react-native/icons/mail';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Phone from 'lucide-react-native/icons/phone';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { Linking } from 'react-native';
+import { saveDownload } from '../../api/download';
+import { messageOf } from '../../api/errors';
+import { useBusiness } from '../../business/use-business';
+import { go } from '../../navigation/go';
+import { Menu } from '../../navigation/menu';
+import { useUser } from '../../session/session';
+import { Badge } from '../../ui/badge';
+import { Button } from '../../ui/button';
+import { Columns, Inline, Stack } from '../../ui/layout';
+import { Panel, Section } from '../../ui/panel';
+import { Row } from '../../ui/row';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { toast } from '../../ui/toast';
+import { ConfirmEmailBanner } from '../confirm-email-banner';
+import { leave } from '../leave';
+import { openPrivacyPage, PRIVACY_PAGE } from '../privacy-page';
+
+function payoutSummary({ payoutMethod, paypalEmail }: User): string {
+  if (payoutMethod === 'check') return 'Check, mailed to your address';
+  return paypalEmail ? `PayPal, to ${paypalEmail}` : 'Not set up yet';
+}
+
+function Selling({ user }: { user: User }): ReactElement {
+  const address = user.address ? addressLines(user.address).join(', ') : 'Not set up yet';
+  return (
+    <Section title="Selling">
+      <Row icon={MapPin} title="Name and address" detail={address} onPress={() => go('Address')} />
+      <Row icon={Banknote} title="Payout method" detail={payoutSummary(user)} onPress={() => go('PayoutMethod')} />
+      <Menu of="account" />
+    </Section>
+  );
+}
+
+function Security({ user }: { user: User }): ReactElement {
+  return (
+    <Section title="Security">
+      <Row icon={KeyRound} title="Change password" onPress={() => go('ChangePassword')} />
+      <Row
+        icon={ShieldCheck}
+        title="Authenticator app"
+        trailing={user.hasAuthenticator ? <Badge mood="good" label="On" /> : <Badge label="Off" />}
+        onPress={() => go('Authenticator')}
+      />
+    </Section>
+  );
+}
+
+function Help(): ReactElement | null {
+  const business = useBusiness();
+  if (!business) return null;
+  const { name, supportEmail, supportPhone } = business;
+  const open = (link: string): Promise<void> => Linking.openURL(link).catch(() => toast('No app here can open that.'));
+  return (
+    <Section title="Help">
+      <Row icon={Mail} title={`Email ${name}`} detail={supportEmail} onPress={() => open(`mailto:${supportEmail}`)} />
+      {supportPhone ? (
+        <Row
+          icon={Phone}
+          title="Call us"
+          detail={supportPhone}
+          onPress={() => open(`tel:${supportPhone.replace(/[^\d+]/g, '')}`)}
+        />
+      ) : null}
+    </Section>
+  );
+}
+
+function YourData(): ReactElement {
+  const download = useMutation({
+    mutationFn: () => saveDownload(downloadMyData, {}, 'toyback-my-data.json'),
+    onError: (error) => toast(messageOf(error)),
+  });
+  return (
+    <Section title="Your data">
+      <Row icon={FileText} title={PRIVACY_PAGE} onPress={openPrivacyPage} />
+      <Row
+        icon={Download}
+        title="Download my data"
+        detail={download.isPending ? 'Getting it ready…' : undefined}
+        onPress={() => download.isPending || download.mutate()}
+      />
+      <Row icon={Trash} tone="bad" title="Delete my account" onPress={() => go('DeleteAccount')} />
+    </Section>
+  );
+}
+
+export function AccountScreen(): ReactElement | null {
+  const user = useUser();
+  const signOut = useMutation({ mutationFn: () => leave() });
+  if (!user) return null;
+
+  return (
+    <Screen width="wide">
+      <Stack inset>
+        <Panel>
+          <Inline wrap justify="space-between" gap={3}>
+            <Stack gap={0} style={{ flexShrink: 1 }}>
+              {user.name ? <Text variant="heading">{user.name}</Text> : null}
+              <Text variant="small" tone="quiet">
+                {user.email}
+                {user.role === 'staff' && ' · Staff'}
+              </Text>
+            </Stack>
+            <Button compact icon={LogOut} label="Sign out" busy={signOut.isPending} onPress={signOut.mutate} />
+          </Inline>
+        </Panel>
+        <ConfirmEmailBanner />
+      </Stack>
+      <Columns
+        main={
+          <>
+            <Selling user={user} />
+            <Security user={user} />
+          </>
+        }
+        side={
+          <>
+            <Help />
+            <YourData />
+          </>
+        }
+      />
+    </Screen>
+  );
+}

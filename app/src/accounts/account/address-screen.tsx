@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+import { Screen } from '../../ui/screen';
+import { AddressForm } from '../address-form';
+import { finish } from './finish';
+
+export function AddressScreen(): ReactElement {
+  return (
+    <Screen inset width="narrow">
+      <AddressForm onSaved={() => finish('Address saved.')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,89 @@
+import { DeletionBlocked, deleteMe } from '@toyback/core/accounts/routes';
+import { type ReactElement, useState } from 'react';
+import * as v from 'valibot';
+import { call } from '../../api/client';
+import { isRefusal } from '../../api/errors';
+import { go } from '../../navigation/go';
+import { endSession } from '../../session/session';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { FormError, PasswordField, TextField } from '../../ui/form/fields';
+import { useSchemaForm } from '../../ui/form/use-form';
+import { Inline, Stack } from '../../ui/layout';
+import { Panel } from '../../ui/panel';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { toast } from '../../ui/toast';
+import { leave } from '../leave';
+
+const Confirmation = v.object({
+  ...deleteMe.body.entries,
+  confirm: v.pipe(v.string(), v.trim(), deleteMe.body.entries.confirm),
+});
+
+type Blocked = DeletionBlocked & { message: string };
+
+function Blockers({ message, blockers }: Blocked): ReactElement {
+  return (
+    <Banner mood="bad" title="We can't delete your account yet" message={message}>
+      <Stack grow gap={1}>
+        {blockers.map(({ shipmentId, reason }) => (
+          <Inline key={`${shipmentId} ${reason}`}>
+            <Text variant="small" style={{ flex: 1 }}>
+              {reason}
+            </Text>
+            {shipmentId && (
+              <Button
+                compact
+                label="Open"
+                aria-label={`Open: ${reason}`}
+                onPress={() => go('ShipmentDetail', { id: shipmentId })}
+              />
+            )}
+          </Inline>
+        ))}
+      </Stack>
+    </Banner>
+  );
+}
+
+export function DeleteAccountScreen(): ReactElement {
+  const [blocked, setBlocked] = useState<Blocked>();
+  const { form, submit, busy } = useSchemaForm(Confirmation, { confirm: '', password: '' }, async (body) => {
+    setBlocked(undefined);
+    try {
+      await call(deleteMe, { body });
+    } catch (error) {
+      if (!isRefusal(error, 'deletion_blocked')) throw error;
+      return setBlocked({ ...v.parse(DeletionBlocked, error.body), message: error.message });
+    }
+    await leave(() => endSession('deleted'));
+    toast('Your account has been deleted.');
+  });
+
+  return (
+    <Screen inset width="narrow">
+      <Panel title="This can't be undone">
+        <Text variant="small">
+          We erase your name, email, address, labels, photos and imported collection, and the cart on this device.
+        </Text>
+        <Text variant="small">
+          We keep the amounts, dates and items of past sales, with no name on them, as tax records require.
+        </Text>
+      </Panel>
+      <TextField
+        form={form}
+        name="confirm"
+        label="Type DELETE to confirm"
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <PasswordField form={form} name="password" label="Password" />
+      <FormError form={form} />
+      {blocked && <Blockers {...blocked} />}
+      <Button kind="danger" label="Delete my account" busy={busy} onPress={submit} />
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import { type ReactElement, type ReactNode, useContext } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { Button } from '../../ui/button';
+import { Inline, Stack, useWide } from '../../ui/layout';
+import { Screen, ScreenFrame } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { GUTTER, makeStyles, space } from '../../ui/theme';
+import { Wordmark } from '../../ui/wordmark';
+import { ShelfPicture } from './shelf-picture';
+
+const FORM_WIDTH = 400;
+const PICTURE_WIDTH = 440;
+
+function Pitch({ width, large }: { width: number; large?: boolean }): ReactElement {
+  return (
+    <Stack gap={large ? 6 : 3} style={{ width }}>
+      <ShelfPicture width={width} />
+      <Stack gap={large ? 3 : 1}>
+        <Text variant={large ? 'display' : 'title'}>Cash for the toys and games on your shelf</Text>
+        <Text variant={large ? 'body' : 'small'} tone="quiet">
+          Scan it, see our offer, and ship it on a prepaid label.
+        </Text>
+      </Stack>
+    </Stack>
+  );
+}
+
+interface FrontDoorProps {
+  /** Says what Toyback is, on a phone too. A wide window always has room for that. */
+  pitch?: boolean;
+  children: ReactNode;
+}
+
+/** The frame of the screens that come before the tabs. */
+export function FrontDoor({ pitch, children }: FrontDoorProps): ReactElement {
+  const styles = useStyles();
+  const { title, onBack } = useContext(ScreenFrame);
+  const wide = useWide();
+  const width = Math.min(useWindowDimensions().width - 2 * GUTTER, FORM_WIDTH);
+
+  return (
+    <View style={styles.door}>
+      {wide && (
+        <View style={styles.window}>
+          <Pitch large width={Math.min(PICTURE_WIDTH, width)} />
+        </View>
+      )}
+      <Screen header={false} inset>
+        <Stack gap={4} style={[styles.form, wide && styles.centered, { width }]}>
+          <Inline justify="space-between" style={styles.top}>
+            <Wordmark />
+            {onBack && <Button compact kind="plain" label="Back" onPress={onBack} />}
+          </Inline>
+          {pitch && !wide && <Pitch width={width} />}
+          <Text level={1} variant="heading">
+            {title}
+          </Text>
+          {children}
+        </Stack>
+      </Screen>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  door: { flex: 1, flexDirection: 'row' },
+  window: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: colors.panel,
+  },
+  form: { alignSelf: 'center' },
+  centered: { marginVertical: 'auto' },
+  top: { minHeight: space[10] },
+}));

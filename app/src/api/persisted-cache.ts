@@ -1,0 +1,53 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { type PersistedClient, persistQueryClient } from '@tanstack/react-query-persist-client';
+import { getBusiness } from '@toyback/core/business/routes';
+import { queryClient } from './query-client';
+
+const KEY = 'toyback.cache';
+const FOREVER = Number.POSITIVE_INFINITY;
+
+let stopSaving: (() => void) | undefined;
+
+/** A query whose last refresh failed is saved with the data that it still holds. */
+function withoutErrors({ clientState, ...rest }: PersistedClient): PersistedClient {
+  const queries = clientState.queries.map((query) => ({
+    ...query,
+    state: { ...query.state, status: 'success' as const, error: null, fetchFailureReason: null },
+  }));
+  return { ...rest, clientState: { mutations: [], queries } };
+}
+
+/** Restores what was saved for this owner, drops what was saved for any other, and keeps saving. */
+export async function openCache(owner: string): Promise<void> {
+  let open = true;
+  const [unsubscribe, restored] = persistQueryClient({
+    queryClient,
+    buster: owner,
+    maxAge: FOREVER,
+    persister: createAsyncStoragePersister({
+      key: KEY,
+      serialize: (client) => JSON.stringify(withoutErrors(client)),
+      storage: {
+        getItem: (key) => AsyncStorage.getItem(key),
+        removeItem: (key) => AsyncStorage.removeItem(key),
+        // Writes are throttled, so one can come due after the cache was wiped.
+        setItem: (key, value) => open && AsyncStorage.setItem(key, value),
+      },
+    }),
+    dehydrateOptions: { shouldDehydrateQuery: ({ meta, state }) => meta?.persist === true && state.data !== undefined },
+    hydrateOptions: { defaultOptions: { queries: { gcTime: FOREVER } } },
+  });
+  stopSaving = () => {
+    open = false;
+    unsubscribe();
+  };
+  // An unreadable cache is discarded, and the app starts without it.
+  await restored.catch(() => undefined);
+}
+
+export async function wipeCache(): Promise<void> {
+  stopSaving?.();
+  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== getBusiness.path });
+  await AsyncStorage.removeItem(KEY);
+}

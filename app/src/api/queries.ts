@@ -1,0 +1,85 @@
+import {
+  type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryResult,
+  type UseMutationOptions,
+  type UseMutationResult,
+  type UseQueryOptions,
+  type UseQueryResult,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+} from '@tanstack/react-query';
+import type { Route } from '@toyback/core/api/route';
+import { type AnswerOf, type AnyInput, type Input, type InputArgument, send } from './client';
+import { queryClient } from './query-client';
+
+type QueryOptions<Answer> = Omit<UseQueryOptions<Answer>, 'queryKey' | 'queryFn' | 'select'> & {
+  /** Keeps the answer on the device for when there is no signal, until its account signs out. */
+  persist?: boolean;
+};
+
+const keyOf = (route: Route, { params, query, body }: AnyInput = {}): QueryKey => [
+  route.path,
+  { ...(params && { params }), ...(query && { query }), ...(body !== undefined && { body }) },
+];
+
+const persistence = (persist?: boolean) => persist && { meta: { persist }, gcTime: Number.POSITIVE_INFINITY };
+
+export function useRouteQuery<R extends Route>(
+  route: R,
+  input: Input<R>,
+  { persist, ...options }: QueryOptions<AnswerOf<R>> = {},
+): UseQueryResult<AnswerOf<R>> {
+  return useQuery({
+    queryKey: keyOf(route, input),
+    queryFn: ({ signal }) => send<AnswerOf<R>>(route, { ...input, signal }),
+    ...persistence(persist),
+    ...options,
+  });
+}
+
+/** For a route that takes `cursor` and answers with `next`. */
+export function useRoutePages<R extends Route>(
+  route: R,
+  input: Input<R>,
+  { persist, ...options }: { persist?: boolean; enabled?: boolean; refetchInterval?: number | false } = {},
+): UseInfiniteQueryResult<InfiniteData<AnswerOf<R>>> {
+  const { query }: AnyInput = input;
+  return useInfiniteQuery({
+    queryKey: [...keyOf(route, input), 'pages'],
+    queryFn: ({ pageParam: cursor, signal }) =>
+      send<AnswerOf<R>>(route, { ...input, query: { ...query, cursor }, signal }),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => (page as { next: string | null }).next,
+    ...persistence(persist),
+    ...options,
+  });
+}
+
+/** Refetches what is on screen of these routes, whatever its input, and marks the rest as old. */
+export async function refresh(...routes: Route[]): Promise<void> {
+  await queryClient.invalidateQueries({ predicate: ({ queryKey }) => routes.some(({ path }) => path === queryKey[0]) });
+}
+
+/** Puts an answer that came another way, such as from a mutation, where `useRouteQuery` will find it. */
+export function setAnswer<R extends Route>(route: R, answer: AnswerOf<R>, ...[input]: InputArgument<R>): void {
+  const queryKey = keyOf(route, input);
+  void queryClient.cancelQueries({ queryKey, exact: true }, { revert: false });
+  queryClient.setQueryData<unknown>(queryKey, answer);
+}
+
+type MutationOptions<R extends Route> = Omit<UseMutationOptions<AnswerOf<R>, Error, Input<R>>, 'mutationFn'> & {
+  /** Refreshed after a failure too: a lost answer may hide a change, and a refusal may come of old data. */
+  refreshes?: Route[];
+};
+
+export function useRouteMutation<R extends Route>(
+  route: R,
+  { refreshes = [], ...options }: MutationOptions<R> = {},
+): UseMutationResult<AnswerOf<R>, Error, Input<R>> {
+  return useMutation({
+    mutationFn: (input) => send<AnswerOf<R>>(route, input).finally(() => void refresh(...refreshes)),
+    ...options,
+  });
+}

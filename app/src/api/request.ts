@@ -1,0 +1,54 @@
+import { Refusal, RefusalBody } from '@toyback/core/api/refusal';
+import * as v from 'valibot';
+import { currentToken, endSession } from '../session/session';
+import { NetworkError } from './errors';
+import { serverAddress } from './server-address';
+
+const TIMEOUT_MS = 20_000;
+export const TRANSFER_TIMEOUT_MS = 300_000;
+
+export interface ServerRequest {
+  /** A path on our server, with its query. */
+  path: string;
+  method?: string;
+  headers?: Record<string, string>;
+  body?: string | FormData;
+  signal?: AbortSignal;
+  timeoutMs?: number;
+}
+
+/** Resolves a path such as an item's `imageUrl`. A whole address is left as it is. */
+export const urlOf = (path: string): string => new URL(path, serverAddress()).href;
+
+/** The token goes to our own server and nowhere else. */
+export function authorizationFor(url: string, token = currentToken()): Record<string, string> {
+  return token && url.startsWith(urlOf('/')) ? { authorization: `Bearer ${token}` } : {};
+}
+
+/** Throws a `Refusal` where the server said no, and a `NetworkError` where it said nothing that we can read. */
+export async function request<Answer>(
+  { path, method, headers, body, signal, timeoutMs = TIMEOUT_MS }: ServerRequest,
+  read: (response: Response) => Promise<Answer>,
+): Promise<Answer> {
+  const url = urlOf(path);
+  const token = currentToken();
+  const deadline = new AbortController();
+  const timer = setTimeout(() => deadline.abort(), timeoutMs);
+  try {
+    const response = await fetch(url, {
+      method,
+      body,
+      headers: { ...headers, ...authorizationFor(url, token) },
+      signal: signal ? AbortSignal.any([signal, deadline.signal]) : deadline.signal,
+    });
+    if (response.ok) return await read(response);
+    throw new Refusal(response.status, v.parse(RefusalBody, await response.json()));
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw signal?.aborted ? error : new NetworkError(error);
+    // A late answer to a request of an earlier session must not end the present one.
+    if (error.code === 'signed_out' && token && token === currentToken()) await endSession('expired');
+    throw error;
+  } finally {
+    clearTimeout(timer);
+  }
+}

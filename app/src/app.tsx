@@ -1,0 +1,54 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, Suspense, use } from 'react';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { queryClient } from './api/query-client';
+import { serverAddress } from './api/server-address';
+import { watchDevice } from './api/watch-device';
+import { SandboxStrip } from './business/sandbox-strip';
+import { Navigator } from './navigation/navigator';
+import { restoreSession } from './session/session';
+import { SessionKeeper } from './session/session-keeper';
+import { ConfirmHost } from './ui/confirm';
+import { ErrorBoundary } from './ui/error-boundary';
+import { loadFonts } from './ui/fonts';
+import { useTheme } from './ui/theme';
+import { ToastHost } from './ui/toast';
+
+async function start(): Promise<void> {
+  // A build with no usable address says so at once, rather than at each request.
+  serverAddress();
+  watchDevice();
+  await Promise.all([restoreSession(), loadFonts()]);
+}
+
+const started = start();
+
+function Started(): ReactElement {
+  use(started);
+  return (
+    <QueryClientProvider client={queryClient}>
+      <SessionKeeper />
+      <SandboxStrip />
+      <Navigator />
+      <ToastHost />
+      <ConfirmHost />
+    </QueryClientProvider>
+  );
+}
+
+export function App(): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <SafeAreaProvider>
+      <StatusBar style="auto" />
+      <SafeAreaView edges={['left', 'right']} style={{ flex: 1, backgroundColor: colors.ground }}>
+        <ErrorBoundary>
+          <Suspense>
+            <Started />
+          </Suspense>
+        </ErrorBoundary>
+      </SafeAreaView>
+    </SafeAreaProvider>
+  );
+}

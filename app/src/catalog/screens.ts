@@ -1,0 +1,3 @@
+import type { Subject } from '../navigation/subject';
+
+export const catalog: Subject = { screens: {} };

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useBusiness } from '../business/use-business';
+import { Row } from '../ui/row';
+import { goTo } from './go';
+import { useScreenTable } from './screen-table';
+
+/** A row for each screen that asked to be in this menu. */
+export function Menu({ of }: { of: 'staff' | 'account' }): ReactElement {
+  const sandbox = useBusiness()?.sandbox;
+  return (
+    <View>
+      {useScreenTable().map(
+        ({ name, title, menu }) =>
+          menu?.in === of &&
+          (sandbox || !menu.sandboxOnly) && (
+            <Row key={name} icon={menu.icon} title={title} detail={menu.detail} onPress={() => goTo({ name })} />
+          ),
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,103 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  DefaultTheme,
+  findFocusedRoute,
+  type LinkingOptions,
+  NavigationContainer,
+  type ParamListBase,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { View } from 'react-native';
+import { currentUser } from '../session/session';
+import { useWide } from '../ui/layout';
+import { useTheme } from '../ui/theme';
+import { Gate } from './gate';
+import { navigationRef } from './go';
+import { prefetchScreens } from './lazy-screen';
+import { destinationOf, linkConfig, stateAt } from './links';
+import { ScreenTable, tabOf } from './screen-table';
+import { SCREENS, SUBJECTS } from './subjects';
+import { TabBar } from './tab-bar';
+import { isTab } from './tabs';
+
+const PREFETCH_AFTER_MS = 1_500;
+
+const Stack = createNativeStackNavigator();
+const Tabs = createBottomTabNavigator();
+
+const linking: LinkingOptions<ParamListBase> = {
+  // Expo Go's links begin with the bundler's address.
+  prefixes: ['toyback://', 'exp://*/--'],
+  config: linkConfig(SCREENS) as LinkingOptions<ParamListBase>['config'],
+  getStateFromPath(path) {
+    const destination = destinationOf(SCREENS, path);
+    return destination && stateAt(SCREENS, destination);
+  },
+};
+
+function TabScreens(): ReactElement | null {
+  const wide = useWide();
+  const tabs = SCREENS.filter(({ name }) => isTab(name));
+  if (tabs.length === 0) return null;
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      backBehavior="history"
+      tabBar={({ state }) => !wide && <TabBar current={state.routes[state.index]?.name} />}
+    >
+      {tabs.map((screen) => (
+        <Tabs.Screen key={screen.name} name={screen.name} options={{ title: screen.title }}>
+          {({ route }) => <Gate screen={screen} params={route.params} />}
+        </Tabs.Screen>
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+/** The rail stands beside the whole stack, so that it stays while a deeper screen is open. */
+function BesideRail({ focused = '', children }: { focused?: string; children: ReactNode }): ReactElement {
+  const showsRail = useWide() && !SCREENS.some(({ name, standalone }) => name === focused && standalone);
+  return (
+    <View style={{ flex: 1, flexDirection: 'row' }}>
+      {showsRail && <TabBar rail current={tabOf(SCREENS, focused)} />}
+      <View role="main" style={{ flex: 1 }}>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+export function Navigator(): ReactElement {
+  const { colors, dark } = useTheme();
+
+  useEffect(() => {
+    const timer = setTimeout(() => prefetchScreens(SCREENS), PREFETCH_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <ScreenTable value={SCREENS}>
+      <NavigationContainer
+        ref={navigationRef}
+        linking={linking}
+        theme={{ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: colors.ground } }}
+        documentTitle={{ formatter: (options) => (options?.title ? `${options.title} · Toyback` : 'Toyback') }}
+      >
+        <Stack.Navigator
+          initialRouteName={currentUser() ? 'Tabs' : 'SignIn'}
+          screenOptions={{ headerShown: false }}
+          layout={({ state, children }) => <BesideRail focused={findFocusedRoute(state)?.name}>{children}</BesideRail>}
+        >
+          <Stack.Screen name="Tabs" component={TabScreens} />
+          {SCREENS.filter(({ name }) => !isTab(name)).map((screen) => (
+            <Stack.Screen key={screen.name} name={screen.name} options={{ title: screen.title }}>
+              {({ route }) => <Gate screen={screen} params={route.params} />}
+            </Stack.Screen>
+          ))}
+        </Stack.Navigator>
+        {Object.entries(SUBJECTS).map(([name, { Background }]) => Background && <Background key={name} />)}
+      </NavigationContainer>
+    </ScreenTable>
+  );
+}

@@ -1,0 +1,111 @@
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { type ReactElement, useState } from 'react';
+import { type FieldValues, type Path, useController, useFormState } from 'react-hook-form';
+import { Banner } from '../banner';
+import { IconButton } from '../button';
+import { type Option, RadioGroup, Segmented, Switch } from '../choice';
+import { Field, Input, type InputProps } from '../input';
+import { Select } from '../select';
+import { Text } from '../text';
+import type { Form } from './use-form';
+
+interface Bound<Values extends FieldValues, Output> {
+  form: Form<Values, Output>;
+  name: Path<Values>;
+}
+
+export type TextFieldProps<Values extends FieldValues, Output> = Bound<Values, Output> & InputProps;
+
+export function TextField<Values extends FieldValues, Output>({
+  form,
+  name,
+  ...input
+}: TextFieldProps<Values, Output>): ReactElement {
+  const { field, fieldState } = useController({ control: form.control, name });
+  return (
+    <Input
+      ref={field.ref}
+      value={field.value ?? ''}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+      error={fieldState.error?.message}
+      {...input}
+    />
+  );
+}
+
+/** Holds text. `TypedDollars` in the form's schema turns it into cents. */
+export function DollarsField<Values extends FieldValues, Output>(props: TextFieldProps<Values, Output>): ReactElement {
+  return <TextField inputMode="decimal" autoComplete="off" leading={<Text tone="quiet">$</Text>} {...props} />;
+}
+
+export function EmailField<Values extends FieldValues, Output>(props: TextFieldProps<Values, Output>): ReactElement {
+  return <TextField inputMode="email" autoComplete="email" autoCapitalize="none" autoCorrect={false} {...props} />;
+}
+
+export function PasswordField<Values extends FieldValues, Output>(props: TextFieldProps<Values, Output>): ReactElement {
+  const [shown, setShown] = useState(false);
+  return (
+    <TextField
+      secureTextEntry={!shown}
+      autoComplete="current-password"
+      autoCapitalize="none"
+      autoCorrect={false}
+      trailing={
+        <IconButton
+          icon={shown ? EyeOff : Eye}
+          tone="quiet"
+          label={shown ? 'Hide what I type' : 'Show what I type'}
+          onPress={() => setShown(!shown)}
+        />
+      }
+      {...props}
+    />
+  );
+}
+
+interface ChoiceFieldProps<Values extends FieldValues, Output> extends Bound<Values, Output> {
+  label: string;
+  hint?: string;
+  options: readonly Option<unknown>[];
+  as?: 'segments' | 'radios' | 'select';
+}
+
+export function ChoiceField<Values extends FieldValues, Output>({
+  form,
+  name,
+  label,
+  hint,
+  options,
+  as = 'select',
+}: ChoiceFieldProps<Values, Output>): ReactElement {
+  const { field, fieldState } = useController({ control: form.control, name });
+  const choice = { label, options, value: field.value, onChange: field.onChange };
+  const notes = { hint, error: fieldState.error?.message };
+  if (as === 'select') return <Select {...choice} {...notes} />;
+  return (
+    <Field label={label} {...notes}>
+      {as === 'segments' ? <Segmented {...choice} /> : <RadioGroup {...choice} />}
+    </Field>
+  );
+}
+
+export function SwitchField<Values extends FieldValues, Output>({
+  form,
+  name,
+  ...words
+}: Bound<Values, Output> & { label: string; detail?: string }): ReactElement {
+  const { field } = useController({ control: form.control, name });
+  return <Switch {...words} checked={field.value === true} onChange={field.onChange} />;
+}
+
+/** A failure that belongs to no one field. Put it just above the button. */
+export function FormError<Values extends FieldValues, Output>({
+  form,
+}: {
+  form: Form<Values, Output>;
+}): ReactElement | null {
+  const message = useFormState({ control: form.control }).errors.root?.message;
+  return message ? <Banner mood="bad" message={message} /> : null;
+}

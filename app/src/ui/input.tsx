@@ -1,0 +1,120 @@
+import { type ReactElement, type ReactNode, type Ref, useId, useState } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+import { useAnnouncement } from './announce';
+import { Stack } from './layout';
+import { Text, TYPE } from './text';
+import { makeStyles, radius, space, useTheme } from './theme';
+
+export interface FieldProps {
+  label: string;
+  /** Screen readers still get it. */
+  hideLabel?: boolean;
+  hint?: string;
+  error?: string;
+}
+
+/** A control's label above it, and its error or hint below. */
+export function Field({
+  label,
+  hideLabel,
+  hint,
+  error,
+  noteId,
+  children,
+}: FieldProps & { noteId?: string; children: ReactNode }): ReactElement {
+  useAnnouncement(error);
+  return (
+    <Stack gap={1}>
+      {!hideLabel && <Text variant="smallLabel">{label}</Text>}
+      {children}
+      {error || hint ? (
+        <Text
+          id={noteId}
+          role={error ? 'alert' : undefined}
+          variant={error ? 'small' : 'caption'}
+          tone={error ? 'bad' : 'quiet'}
+        >
+          {error || hint}
+        </Text>
+      ) : null}
+    </Stack>
+  );
+}
+
+export interface InputProps extends FieldProps, TextInputProps {
+  /** Inside the box, before and after the text. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+/** A labelled text box. In a form, use `TextField`. */
+export function Input({
+  label,
+  hideLabel,
+  hint,
+  error,
+  leading,
+  trailing,
+  style,
+  onFocus,
+  onBlur,
+  ...rest
+}: InputProps): ReactElement {
+  const styles = useInputStyles();
+  const { colors } = useTheme();
+  const noteId = useId();
+  const [focused, setFocused] = useState(false);
+
+  return (
+    <Field {...{ label, hideLabel, hint, error, noteId }}>
+      <View style={[styles.box, focused && styles.focused, !!error && styles.invalid]}>
+        {leading ? <View style={styles.leading}>{leading}</View> : null}
+        <TextInput
+          aria-label={label}
+          aria-invalid={!!error}
+          aria-describedby={error || hint ? noteId : undefined}
+          placeholderTextColor={colors.quiet}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.text, rest.multiline && styles.multiline, style]}
+          {...rest}
+        />
+        {trailing}
+      </View>
+    </Field>
+  );
+}
+
+export const useInputStyles = makeStyles((colors) => ({
+  box: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius.control,
+    backgroundColor: colors.ground,
+  },
+  focused: { borderColor: colors.link, boxShadow: `0 0 0 1px ${colors.link}` },
+  invalid: { borderColor: colors.bad, boxShadow: `0 0 0 1px ${colors.bad}` },
+  leading: { paddingLeft: space[3], marginRight: -space[1] },
+  text: {
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    paddingHorizontal: space[3],
+    paddingVertical: space[2],
+    fontSize: TYPE.body.fontSize,
+    color: colors.ink,
+    // The box shows the focus.
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 96, textAlignVertical: 'top' },
+}));

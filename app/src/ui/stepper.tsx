@@ -1,0 +1,39 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { IconButton } from './button';
+import { Inline } from './layout';
+import { Text } from './text';
+import { makeStyles, radius, space } from './theme';
+
+interface StepperProps {
+  /** What is counted. The buttons are "Decrease <label>" and "Increase <label>". */
+  label: string;
+  value: number;
+  onChange: (value: number) => void;
+  min?: number;
+  max: number;
+}
+
+export function Stepper({ label, value, onChange, min = 1, max }: StepperProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Inline role="group" aria-label={label} gap={0} style={styles.stepper}>
+      <IconButton
+        icon={Minus}
+        label={`Decrease ${label}`}
+        disabled={value <= min}
+        onPress={() => onChange(value - 1)}
+      />
+      <Text variant="label" tabular align="center" aria-live="polite" style={styles.value}>
+        {value}
+      </Text>
+      <IconButton icon={Plus} label={`Increase ${label}`} disabled={value >= max} onPress={() => onChange(value + 1)} />
+    </Inline>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  stepper: { alignSelf: 'flex-start', borderRadius: radius.control, backgroundColor: colors.panel },
+  value: { minWidth: space[6] },
+}));
