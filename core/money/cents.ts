@@ -48,7 +48,7 @@ export function parseDollars(typed: string): Cents | undefined {
 /** A form field in which somebody types dollars. */
 export const TypedDollars = v.pipe(
   v.string(),
-  v.transform(parseDollars),
-  v.number('Enter an amount in dollars, like 12.50.'),
+  v.check((typed) => parseDollars(typed) !== undefined, 'Enter an amount in dollars, like 12.50.'),
+  v.transform((typed): number => parseDollars(typed) ?? Number.NaN),
   Price,
 );

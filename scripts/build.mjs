@@ -1,0 +1,63 @@
+// Builds what is stale: `node scripts/build.mjs [server] [web] [--out DIR]`.
+import { execFileSync } from 'node:child_process';
+import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { join, resolve } from 'node:path';
+import { parseArgs } from 'node:util';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { digestOf, ROOT } from './sources.mjs';
+
+const { values, positionals } = parseArgs({ options: { out: { type: 'string' } }, allowPositionals: true });
+const out = resolve(values.out ?? join(ROOT, 'dist'));
+
+async function buildServer() {
+  const { build } = await import('esbuild');
+  const { dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));
+  for (const name of existsSync(out) ? readdirSync(out) : []) {
+    if (name.endsWith('.js')) rmSync(join(out, name));
+  }
+  await build({
+    absWorkingDir: ROOT,
+    entryPoints: { toyback: 'server/cli/toyback.ts', thread: 'server/threads/thread.ts' },
+    outdir: out,
+    bundle: true,
+    splitting: true,
+    format: 'esm',
+    platform: 'node',
+    target: 'node20.19',
+    external: Object.keys(dependencies),
+    logLevel: 'warning',
+  });
+}
+
+function buildWeb() {
+  const web = join(out, 'web');
+  const expo = createRequire(join(ROOT, 'app/')).resolve('expo/bin/cli');
+  console.error('Building the web app…');
+  execFileSync(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', web], {
+    cwd: join(ROOT, 'app'),
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+  for (const name of readdirSync(web, { recursive: true }).filter((file) => /\.(m?js|wasm|ttf|css)$/.test(file))) {
+    const file = join(web, name);
+    const bytes = readFileSync(file);
+    writeFileSync(`${file}.gz`, gzipSync(bytes, { level: 9 }));
+    writeFileSync(`${file}.br`, brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }));
+  }
+}
+
+const TARGETS = {
+  server: { build: buildServer, sources: ['core', 'server'] },
+  web: { build: buildWeb, sources: ['core', 'app'] },
+};
+
+for (const name of positionals.length > 0 ? positionals : Object.keys(TARGETS)) {
+  const { build, sources } = TARGETS[name];
+  const stamp = join(out, `.${name}-digest`);
+  const digest = digestOf([...sources, 'package.json', 'package-lock.json', 'scripts/build.mjs']);
+  if (existsSync(stamp) && readFileSync(stamp, 'utf8') === digest) continue;
+  rmSync(stamp, { force: true });
+  await build();
+  writeFileSync(stamp, digest);
+}

@@ -1,0 +1,59 @@
+import type { DeletionBlocked } from '@toyback/core/accounts/routes';
+import { conflict } from '@toyback/core/api/refusal';
+import { FINISHED, STATUS_NAMES } from '@toyback/core/shipments/status';
+import type { Context } from '../context';
+import { eraseFreedPages } from '../database/open';
+import type { Database } from '../database/tables';
+import { transact } from '../database/transact';
+import { enqueue } from '../jobs/enqueue';
+import type { JobHandler } from '../jobs/kind';
+import { after, MINUTE } from '../time';
+import { NO_AUTHENTICATOR } from './authenticator';
+import { endSessions } from './sessions';
+import { isLastMemberOfStaff } from './staff';
+import { updateUser } from './users';
+
+async function blockersOf(db: Database, userId: string): Promise<DeletionBlocked['blockers']> {
+  const open = await db
+    .selectFrom('shipments')
+    .select(['id', 'code', 'status'])
+    .where('sellerId', '=', userId)
+    .where((eb) => eb.or([eb('status', 'not in', FINISHED), eb('returnDueSince', 'is not', null)]))
+    .orderBy('id')
+    .execute();
+  const shipments = open.map(({ id, code, status }) => ({
+    shipmentId: id,
+    reason: FINISHED.includes(status)
+      ? `Shipment ${code} has a return that we haven't sent yet.`
+      : `Shipment ${code} is still in progress: ${STATUS_NAMES[status].toLowerCase()}.`,
+  }));
+  const lastOfStaff = { shipmentId: null, reason: 'You are the last member of staff.' };
+  return (await isLastMemberOfStaff(db, userId)) ? [...shipments, lastOfStaff] : shipments;
+}
+
+export const scrubDatabase: JobHandler = {
+  kind: { name: 'accounts.scrub', title: "Overwriting a deleted account's data" },
+  run: async (ctx) => ((await eraseFreedPages(ctx.db)) ? undefined : after(ctx.now(), MINUTE)),
+};
+
+export const deleteAccount = (ctx: Context, userId: string): Promise<void> =>
+  transact(ctx, async (change) => {
+    const blockers = await blockersOf(change.db, userId);
+    if (blockers.length > 0) {
+      const reasons = blockers.map(({ reason }) => reason).join(' ');
+      throw conflict('deletion_blocked', `We can't delete your account yet. ${reasons}`, { blockers });
+    }
+    for (const subject of ctx.subjects) await subject.erasePerson?.(change, userId);
+    await endSessions(change, userId);
+    await updateUser(change.db, userId, {
+      ...NO_AUTHENTICATOR,
+      role: 'seller',
+      email: null,
+      passwordHash: null,
+      name: '',
+      address: null,
+      paypalEmail: null,
+      deletedAt: change.now,
+    });
+    await enqueue(change, scrubDatabase.kind, 'database');
+  });

@@ -1,0 +1,48 @@
+import { forbidden } from '@toyback/core/api/refusal';
+import type { Access } from '@toyback/core/api/route';
+import type { Installation } from '../context';
+import { newId } from '../database/ids';
+import type { Change } from '../database/transact';
+import { after, DAY } from '../time';
+import type { UserRow } from './tables';
+import { readToken, signToken } from './tokens';
+import { hasAuthenticator, signedOut } from './users';
+
+/** Longer than a sale takes, from label to payment. */
+const SESSION_MS = 90 * DAY;
+
+export interface Caller {
+  user: UserRow;
+  sessionId: string;
+}
+
+export async function openSession(ctx: Installation, { db, now }: Change, userId: string): Promise<{ token: string }> {
+  const id = newId('ses');
+  await db
+    .insertInto('sessions')
+    .values({ id, userId, expiresAt: after(now, SESSION_MS) })
+    .execute();
+  return { token: signToken(ctx, 'session', { userId, nonce: id }, SESSION_MS) };
+}
+
+export async function endSessions({ db }: Change, userId: string, exceptId = ''): Promise<void> {
+  await db.deleteFrom('sessions').where('userId', '=', userId).where('id', '!=', exceptId).execute();
+}
+
+/** Reads the session and the role afresh for each call, so that taking either away works at once. */
+export async function identify(ctx: Installation, authorization: string | undefined, access: Access): Promise<Caller> {
+  const claims = readToken(ctx, 'session', /^bearer (.+)$/i.exec(authorization ?? '')?.[1] ?? '');
+  if (!claims) throw signedOut();
+  const user = await ctx.db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .selectAll('users')
+    .where('sessions.id', '=', claims.nonce)
+    .executeTakeFirst();
+  if (!user) throw signedOut();
+  if (access === 'staff' && user.role !== 'staff') throw forbidden('staff_only', 'Only staff can do that.');
+  if (access === 'staff' && !ctx.sandbox && !hasAuthenticator(user)) {
+    throw forbidden('authenticator_required', 'Set up an authenticator app under Account first.');
+  }
+  return { user, sessionId: claims.nonce };
+}

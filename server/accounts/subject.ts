@@ -1,0 +1,33 @@
+import { enqueue } from '../jobs/enqueue';
+import type { JobHandler } from '../jobs/kind';
+import type { Subject } from '../subject';
+import { after, HOUR } from '../time';
+import { staffCommands } from './commands';
+import { authenticatorRoutes, emailRoutes, passwordRoutes } from './credential-routes';
+import { scrubDatabase } from './deletion';
+import { accountRoutes, teamRoutes } from './routes';
+
+const sweep: JobHandler = {
+  kind: { name: 'accounts.sweep', title: 'Clearing out expired sessions' },
+  async run({ db, now }) {
+    await db.deleteFrom('sessions').where('expiresAt', '<', now()).execute();
+    await db.deleteFrom('throttles').where('resetAt', '<', now()).execute();
+    return after(now(), HOUR);
+  },
+};
+
+export const accounts: Subject = {
+  routes(api) {
+    accountRoutes(api);
+    passwordRoutes(api);
+    emailRoutes(api);
+    authenticatorRoutes(api);
+    teamRoutes(api);
+  },
+  jobs: [sweep, scrubDatabase],
+  commands: staffCommands,
+  async start({ db, now }) {
+    await enqueue({ db, now: now() }, sweep.kind, 'all');
+    return undefined;
+  },
+};

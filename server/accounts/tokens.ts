@@ -1,0 +1,32 @@
+import jwt from 'jsonwebtoken';
+import type { Installation } from '../context';
+
+/** A token made for one purpose is refused for every other. */
+export type Purpose = 'session' | 'password-reset' | 'email-confirmation' | 'collection-link';
+
+export interface Claims {
+  userId: string;
+  /** Names the stored thing that keeps the token alive, so that it can be ended or used up. */
+  nonce: string;
+}
+
+const secondsNow = (ctx: Installation): number => Math.floor(Date.parse(ctx.now()) / 1000);
+
+export const signToken = (ctx: Installation, purpose: Purpose, claims: Claims, lifetimeMs: number): string =>
+  jwt.sign({ iat: secondsNow(ctx) }, ctx.keys.signing, {
+    algorithm: 'HS256',
+    audience: purpose,
+    subject: claims.userId,
+    jwtid: claims.nonce,
+    expiresIn: lifetimeMs / 1000,
+  });
+
+export function readToken(ctx: Installation, purpose: Purpose, token: string): Claims | undefined {
+  try {
+    const options = { algorithms: ['HS256' as const], audience: purpose, clockTimestamp: secondsNow(ctx) };
+    const { sub, jti } = jwt.verify(token, ctx.keys.signing, options) as jwt.JwtPayload;
+    return sub && jti ? { userId: sub, nonce: jti } : undefined;
+  } catch {
+    return undefined;
+  }
+}

@@ -1,0 +1,48 @@
+import type { User } from '@toyback/core/accounts/user';
+import { Refusal } from '@toyback/core/api/refusal';
+import { fromJson } from '../database/columns';
+import type { Database } from '../database/tables';
+import type { UserRow } from './tables';
+
+export const signedOut = (): Refusal => new Refusal(401, { code: 'signed_out', message: 'Please sign in again.' });
+
+/** The caller's row as it stands now. The account may have been deleted since the request began. */
+export async function findUser(db: Database, id: string): Promise<UserRow> {
+  const user = await db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst();
+  if (!user || user.deletedAt) throw signedOut();
+  return user;
+}
+
+export const findUserByEmail = (db: Database, email: string): Promise<UserRow | undefined> =>
+  db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
+
+export const updateUser = (db: Database, id: string, fields: Partial<UserRow>): Promise<UserRow> =>
+  db
+    .updateTable('users')
+    .set(fields)
+    .where('id', '=', id)
+    .where('deletedAt', 'is', null)
+    .returningAll()
+    .executeTakeFirstOrThrow(signedOut);
+
+export const hasAuthenticator = (user: UserRow): boolean => user.authenticatorStep !== null;
+
+export async function hasShipments(db: Database, sellerId: string): Promise<boolean> {
+  const any = await db.selectFrom('shipments').select('id').where('sellerId', '=', sellerId).limit(1).execute();
+  return any.length > 0;
+}
+
+export const presentUser = async (db: Database, user: UserRow): Promise<User> => ({
+  id: user.id,
+  role: user.role,
+  name: user.name,
+  email: user.email ?? '',
+  address: user.address === null ? null : fromJson(user.address),
+  payoutMethod: user.payoutMethod,
+  paypalEmail: user.paypalEmail,
+  firstShipmentUsed: user.firstShipmentUsed === 1,
+  hasShipments: await hasShipments(db, user.id),
+  emailConfirmed: user.emailConfirmedAt !== null,
+  hasAuthenticator: hasAuthenticator(user),
+  createdAt: user.createdAt,
+});

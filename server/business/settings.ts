@@ -1,0 +1,36 @@
+import { STATES } from '@toyback/core/accounts/states';
+import type { PayoutMethod } from '@toyback/core/accounts/user';
+import type { Business, BusinessSettings } from '@toyback/core/business/routes';
+import { DEFAULT_TERMS } from '@toyback/core/business/terms';
+import type { Installation } from '../context';
+import { type Fact, readFact } from '../database/facts';
+import type { Database } from '../database/tables';
+
+export const BUSINESS: Fact<BusinessSettings> = 'business';
+
+/** Good enough for the sandbox. A live server takes no shipment until staff have saved their own. */
+const DEFAULT_SETTINGS: BusinessSettings = {
+  name: 'Toyback',
+  warehouseAddress: { line1: '100 Example Way', city: 'Columbus', state: 'OH', zip: '43215' },
+  supportEmail: 'support@toyback.example',
+  supportPhone: '',
+  timeZone: 'America/New_York',
+  servedStates: Object.keys(STATES),
+  terms: DEFAULT_TERMS,
+};
+
+export const businessSettings = async (db: Database): Promise<BusinessSettings> =>
+  (await readFact(db, BUSINESS)) ?? DEFAULT_SETTINGS;
+
+export const payoutMethodsOf = ({ sandbox, config }: Installation): PayoutMethod[] =>
+  sandbox || config.paypal ? ['paypal', 'check'] : ['check'];
+
+export async function describeBusiness(ctx: Installation, db: Database = ctx.db): Promise<Business> {
+  const saved = await readFact(db, BUSINESS);
+  return {
+    ...(saved ?? DEFAULT_SETTINGS),
+    sandbox: ctx.sandbox,
+    configured: saved !== undefined,
+    payoutMethods: payoutMethodsOf(ctx),
+  };
+}

@@ -1,0 +1,11 @@
+import type { Database } from '../database/tables';
+
+/** Call inside the transaction that changes items, and stamp each of them with the result. */
+export async function nextRevision(db: Database): Promise<number> {
+  const { revision } = await db
+    .updateTable('catalogRevision')
+    .set((eb) => ({ revision: eb('revision', '+', 1) }))
+    .returning('revision')
+    .executeTakeFirstOrThrow();
+  return revision;
+}

@@ -1,0 +1,1 @@
+export type CollectionTables = Record<never, never>;

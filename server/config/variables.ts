@@ -1,0 +1,85 @@
+import * as v from 'valibot';
+
+const Text = v.string();
+
+const address = (...protocols: string[]) =>
+  v.pipe(
+    v.string(),
+    v.check(
+      (text) => URL.canParse(text) && protocols.includes(new URL(text).protocol.slice(0, -1)),
+      `must be an address that starts with ${protocols[0]}://`,
+    ),
+    v.transform((text) => text.replace(/\/+$/, '')),
+  );
+
+const isLoopback = (url: URL): boolean => ['localhost', '127.0.0.1', '[::1]'].includes(url.hostname);
+
+/** Keys and sellers' details travel to a provider, so only this machine may be reached in the clear. */
+const ProviderUrl = v.pipe(
+  address('https', 'http'),
+  v.check((text) => !text.startsWith('http:') || isLoopback(new URL(text)), 'must use https'),
+);
+
+const oneOf = <const Options extends string[]>(...options: Options) =>
+  v.picklist(options, `must be one of: ${options.join(', ')}`);
+
+const PORT_RANGE = 'must be a number from 0 to 65535';
+
+export const GENERAL = v.object({
+  HOST: v.optional(Text, '127.0.0.1'),
+  PORT: v.optional(v.pipe(Text, v.digits(PORT_RANGE), v.transform(Number), v.maxValue(65_535, PORT_RANGE)), '4000'),
+  PUBLIC_URL: v.optional(address('https', 'http')),
+  DATA_DIR: v.optional(Text, './data'),
+  WEB_DIR: v.optional(Text),
+  DATABASE_URL: v.optional(address('postgres', 'postgresql')),
+  SECRET: v.optional(v.pipe(Text, v.minLength(32, 'must have at least 32 characters'))),
+  RATE_LIMIT: v.optional(oneOf('on', 'off'), 'on'),
+  TRUSTED_PROXIES: v.optional(
+    v.pipe(
+      Text,
+      v.transform((list) => list.split(',').map((entry) => entry.trim())),
+      v.everyItem(
+        (entry) => v.is(v.pipe(Text, v.ip()), entry.replace(/\/\d{1,3}$/, '')),
+        'must be IP addresses or ranges, separated by commas',
+      ),
+    ),
+  ),
+  METRICS_TOKEN: v.optional(v.pipe(Text, v.minLength(16, 'must have at least 16 characters'))),
+  LOG_LEVEL: v.optional(oneOf('debug', 'info', 'warn', 'error', 'silent')),
+  EXPO_ACCESS_TOKEN: v.optional(Text),
+  EXPO_PUSH_URL: v.optional(ProviderUrl, 'https://exp.host'),
+});
+
+/** Each of these is set whole or not at all. */
+export const SERVICES = {
+  s3: v.object({
+    S3_BUCKET: Text,
+    S3_REGION: v.optional(Text, 'us-east-1'),
+    S3_ENDPOINT: v.optional(address('https', 'http')),
+    S3_ACCESS_KEY_ID: Text,
+    S3_SECRET_ACCESS_KEY: Text,
+  }),
+  easypost: v.object({
+    EASYPOST_API_KEY: Text,
+    EASYPOST_WEBHOOK_SECRET: Text,
+    EASYPOST_URL: v.optional(ProviderUrl, 'https://api.easypost.com/v2'),
+  }),
+  paypal: v.object({
+    PAYPAL_CLIENT_ID: Text,
+    PAYPAL_CLIENT_SECRET: Text,
+    PAYPAL_WEBHOOK_ID: Text,
+    PAYPAL_URL: v.optional(ProviderUrl, 'https://api-m.paypal.com'),
+  }),
+  smtp: v.object({ SMTP_URL: address('smtps', 'smtp'), MAIL_FROM: Text }),
+  hobbydb: v.object({
+    HOBBYDB_CLIENT_ID: Text,
+    HOBBYDB_CLIENT_SECRET: Text,
+    HOBBYDB_AUTHORIZE_URL: ProviderUrl,
+    HOBBYDB_TOKEN_URL: ProviderUrl,
+    HOBBYDB_COLLECTION_URL: ProviderUrl,
+  }),
+  brickset: v.object({
+    BRICKSET_API_KEY: Text,
+    BRICKSET_URL: v.optional(ProviderUrl, 'https://brickset.com/api/v3.asmx'),
+  }),
+};

@@ -1,0 +1,38 @@
+import type { Instant } from '@toyback/core/api/fields';
+import type { Logger } from 'pino';
+import type { Config } from './config/config';
+import type { Keys } from './config/secret';
+import type { Database } from './database/tables';
+import type { FileStore } from './files/store';
+import type { Worker } from './jobs/worker';
+import type { Subject } from './subject';
+import type { Threads } from './threads/threads';
+
+export interface Actor {
+  /** Null for a command. */
+  id: string | null;
+  /** Where set, each transaction adds this to the audit trail. */
+  audited?: { action: string; subjectId: string | null };
+}
+
+/** The stored data and the means to change it. Commands need no more. */
+export interface Installation {
+  config: Config;
+  sandbox: boolean;
+  db: Database;
+  files: FileStore;
+  keys: Keys;
+  log: Logger;
+  threads: Threads;
+  now(): Instant;
+  actor?: Actor;
+  onCommit?(): void;
+}
+
+/** What routes and jobs work with: the installation, and what only a running server has. */
+export interface Context extends Installation {
+  subjects: Subject[];
+  worker: Worker;
+  /** The address for links that leave the server, with no final slash. */
+  publicUrl(): string;
+}

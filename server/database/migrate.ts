@@ -1,0 +1,63 @@
+import { Refusal } from '@toyback/core/api/refusal';
+import { sql } from 'kysely';
+import { createInstallation } from './migrations/0001-installation';
+import { createAccounts } from './migrations/0002-accounts';
+import { createCatalog } from './migrations/0003-catalog';
+import { createShipments } from './migrations/0004-shipments';
+import { createLabels } from './migrations/0005-labels';
+import { createReview } from './migrations/0006-review';
+import { createPayouts } from './migrations/0007-payouts';
+import { createLedger } from './migrations/0008-ledger';
+import { createNotices } from './migrations/0009-notices';
+import { createCollection } from './migrations/0010-collection';
+import { createSearch } from './migrations/0011-search';
+import { isPostgres } from './open';
+import type { Database } from './tables';
+
+/** A database's version is how many of these it has had. Once released, an entry never changes: add another. */
+const MIGRATIONS: ((db: Database) => Promise<void>)[] = [
+  createInstallation,
+  createAccounts,
+  createCatalog,
+  createShipments,
+  createLabels,
+  createReview,
+  createPayouts,
+  createLedger,
+  createNotices,
+  createCollection,
+  createSearch,
+];
+
+async function versionOf(db: Database): Promise<number> {
+  const { rows } = await (isPostgres(db)
+    ? sql`select 1 where to_regclass('"schemaVersions"') is not null`
+    : sql`select 1 from sqlite_master where name = 'schemaVersions'`
+  ).execute(db);
+  if (rows.length === 0) return 0;
+  const versions = await db.selectFrom('schemaVersions').select('version').execute();
+  const version = Math.max(0, ...versions.map((row) => row.version));
+  if (version > MIGRATIONS.length) {
+    throw new Refusal(500, {
+      code: 'newer_database',
+      message: `This database is at version ${version}, and this Toyback knows only ${MIGRATIONS.length}. Upgrade Toyback.`,
+    });
+  }
+  return version;
+}
+
+/** Brings the schema up to date in one transaction. Servers that start together take turns. */
+export async function migrate(database: Database): Promise<void> {
+  if ((await versionOf(database)) === MIGRATIONS.length) return;
+  await database.transaction().execute(async (db) => {
+    if (isPostgres(db)) await sql`select pg_advisory_xact_lock(hashtext('toyback migrations'))`.execute(db);
+    const from = await versionOf(db);
+    for (const [offset, migration] of MIGRATIONS.slice(from).entries()) {
+      await migration(db);
+      await db
+        .insertInto('schemaVersions')
+        .values({ version: from + offset + 1 })
+        .execute();
+    }
+  });
+}

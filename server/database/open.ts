@@ -1,0 +1,26 @@
+import { join } from 'node:path';
+import { Kysely, sql } from 'kysely';
+import type { Config } from '../config/config';
+import { postgresDialect } from './postgres';
+import { sqliteDialect } from './sqlite';
+import type { Database } from './tables';
+
+/** Enough to open the same database again, from a thread or another process. */
+export type DatabasePlace = Pick<Config, 'DATA_DIR' | 'DATABASE_URL'>;
+
+export const sqliteFile = (dataDir: string): string => join(dataDir, 'toyback.sqlite');
+
+export const openDatabase = ({ DATA_DIR, DATABASE_URL }: DatabasePlace): Database =>
+  new Kysely({ dialect: DATABASE_URL ? postgresDialect(DATABASE_URL) : sqliteDialect(sqliteFile(DATA_DIR)) });
+
+export const isPostgres = (db: Database): boolean => db.getExecutor().adapter.supportsTransactionalDdl;
+
+/**
+ * SQLite zeroes what is deleted, but its log keeps old pages until it is emptied. Returns false while a reader
+ * prevents that. PostgreSQL reclaims old rows by its own vacuum.
+ */
+export async function eraseFreedPages(db: Database): Promise<boolean> {
+  if (isPostgres(db)) return true;
+  const { rows } = await sql<{ busy: number }>`pragma wal_checkpoint(truncate)`.execute(db);
+  return rows[0]?.busy === 0;
+}

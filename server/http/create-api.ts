@@ -1,0 +1,93 @@
+import { notFound } from '@toyback/core/api/refusal';
+import type { Route } from '@toyback/core/api/route';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import * as v from 'valibot';
+import { type Caller, identify } from '../accounts/sessions';
+import type { Context } from '../context';
+import { type Api, type Download, RawJson } from './api';
+import { checked, idempotencyKeyOf, uploadOf } from './input';
+import { type Limit, networkOf, throttle } from './throttle';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    caller?: Caller;
+  }
+}
+
+const JSON_TYPE = 'application/json; charset=utf-8';
+
+function sendFile(reply: FastifyReply, file: Download, declaredType: string): FastifyReply {
+  const filename = file.filename.replace(/[^\w.-]+/g, '-');
+  if (file.immutable) reply.header('cache-control', 'public, max-age=31536000, immutable');
+  return reply
+    .type(file.type ?? declaredType)
+    .header('content-disposition', `attachment; filename="${filename}"`)
+    .send(file.content);
+}
+
+function send(reply: FastifyReply, route: Route, result: unknown): FastifyReply {
+  if (result instanceof RawJson) return reply.type(JSON_TYPE).send(result.text);
+  if (route.download) return sendFile(reply, result as Download, route.download);
+  return route.answer ? reply.send(v.parse(route.answer, result)) : reply.code(204).send();
+}
+
+function contextFor(ctx: Context, route: Route, request: FastifyRequest, params: Record<string, string>): Context {
+  if (!request.caller) return ctx;
+  const audited = { action: `${route.method} ${route.path}`, subjectId: params.id ?? null };
+  const actor = { id: request.caller.user.id, audited: route.access === 'staff' ? audited : undefined };
+  return { ...ctx, actor };
+}
+
+async function callOf(ctx: Context, route: Route, request: FastifyRequest, limit?: Limit): Promise<object> {
+  const { caller, ip } = request;
+  const params = request.params as Record<string, string>;
+  // PostgreSQL can't even compare a text that holds a NUL.
+  if (Object.values(params).some((value) => value.includes('\0'))) throw notFound('address');
+  if (limit) await throttle(ctx, `${route.method} ${route.path} ${caller?.user.id ?? networkOf(ip)}`, limit);
+  return {
+    ...caller,
+    ctx: contextFor(ctx, route, request, params),
+    params,
+    ip,
+    query: route.query && checked(route.query, request.query),
+    body: route.body && checked(route.body, request.body ?? {}),
+    file: route.upload && (await uploadOf(request, route.upload.maxBytes)),
+    idempotencyKey: route.idempotent && idempotencyKeyOf(request),
+  };
+}
+
+/** `declared` collects every route that is handled, for the OpenAPI document. */
+export function createApi(fastify: FastifyInstance, ctx: Context, declared: Route[]): Api {
+  fastify.decorateRequest('caller');
+  return {
+    ctx,
+    fastify,
+    handle(route, handler, options) {
+      declared.push(route);
+      const { method, path: url, access } = route;
+      // Before the body is read, so that a stranger's upload costs nothing.
+      const admit = async (request: FastifyRequest): Promise<void> => {
+        request.caller = await identify(ctx, request.headers.authorization, access);
+      };
+      fastify.route({
+        method,
+        url,
+        onRequest: access === 'public' ? [] : [admit],
+        handler: async (request, reply) => {
+          const call = await callOf(ctx, route, request, options?.limit);
+          return send(reply, route, await handler(call as Parameters<typeof handler>[0]));
+        },
+      });
+    },
+    webhook(path, handler) {
+      fastify.register(async (scope) => {
+        scope.removeAllContentTypeParsers();
+        scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_, body, done) => done(null, body));
+        scope.post<{ Body?: Buffer }>(path, async ({ body = Buffer.alloc(0), headers }) => {
+          await handler({ ctx, rawBody: body, headers });
+          return {};
+        });
+      });
+    },
+  };
+}

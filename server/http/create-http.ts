@@ -1,0 +1,51 @@
+import multipart from '@fastify/multipart';
+import type { Route } from '@toyback/core/api/route';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
+import type { Context } from '../context';
+import { randomText } from '../database/ids';
+import { MINUTE } from '../time';
+import { createApi } from './create-api';
+import { answerError } from './errors';
+import { guardAgainstFloods } from './flood-guard';
+import { commonHeaders, PAGE_HEADERS } from './headers';
+import { operationsRoutes } from './operations';
+import { serveWebApp } from './web-app';
+
+/** An action with nothing to say may come with a JSON content type and no body. */
+function acceptEmptyJson(fastify: FastifyInstance): void {
+  const parseJson = fastify.getDefaultJsonParser('error', 'error');
+  fastify.removeAllContentTypeParsers();
+  fastify.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body: string, done) =>
+    body === '' ? done(null, undefined) : parseJson(request, body, done),
+  );
+}
+
+export async function createHttp(ctx: Context): Promise<FastifyInstance> {
+  const fastify = Fastify({
+    loggerInstance: ctx.log as FastifyBaseLogger,
+    // Fastify's own lines hold the whole address, with its searches and tokens.
+    logController: new LogController({ disableRequestLogging: true }),
+    genReqId: () => randomText(16),
+    trustProxy: ctx.config.TRUSTED_PROXIES ?? false,
+    requestTimeout: 10 * MINUTE,
+    frameworkErrors: answerError,
+  });
+
+  const headers = commonHeaders(ctx.sandbox);
+  fastify.addHook('onRequest', (request, reply, done) => {
+    reply.headers(headers).header('x-request-id', request.id);
+    if (!request.url.startsWith('/api/')) reply.headers(PAGE_HEADERS);
+    done();
+  });
+  if (ctx.config.RATE_LIMIT === 'on') guardAgainstFloods(fastify, ctx);
+  fastify.setErrorHandler(answerError);
+  acceptEmptyJson(fastify);
+  await fastify.register(multipart);
+
+  const declared: Route[] = [];
+  const api = createApi(fastify, ctx, declared);
+  operationsRoutes(api, declared);
+  for (const subject of ctx.subjects) subject.routes?.(api);
+  await serveWebApp(fastify, ctx.config);
+  return fastify;
+}

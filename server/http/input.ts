@@ -1,0 +1,50 @@
+import { invalid, Refusal } from '@toyback/core/api/refusal';
+import type { FastifyRequest } from 'fastify';
+import * as v from 'valibot';
+import type { Upload } from './api';
+
+/** Stands in for valibot's own messages, which quote the input and are written for programmers. */
+const UNWORDED = 'unworded';
+
+function messageOf(issue: v.BaseIssue<unknown>, field: string): string {
+  if (issue.message !== UNWORDED) return issue.message;
+  if (!field) return 'Send a JSON object.';
+  if (issue.input === undefined) return `"${field}" is required.`;
+  return `"${field}" is not valid${issue.expected ? `: expected ${issue.expected}` : ''}.`;
+}
+
+/** The input, checked and tidied, or a refusal with a message for each field at fault. */
+export function checked<Schema extends v.GenericSchema>(schema: Schema, input: unknown): v.InferOutput<Schema> {
+  const { output, issues } = v.safeParse(schema, input, { abortPipeEarly: true, message: UNWORDED });
+  if (!issues) return output;
+  const faults = issues.slice(0, 20).map((issue) => {
+    const field = v.getDotPath(issue) ?? '';
+    return [field, messageOf(issue, field)] as const;
+  });
+  const fields = Object.fromEntries(faults.filter(([field]) => field));
+  throw invalid('invalid_input', faults[0]?.[1] ?? '', { fields });
+}
+
+export async function uploadOf(request: FastifyRequest, maxBytes: number): Promise<Upload> {
+  const tooLarge = new Refusal(413, {
+    code: 'too_large',
+    message: `That file is too large. The limit is ${Math.floor(maxBytes / 2 ** 20)} MB.`,
+  });
+  const multipartOverhead = 4096;
+  if (Number(request.headers['content-length']) > maxBytes + multipartOverhead) throw tooLarge;
+  const unreadable = (): never => {
+    throw invalid('no_file', 'Send the file as a multipart part named "file".');
+  };
+  const options = { limits: { fileSize: maxBytes, files: 1, fields: 10 }, throwFileSizeLimit: false };
+  const part = request.isMultipart() ? await request.file(options).catch(unreadable) : undefined;
+  if (part?.fieldname !== 'file') return unreadable();
+  const bytes = await part.toBuffer().catch(unreadable);
+  if (part.file.truncated) throw tooLarge;
+  return { bytes, filename: (part.filename ?? '').replace(/\p{Cc}/gu, '').slice(0, 200) };
+}
+
+export function idempotencyKeyOf(request: FastifyRequest): string {
+  const key = request.headers['idempotency-key'];
+  if (typeof key === 'string' && /^[ -~]{1,200}$/.test(key)) return key;
+  throw invalid('idempotency_key_required', 'Send an Idempotency-Key header of 1 to 200 plain characters.');
+}

@@ -1,0 +1,61 @@
+import { createHmac } from 'node:crypto';
+import { Refusal } from '@toyback/core/api/refusal';
+import { plural } from '@toyback/core/text/plural';
+import ipaddr from 'ipaddr.js';
+import { sql } from 'kysely';
+import type { Installation } from '../context';
+import { after, MINUTE } from '../time';
+
+export interface Limit {
+  max: number;
+  minutes: number;
+}
+
+/** One household holds a whole IPv6 /64, so that is what counts as an address. */
+export function networkOf(ip: string): string {
+  if (!ip.includes(':') || !ipaddr.isValid(ip)) return ip;
+  const address = ipaddr.process(ip);
+  return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
+}
+
+/** Names hold emails and IP addresses, which we don't store. */
+const keyOf = ({ keys }: Installation, name: string): string =>
+  createHmac('sha256', keys.signing).update(name).digest('base64url');
+
+export function tooManyTries(waitMs: number): Refusal {
+  const minutes = Math.max(1, Math.ceil(waitMs / MINUTE));
+  return new Refusal(429, {
+    code: 'rate_limited',
+    message: `Too many tries. Please wait ${plural(minutes, 'minute')} and try again.`,
+    retryAfterSeconds: Math.max(1, Math.ceil(waitMs / 1000)),
+  });
+}
+
+/** Counts in the database, so that a limit holds across servers. Returns how long `name` must wait, 0 while within it. */
+export async function countHits(ctx: Installation, name: string, limit: Limit, hits = 1): Promise<number> {
+  if (ctx.config.RATE_LIMIT === 'off') return 0;
+  const now = ctx.now();
+  const windowOver = sql`throttles."resetAt" <= ${now}`;
+  const counted = await ctx.db
+    .insertInto('throttles')
+    .values({ key: keyOf(ctx, name), hits, resetAt: after(now, limit.minutes * MINUTE) })
+    .onConflict((conflict) =>
+      conflict.column('key').doUpdateSet({
+        hits: sql`excluded.hits + case when ${windowOver} then 0 else throttles.hits end`,
+        resetAt: sql`case when ${windowOver} then excluded."resetAt" else throttles."resetAt" end`,
+      }),
+    )
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  return counted.hits > limit.max ? Date.parse(counted.resetAt) - Date.parse(now) : 0;
+}
+
+export async function throttle(ctx: Installation, name: string, limit: Limit): Promise<void> {
+  const waitMs = await countHits(ctx, name, limit);
+  if (waitMs > 0) throw tooManyTries(waitMs);
+}
+
+export async function forgetHits(ctx: Installation, name: string): Promise<void> {
+  if (ctx.config.RATE_LIMIT === 'on')
+    await ctx.db.deleteFrom('throttles').where('key', '=', keyOf(ctx, name)).execute();
+}

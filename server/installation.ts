@@ -1,0 +1,68 @@
+import { mkdirSync } from 'node:fs';
+import type { Instant } from '@toyback/core/api/fields';
+import { Refusal } from '@toyback/core/api/refusal';
+import type { Logger } from 'pino';
+import type { Config, Mode } from './config/config';
+import { generatedSecret, keysFrom } from './config/secret';
+import type { Installation } from './context';
+import { type Fact, readFact, settleFact } from './database/facts';
+import { migrate } from './database/migrate';
+import { openDatabase } from './database/open';
+import type { Database } from './database/tables';
+import { openFileStore } from './files/open';
+import { createLog } from './log';
+import { inlineThreads, type Threads } from './threads/threads';
+
+const MODE: Fact<Mode> = 'mode';
+const SANDBOX_SECRET: Fact<string> = 'sandboxSecret';
+
+export interface InstallationOptions {
+  /** The mode of the server that is starting. Commands leave it out, and follow the data. */
+  serving?: Mode;
+  threads?: Threads;
+  log?: Logger;
+  now?: () => Instant;
+}
+
+/** The first server to run on the data fixes its mode, so that a local provider can never mark a real seller Paid. */
+async function modeOf(db: Database, serving: Mode | undefined): Promise<Mode | undefined> {
+  if (!serving) return readFact(db, MODE);
+  const mode = await settleFact(db, MODE, serving);
+  if (mode === serving) return mode;
+  const message = `This data belongs to a ${mode} server, and can't be served as ${serving}. Use another DATA_DIR or DATABASE_URL.`;
+  throw new Refusal(500, { code: 'wrong_mode', message });
+}
+
+async function secretOf(db: Database, config: Config, mode: Mode | undefined): Promise<string> {
+  if (config.SECRET) return config.SECRET;
+  const own = generatedSecret(config.DATA_DIR);
+  // Sandbox servers on one database agree without a setting. A live secret is never stored beside what it protects.
+  return config.DATABASE_URL && mode === 'sandbox' ? settleFact(db, SANDBOX_SECRET, own) : own;
+}
+
+export async function openInstallation(config: Config, options: InstallationOptions = {}): Promise<Installation> {
+  mkdirSync(config.DATA_DIR, { recursive: true, mode: 0o700 });
+  const db = openDatabase(config);
+  try {
+    await migrate(db);
+    const mode = await modeOf(db, options.serving);
+    return {
+      config,
+      sandbox: mode !== 'live',
+      db,
+      files: await openFileStore(config),
+      keys: keysFrom(await secretOf(db, config, mode)),
+      log: options.log ?? createLog(config.LOG_LEVEL ?? 'info'),
+      threads: options.threads ?? inlineThreads,
+      now: options.now ?? (() => new Date().toISOString()),
+    };
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+}
+
+export async function closeInstallation({ threads, db }: Installation): Promise<void> {
+  await threads.close();
+  await db.destroy();
+}

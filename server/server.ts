@@ -1,0 +1,60 @@
+import type { FastifyInstance } from 'fastify';
+import type { Config, Mode } from './config/config';
+import type { Context } from './context';
+import { createHttp } from './http/create-http';
+import { closeInstallation, type InstallationOptions, openInstallation } from './installation';
+import { Worker } from './jobs/worker';
+import { SUBJECTS } from './subjects';
+
+export interface Server {
+  ctx: Context;
+  http: FastifyInstance;
+  /** Where it listens. */
+  url: string;
+  /** Finishes the requests and jobs in flight, then lets go of everything. */
+  stop(): Promise<void>;
+}
+
+export interface ServerOptions extends InstallationOptions {
+  serving: Mode;
+  /** Runs before the first request is taken. */
+  prepare?(ctx: Context): Promise<void>;
+}
+
+/** Listens and answers. Due jobs wait until the caller starts `ctx.worker`. */
+export async function startServer(config: Config, options: ServerOptions): Promise<Server> {
+  const installation = await openInstallation(config, options);
+  const worker = new Worker(
+    () => ctx,
+    SUBJECTS.flatMap((subject) => subject.jobs ?? []),
+  );
+  let url = `http://127.0.0.1:${config.PORT}`;
+  const ctx: Context = {
+    ...installation,
+    subjects: SUBJECTS,
+    worker,
+    onCommit: () => worker.wake(),
+    publicUrl: () => config.PUBLIC_URL ?? url,
+  };
+
+  const cleanUps = [() => closeInstallation(installation)];
+  async function stop(): Promise<void> {
+    for (const cleanUp of cleanUps.splice(0).reverse()) await cleanUp();
+  }
+
+  try {
+    for (const subject of SUBJECTS) {
+      const stopSubject = await subject.start?.(ctx);
+      if (stopSubject) cleanUps.push(stopSubject);
+    }
+    cleanUps.push(() => worker.stop());
+    const http = await createHttp(ctx);
+    cleanUps.push(() => http.close());
+    await options.prepare?.(ctx);
+    url = await http.listen({ host: config.HOST, port: config.PORT });
+    return { ctx, http, url, stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}

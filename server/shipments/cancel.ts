@@ -1,0 +1,36 @@
+import type { Instant } from '@toyback/core/api/fields';
+import { UNSHIPPED } from '@toyback/core/shipments/status';
+import type { Context } from '../context';
+import { type Change, transact } from '../database/transact';
+import type { JobKind } from '../jobs/kind';
+import { voidLabel } from '../labels/requests';
+import { notifySeller } from '../notices/notify';
+import { findShipment } from './find';
+import { passOnFirstShipment } from './first-shipment';
+import { move, updateShipment } from './move';
+import type { ShipmentRow } from './tables';
+
+export const WATCH_SHIP_BY: JobKind = { name: 'shipments.shipBy', title: 'Watching a ship-by date' };
+
+export async function cancel(change: Change, shipment: ShipmentRow, why: 'cancelled' | 'expired'): Promise<void> {
+  const cancelled = await move(change, shipment, why, { remindAt: null });
+  await voidLabel(change, shipment.id);
+  await passOnFirstShipment(change, cancelled);
+  if (why === 'expired') await notifySeller(change, cancelled, 'expired');
+}
+
+/** Reminds the seller of an unused label, and later cancels it. */
+export const watchShipBy = (ctx: Context, shipmentId: string): Promise<Instant | undefined> =>
+  transact(ctx, async (change) => {
+    const shipment = await findShipment(change.db, shipmentId);
+    const { status, shipBy, remindAt } = shipment;
+    if (!UNSHIPPED.includes(status)) return undefined;
+    if (change.now >= shipBy) {
+      await cancel(change, shipment, 'expired');
+      return undefined;
+    }
+    if (remindAt && change.now < remindAt) return remindAt;
+    if (remindAt)
+      await notifySeller(change, await updateShipment(change, shipment, { remindAt: null }), 'shipByReminder');
+    return shipBy;
+  });

@@ -1,0 +1,47 @@
+import { forbidden, notFound } from '@toyback/core/api/refusal';
+import type { FrozenFees } from '@toyback/core/money/totals';
+import type { Database } from '../database/tables';
+import type { Change } from '../database/transact';
+import type { LineRow, ShipmentRow } from './tables';
+
+export async function findShipment(db: Database, id: string): Promise<ShipmentRow> {
+  const shipment = await db.selectFrom('shipments').selectAll().where('id', '=', id).executeTakeFirst();
+  if (!shipment) throw notFound('shipment');
+  return shipment;
+}
+
+/** Another seller's shipment looks like none at all. */
+export async function findOwnShipment(db: Database, id: string, sellerId: string): Promise<ShipmentRow> {
+  const shipment = await findShipment(db, id);
+  if (shipment.sellerId !== sellerId) throw notFound('shipment');
+  return shipment;
+}
+
+/** For a member of staff who is about to act on it. */
+export async function findShipmentToHandle({ db, actorId }: Change, id: string): Promise<ShipmentRow> {
+  const shipment = await findShipment(db, id);
+  if (shipment.sellerId === actorId) {
+    throw forbidden('own_shipment', 'This is your own shipment, so another member of staff must handle it.');
+  }
+  return shipment;
+}
+
+/** The parts of a split line stand together, and unlisted items last. */
+export const linesOf = (db: Database, ...shipmentIds: string[]): Promise<LineRow[]> =>
+  db
+    .selectFrom('shipmentLines')
+    .selectAll()
+    .where('shipmentId', 'in', shipmentIds)
+    .orderBy('declaredLineId', (order) => order.asc().nullsLast())
+    .orderBy('id')
+    .execute();
+
+export const feesOf = (shipment: ShipmentRow): FrozenFees => ({
+  shippingFeeCents: shipment.shippingFeeCents,
+  returnRateCents: shipment.returnRateCents,
+  isFirstShipment: shipment.isFirstShipment === 1,
+});
+
+/** For `where('shipmentId', 'in', …)`. */
+export const shipmentIdsOf = (db: Database, sellerId: string) =>
+  db.selectFrom('shipments').select('id').where('sellerId', '=', sellerId);

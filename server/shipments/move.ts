@@ -1,0 +1,50 @@
+import { conflict, type Refusal } from '@toyback/core/api/refusal';
+import type { Milestone } from '@toyback/core/shipments/shipment';
+import { canMove, MOVES, type Move, STATUS_NAMES } from '@toyback/core/shipments/status';
+import type { Change } from '../database/transact';
+import type { ShipmentRow } from './tables';
+
+type Fields = Partial<Omit<ShipmentRow, 'id' | 'status' | 'statusSince'>>;
+
+export const wrongStatus = ({ status }: ShipmentRow): Refusal =>
+  conflict('wrong_status', `That can't be done now: this shipment's status is "${STATUS_NAMES[status]}".`, { status });
+
+export const updateShipment = ({ db }: Change, { id }: ShipmentRow, fields: Fields): Promise<ShipmentRow> =>
+  db.updateTable('shipments').set(fields).where('id', '=', id).returningAll().executeTakeFirstOrThrow();
+
+export async function addToTimeline(
+  { db, now, actorId }: Change,
+  { id: shipmentId, status }: ShipmentRow,
+  event: Move | Milestone,
+  note: string | null = null,
+): Promise<void> {
+  const position = db
+    .selectFrom('shipmentEvents')
+    .select((eb) => eb.fn.countAll<number>().as('count'))
+    .where('shipmentId', '=', shipmentId);
+  await db
+    .insertInto('shipmentEvents')
+    .values({ shipmentId, position, event, status, at: now, actorId, note })
+    .execute();
+}
+
+/** The one place where a status changes. Returns the row as it now stands. */
+export async function move(
+  change: Change,
+  shipment: ShipmentRow,
+  name: Move,
+  { note, ...fields }: Fields & { note?: string } = {},
+): Promise<ShipmentRow> {
+  const moved =
+    canMove(shipment.status, name) &&
+    (await change.db
+      .updateTable('shipments')
+      .set({ ...fields, status: MOVES[name].to, statusSince: change.now })
+      .where('id', '=', shipment.id)
+      .where('status', '=', shipment.status)
+      .returningAll()
+      .executeTakeFirst());
+  if (!moved) throw wrongStatus(shipment);
+  await addToTimeline(change, moved, name, note);
+  return moved;
+}

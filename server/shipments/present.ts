@@ -1,0 +1,69 @@
+import { returnCostOf, settlementOf } from '@toyback/core/money/totals';
+import { type ShipmentLine, unitsIn } from '@toyback/core/shipments/line';
+import type { Shipment } from '@toyback/core/shipments/shipment';
+import { fromJson } from '../database/columns';
+import type { Database } from '../database/tables';
+import { labelFactsOf } from '../labels/facts';
+import { payoutsOf } from '../payouts/facts';
+import { feesOf, findShipment, linesOf } from './find';
+import type { LineRow, ShipmentRow } from './tables';
+
+/** Staff see a reviewer's drafts. The seller sees marks only once review is complete. */
+export type Audience = 'seller' | 'staff';
+
+const UNMARKED = {
+  lineState: 'pending',
+  revisedCents: null,
+  issueReason: null,
+  issueNote: null,
+  photoIds: '[]',
+} as const;
+
+/** The lines as they were submitted: splits joined again, marks and unlisted items left out. */
+export function asDeclared(lines: LineRow[]): LineRow[] {
+  const declared = new Map<string, LineRow>();
+  for (const line of lines) {
+    const id = line.declaredLineId;
+    if (id) declared.set(id, { ...line, ...UNMARKED, id, qty: unitsIn([line, declared.get(id) ?? { qty: 0 }]) });
+  }
+  return [...declared.values()];
+}
+
+const presentLine = (line: LineRow): ShipmentLine => ({
+  ...line,
+  issuePhotoUrls: fromJson(line.photoIds).map((id) => `/api/photos/${id}`),
+});
+
+/** The route's declaration then leaves out the columns that are not for the caller. */
+export async function presentShipments(db: Database, rows: ShipmentRow[], audience: Audience): Promise<Shipment[]> {
+  if (rows.length === 0) return [];
+  const ids = rows.map((row) => row.id);
+  const [allLines, events, labelFacts, payouts] = await Promise.all([
+    linesOf(db, ...ids),
+    db.selectFrom('shipmentEvents').selectAll().where('shipmentId', 'in', ids).orderBy('position').execute(),
+    labelFactsOf(db, ids),
+    payoutsOf(db, ids),
+  ]);
+  return rows.map((row) => {
+    const stored = allLines.filter((line) => line.shipmentId === row.id);
+    const lines = audience === 'staff' || row.reviewedAt || row.settledAt ? stored : asDeclared(stored);
+    const fees = feesOf(row);
+    const { returnFeeCents, payoutCents } = settlementOf(lines, fees);
+    return {
+      ...row,
+      ...fees,
+      ...labelFacts(row.id, returnCostOf(fees)),
+      lines: lines.map(presentLine),
+      freeShipping: row.subtotalCents > fromJson(row.terms).freeShippingOverCents,
+      returnFeeCents,
+      payoutCents,
+      payout: payouts.get(row.id),
+      timeline: events.filter((event) => event.shipmentId === row.id),
+    };
+  });
+}
+
+export async function presentShipment(db: Database, id: string, audience: Audience): Promise<Shipment> {
+  const [shipment] = await presentShipments(db, [await findShipment(db, id)], audience);
+  return shipment as Shipment;
+}

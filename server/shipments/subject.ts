@@ -1,0 +1,41 @@
+import { Shipment } from '@toyback/core/shipments/shipment';
+import * as v from 'valibot';
+import type { Subject } from '../subject';
+import { WATCH_SHIP_BY, watchShipBy } from './cancel';
+import { shipmentIdsOf } from './find';
+import { presentShipments } from './present';
+import { WATCH_ANSWER_BY, watchAnswerBy } from './revisions';
+import { sellerRoutes, staffRoutes } from './routes';
+
+export const shipments: Subject = {
+  routes(api) {
+    sellerRoutes(api);
+    staffRoutes(api);
+  },
+
+  jobs: [
+    { kind: WATCH_SHIP_BY, run: watchShipBy },
+    { kind: WATCH_ANSWER_BY, run: watchAnswerBy },
+  ],
+
+  async exportPerson({ db }, userId) {
+    const rows = await db.selectFrom('shipments').selectAll().where('sellerId', '=', userId).orderBy('id').execute();
+    return { shipments: v.parse(v.array(Shipment), await presentShipments(db, rows, 'seller')) };
+  },
+
+  /** Amounts, dates and items stay, as tax records. Anything that somebody typed goes. */
+  async erasePerson({ db }, userId) {
+    const own = shipmentIdsOf(db, userId);
+    await db
+      .updateTable('shipmentLines')
+      .set({ issueNote: null, photoIds: '[]' })
+      .where('shipmentId', 'in', own)
+      .execute();
+    await db.updateTable('shipmentEvents').set({ note: null }).where('shipmentId', 'in', own).execute();
+    await db
+      .updateTable('shipments')
+      .set((eb) => ({ idempotencyKey: eb.ref('id') }))
+      .where('sellerId', '=', userId)
+      .execute();
+  },
+};

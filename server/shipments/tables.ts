@@ -1,0 +1,74 @@
+import type { PayoutMethod } from '@toyback/core/accounts/user';
+import type { Instant } from '@toyback/core/api/fields';
+import type { Terms } from '@toyback/core/business/terms';
+import type { Category, Condition } from '@toyback/core/catalog/categories';
+import type { Cents } from '@toyback/core/money/cents';
+import type { IssueReason, LineState } from '@toyback/core/shipments/line';
+import type { TimelineEvent } from '@toyback/core/shipments/shipment';
+import type { Status } from '@toyback/core/shipments/status';
+import type { Generated, Selectable } from 'kysely';
+import type { Flag, Json } from '../database/columns';
+
+export interface ShipmentTables {
+  shipments: {
+    id: string;
+    code: string;
+    sellerId: string;
+    idempotencyKey: string;
+    /** Tells a repeated submit from another cart sent under the same key. */
+    requestDigest: string;
+    status: Status;
+    statusSince: Instant;
+    /** The business's terms at submit. */
+    terms: Json<Terms>;
+    subtotalCents: Cents;
+    shippingFeeCents: Cents;
+    returnRateCents: Cents;
+    /** The estimate at submit, and from `settledAt` on what is owed. */
+    payoutCents: Cents;
+    payoutMethod: PayoutMethod;
+    isFirstShipment: Flag;
+    /** From the seller's scale, where they gave it. */
+    weightOz: number | null;
+    /** Paid for although it never arrived. */
+    lostInTransit: Generated<Flag>;
+    /** Messages from staff that the seller has not opened. */
+    unreadMessages: Generated<number>;
+    createdAt: Instant;
+    shipBy: Instant;
+    /** When to remind the seller of the deadline that is running. Null once that is done. */
+    remindAt: Instant | null;
+    receivedAt: Instant | null;
+    reviewedAt: Instant | null;
+    answerBy: Instant | null;
+    /** When it became Approved or Returned, and its amounts were booked. */
+    settledAt: Instant | null;
+    paidAt: Instant | null;
+    /** Set while rejected items wait to be packed: from the last answer until they leave. */
+    returnDueSince: Instant | null;
+    returnSentAt: Instant | null;
+  };
+  shipmentLines: {
+    id: string;
+    shipmentId: string;
+    /** The submitted line that this is, or was split from. Null for an item that was not on the list. */
+    declaredLineId: string | null;
+    catalogItemId: string;
+    name: string;
+    detail: string;
+    category: Category;
+    condition: Condition;
+    qty: number;
+    offerCents: Cents;
+    /** This and the rest are drafts, hidden from the seller, until the shipment has `reviewedAt`. */
+    lineState: Generated<LineState>;
+    revisedCents: Cents | null;
+    issueReason: IssueReason | null;
+    issueNote: string | null;
+    photoIds: Generated<Json<string[]>>;
+  };
+  shipmentEvents: TimelineEvent & { shipmentId: string; position: number; actorId: string | null };
+}
+
+export type ShipmentRow = Selectable<ShipmentTables['shipments']>;
+export type LineRow = Selectable<ShipmentTables['shipmentLines']>;

@@ -1,0 +1,124 @@
+import type { Logger } from 'pino';
+import { hashPassword } from '../accounts/passwords';
+import { openSession } from '../accounts/sessions';
+import { BUSINESS, businessSettings } from '../business/settings';
+import { catalogRowsById, toCatalogItem } from '../catalog/items';
+import { nextRevision } from '../catalog/revision';
+import { readConfig } from '../config/config';
+import { encrypt } from '../config/secret';
+import { writeFact } from '../database/facts';
+import { newId, randomText } from '../database/ids';
+import { transact } from '../database/transact';
+import { startServer } from '../server';
+import { createClient } from './client';
+import { createPlace } from './place';
+
+export const PASSWORD = 'shelf of mint boxes';
+export const ADDRESS = { line1: '12 Sample Street', city: 'Austin', state: 'TX', zip: '78701' };
+const passwordHash = hashPassword(PASSWORD);
+
+/** Port 9 on this machine, where nothing listens: a live test points the providers that it uses at its fakes. */
+const LIVE_SETTINGS = {
+  PUBLIC_URL: 'https://toyback.example',
+  SECRET: 'a secret for tests, and only for tests',
+  EASYPOST_API_KEY: 'test-key',
+  EASYPOST_WEBHOOK_SECRET: 'test-secret',
+  EASYPOST_URL: 'http://127.0.0.1:9',
+  SMTP_URL: 'smtp://127.0.0.1:9',
+  MAIL_FROM: 'mail@toyback.example',
+};
+
+interface Options {
+  live?: boolean;
+  env?: Record<string, string>;
+  log?: Logger;
+}
+
+/** Its clock stands still until `advance`, and its jobs wait for `work`. */
+export async function createTestServer({ live = false, env = {}, log }: Options = {}) {
+  const place = await createPlace();
+  const serving = live ? 'live' : 'sandbox';
+  const quiet = { PORT: '0', RATE_LIMIT: 'off', LOG_LEVEL: 'error', EXPO_PUSH_URL: 'http://127.0.0.1:9' };
+  const settings = { ...quiet, ...(live && LIVE_SETTINGS), ...place.env, ...env };
+  let clock = Date.parse('2027-03-01T15:00:00Z');
+  const start = () =>
+    startServer(readConfig(settings, serving), { serving, log, now: () => new Date(clock).toISOString() });
+  let running = await start();
+  if (live) await writeFact(running.ctx.db, BUSINESS, await businessSettings(running.ctx.db));
+
+  const client = (token?: string) => createClient(() => running.url, token);
+
+  async function addUser(fields: object) {
+    const { ctx } = running;
+    const id = newId('usr');
+    const email = `${randomText(10)}@example.com`;
+    const row = { id, email, paypalEmail: email, name: 'Test Seller', address: JSON.stringify(ADDRESS), ...fields };
+    const stored = { passwordHash: await passwordHash, payoutMethod: 'paypal', emailConfirmedAt: ctx.now() };
+    const { token } = await transact(ctx, async (change) => {
+      await change.db
+        .insertInto('users')
+        .values({ ...stored, createdAt: ctx.now(), ...row })
+        .execute();
+      return openSession(ctx, change, id);
+    });
+    return { ...client(token), id, email: row.email };
+  }
+
+  return {
+    settings,
+    get ctx() {
+      return running.ctx;
+    },
+    get url() {
+      return running.url;
+    },
+    get http() {
+      return running.http;
+    },
+    guest: client(),
+    client,
+    /** Signed in, with an address and a PayPal email. `fields` are columns of `users`. */
+    addSeller: (fields = {}) => addUser(fields),
+    addStaff: (fields = {}) =>
+      addUser({
+        role: 'staff',
+        name: 'Test Staff',
+        ...(live && { authenticatorStep: 0, authenticatorSecret: encrypt(running.ctx.keys, 'JBSWY3DPEHPK3PXP') }),
+        ...fields,
+      }),
+    /** `fields` are columns of `catalog`. Returns the CatalogItem. */
+    async addItem(fields = {}) {
+      const id = newId('itm');
+      await transact(running.ctx, async ({ db, now }) => {
+        const blank = { brand: 'Test', series: '', number: '', barcodes: '', imageUrl: '', active: 1, updatedAt: now };
+        const usual = { id, sku: id, name: 'Space Ranger', category: 'vinylFigure', offerSealed: 2500 };
+        await db
+          .insertInto('catalog')
+          .values({ ...blank, ...usual, revision: await nextRevision(db), ...fields })
+          .execute();
+      });
+      return toCatalogItem((await catalogRowsById(running.ctx.db, [id])).get(id));
+    },
+    /** Runs every job that is due. */
+    work: () => running.ctx.worker.drain(),
+    /** Moves the clock, then runs what has come due. */
+    async advance(milliseconds: number) {
+      clock += milliseconds;
+      await running.ctx.worker.drain();
+    },
+    /** Moves the clock and nothing else, as downtime does. */
+    skip(milliseconds: number) {
+      clock += milliseconds;
+    },
+    async restart() {
+      await running.stop();
+      running = await start();
+    },
+    async close() {
+      await running.stop();
+      await place.remove();
+    },
+  };
+}
+
+export type TestServer = Awaited<ReturnType<typeof createTestServer>>;

@@ -1,0 +1,28 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import pg from 'pg';
+import { randomText } from '../database/ids';
+
+async function administer(url: string, statement: string) {
+  const client = new pg.Client(url);
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+}
+
+/** Settings for an empty installation: SQLite, or a schema of its own where TEST_DATABASE_URL names a PostgreSQL. */
+export async function createPlace(postgresUrl = process.env.TEST_DATABASE_URL) {
+  const env: Record<string, string> = { DATA_DIR: mkdtempSync(join(tmpdir(), 'toyback-')) };
+  const schema = `test_${randomText(12)}`;
+  if (postgresUrl) {
+    await administer(postgresUrl, `create schema ${schema}`);
+    env.DATABASE_URL = `${postgresUrl}?options=-c%20search_path%3D${schema}`;
+  }
+  return {
+    env,
+    async remove() {
+      rmSync(env.DATA_DIR, { recursive: true, force: true });
+      if (postgresUrl) await administer(postgresUrl, `drop schema ${schema} cascade`);
+    },
+  };
+}
