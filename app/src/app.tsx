@@ -12,6 +12,7 @@ import { SessionKeeper } from './session/session-keeper';
 import { ConfirmHost } from './ui/confirm';
 import { ErrorBoundary } from './ui/error-boundary';
 import { loadFonts } from './ui/fonts';
+import { OverlayOutlet, Overlays } from './ui/overlays';
 import { useTheme } from './ui/theme';
 import { ToastHost } from './ui/toast';
 
@@ -24,15 +25,23 @@ async function start(): Promise<void> {
 
 const started = start();
 
+const OVERLAYS = (
+  <>
+    <ToastHost />
+    <ConfirmHost />
+  </>
+);
+
 function Started(): ReactElement {
   use(started);
   return (
     <QueryClientProvider client={queryClient}>
       <SessionKeeper />
       <SandboxStrip />
-      <Navigator />
-      <ToastHost />
-      <ConfirmHost />
+      <Overlays value={OVERLAYS}>
+        <Navigator />
+        <OverlayOutlet />
+      </Overlays>
     </QueryClientProvider>
   );
 }

@@ -4,8 +4,8 @@ export const OFFLINE = "You're offline";
 
 /** No answer came, so the server may or may not have acted on the request. */
 export class NetworkError extends Error {
-  constructor(cause?: unknown) {
-    super("We couldn't reach the server. Check your connection and try again.", { cause });
+  constructor(cause?: unknown, message = "We couldn't reach the server. Check your connection and try again.") {
+    super(message, { cause });
     this.name = 'NetworkError';
   }
 }

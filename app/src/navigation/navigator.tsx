@@ -9,6 +9,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
+import { useOnline } from '../api/online';
 import { currentUser } from '../session/session';
 import { useWide } from '../ui/layout';
 import { useTheme } from '../ui/theme';
@@ -70,11 +71,13 @@ function BesideRail({ focused = '', children }: { focused?: string; children: Re
 
 export function Navigator(): ReactElement {
   const { colors, dark } = useTheme();
+  const online = useOnline();
 
   useEffect(() => {
+    if (!online) return;
     const timer = setTimeout(() => prefetchScreens(SCREENS), PREFETCH_AFTER_MS);
     return () => clearTimeout(timer);
-  }, []);
+  }, [online]);
 
   return (
     <ScreenTable value={SCREENS}>

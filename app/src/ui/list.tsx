@@ -1,7 +1,8 @@
-import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
+import type { LegendListProps, LegendListRef } from '@legendapp/list/react-native';
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, type Ref, useRef } from 'react';
 import { View } from 'react-native';
+import { LegendList } from './list-engine';
 import { HIDES_UNFOCUSED_SCREENS } from './unfocused';
 
 type ListProps<Item> = LegendListProps<Item> & { ref?: Ref<LegendListRef> };

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { KeyboardRoom } from './keyboard-room';
 import { Inline, Stack, useWide } from './layout';
+import { OverlayOutlet } from './overlays';
 import { Scroller } from './scroller';
 import { Text } from './text';
 import { FLOATING, GUTTER, makeStyles, radius, space } from './theme';
@@ -79,6 +80,7 @@ export function Sheet({
           </View>
         </View>
       </KeyboardRoom>
+      <OverlayOutlet />
     </Modal>
   );
 }
