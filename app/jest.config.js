@@ -1,14 +1,16 @@
 /** These ship only as ES modules, which Jest can't load untransformed. */
 const ES_MODULES = ['@toyback', 'jotai', 'lucide-react-native', '@legendapp'];
+const SCRIPTS = '\\.[jt]sx?$';
 
 function project(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const [packagesLeftAlone, ...otherIgnored] = preset.transformIgnorePatterns;
+  const babel = ['babel-jest', { ...preset.transform[SCRIPTS][1], presets: ['babel-preset-expo'] }];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/src/**/*.native.test.{ts,tsx}'],
-    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: { [SCRIPTS]: babel, '\\.mjs$': babel },
     transformIgnorePatterns: [packagesLeftAlone.replace('(?!(', `(?!(${ES_MODULES.join('|')}|`), ...otherIgnored],
     setupFiles: ['<rootDir>/src/testing/native-modules.ts'],
   };

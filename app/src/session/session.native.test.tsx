@@ -1,0 +1,105 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getMe } from '@toyback/core/accounts/routes';
+import * as SecureStore from 'expo-secure-store';
+import { call } from '../api/client';
+import { NetworkError } from '../api/errors';
+import { queryClient } from '../api/query-client';
+import { answerWith, json, userNamed } from '../testing/fake-server';
+import { currentUser, endSession, onSessionEnd, restoreSession, startSession } from './session';
+import { signInWith, signOutHere } from './sign-in';
+
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map();
+  return {
+    keychain,
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'this device only',
+    getItemAsync: async (key) => keychain.get(key)?.value ?? null,
+    setItemAsync: async (key, value, options) => void keychain.set(key, { value, ...options }),
+    deleteItemAsync: async (key) => void keychain.delete(key),
+  };
+});
+
+const ada = userNamed('ada');
+const offline = () => Promise.reject(new TypeError('Network request failed'));
+const plainStorage = async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+const cache = (queryKey, data, persist) => queryClient.fetchQuery({ queryKey, queryFn: () => data, meta: { persist } });
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => endSession('signedOut'));
+
+test('the token goes to the keychain, for this device only, and never to plain storage', async () => {
+  answerWith(() => json(ada));
+  await signInWith('secret-token');
+
+  expect([...SecureStore.keychain.values()]).toEqual([
+    { value: 'secret-token', keychainAccessible: 'this device only' },
+  ]);
+  expect(await plainStorage()).toContain(ada.email);
+  expect(await plainStorage()).not.toContain('secret-token');
+});
+
+test('a restart with no signal finds the user, and a failed call signs nobody out', async () => {
+  await SecureStore.setItemAsync('toyback.token', 'kept');
+  await AsyncStorage.setItem('toyback.user', JSON.stringify(ada));
+  const fetch = answerWith(offline);
+  await restoreSession();
+
+  await expect(call(getMe)).rejects.toBeInstanceOf(NetworkError);
+  expect(fetch.mock.calls[0][1].headers.authorization).toBe('Bearer kept');
+  expect(currentUser()).toEqual(ada);
+});
+
+test('a token left in the keychain by an earlier install is not used', async () => {
+  await SecureStore.setItemAsync('toyback.token', 'left over');
+  const fetch = answerWith(() => json({}));
+  await restoreSession();
+  await call(getMe);
+
+  expect(currentUser()).toBeNull();
+  expect(fetch.mock.calls[0][1].headers).toEqual({});
+});
+
+test('only `signed_out` ends the session', async () => {
+  await startSession('token', ada);
+  answerWith(() => json({ code: 'wrong_password', message: 'No.' }, 401));
+  await expect(call(getMe)).rejects.toMatchObject({ code: 'wrong_password' });
+  expect(currentUser()).toEqual(ada);
+
+  answerWith(() => json({ code: 'signed_out', message: 'Sign in again.' }, 401));
+  await expect(call(getMe)).rejects.toMatchObject({ code: 'signed_out' });
+  expect(currentUser()).toBeNull();
+  expect(SecureStore.keychain.size).toBe(0);
+});
+
+test("a late refusal of an earlier session's request leaves the present one alone", async () => {
+  await startSession('old', ada);
+  answerWith(async () => {
+    await startSession('new', userNamed('ben'));
+    return json({ code: 'signed_out', message: 'Sign in again.' }, 401);
+  });
+  await expect(call(getMe)).rejects.toMatchObject({ code: 'signed_out' });
+
+  expect(currentUser().name).toBe('ben');
+});
+
+test('signing out with no signal erases the account from the device, though a listener fails', async () => {
+  await startSession('token', ada);
+  await cache(['shipments'], "ada's box", true);
+  await cache(['search'], 'not for keeping', false);
+  await jest.advanceTimersByTimeAsync(3_000);
+  expect(await plainStorage()).toContain("ada's box");
+  expect(await plainStorage()).not.toContain('not for keeping');
+
+  const listener = jest.fn(() => Promise.reject(new Error('Disk full')));
+  const stopListening = onSessionEnd(listener);
+  await cache(['shipment'], "ada's last box", true);
+  answerWith(offline);
+  await signOutHere();
+  await jest.advanceTimersByTimeAsync(3_000);
+  stopListening();
+
+  expect(listener).toHaveBeenCalledWith({ userId: ada.id, reason: 'signedOut' });
+  expect(SecureStore.keychain.size).toBe(0);
+  expect(await plainStorage()).not.toContain('ada');
+  expect(queryClient.getQueryCache().getAll()).toEqual([]);
+});
