@@ -4,6 +4,7 @@ import type { Context } from './context';
 import { createHttp } from './http/create-http';
 import { closeInstallation, type InstallationOptions, openInstallation } from './installation';
 import { Worker } from './jobs/worker';
+import { LiveCatalog } from './search/live-catalog';
 import { SUBJECTS } from './subjects';
 
 export interface Server {
@@ -33,6 +34,7 @@ export async function startServer(config: Config, options: ServerOptions): Promi
     ...installation,
     subjects: SUBJECTS,
     worker,
+    catalog: new LiveCatalog(installation.db),
     onCommit: () => worker.wake(),
     publicUrl: () => config.PUBLIC_URL ?? url,
   };

@@ -1,1 +1,6 @@
-export type SearchTables = Record<never, never>;
+import type { MissKind } from '@toyback/core/search/staff-routes';
+
+export interface SearchTables {
+  /** Searches and barcodes that found nothing. Only the day is kept, so that no row can be tied to a visit. */
+  misses: { id: string; kind: MissKind; text: string; count: number; lastDay: string };
+}

@@ -97,6 +97,7 @@ export async function createTestServer({ live = false, env = {}, log }: Options 
           .values({ ...blank, ...usual, revision: await nextRevision(db), ...fields })
           .execute();
       });
+      await running.ctx.catalog.refresh();
       return toCatalogItem((await catalogRowsById(running.ctx.db, [id])).get(id));
     },
     /** Runs every job that is due. */

@@ -27,7 +27,7 @@ export const COST = {
   series: 50,
   brand: 45,
   year: 75,
-  category: 70,
+  category: 60,
   outOfOrder: 30,
   wordUsedTwice: 130,
 

@@ -8,6 +8,7 @@ import { Ranker } from './ranker';
 import { Reader, type Reading } from './readings';
 import type { Shelf } from './shelf';
 import type { Shortlist } from './shortlist';
+import { CATEGORY_TERMS } from './tokens';
 import type { WordIndex } from './word-index';
 
 /** Worse than a short name with one typo would be. */
@@ -36,7 +37,8 @@ export class Finder {
   }
 
   meaningsOf(text: string): string[] {
-    return this.phrasebook.meaningsOf(nicknameKey(text)).map((words) => words.join(' '));
+    const meanings = this.phrasebook.meaningsOf(nicknameKey(text)).map((words) => words.join(' '));
+    return meanings.filter((meaning) => !Object.values(CATEGORY_TERMS).includes(meaning));
   }
 
   /** Takes the words at face value; failing that, doubts each; failing that, lets one go. */

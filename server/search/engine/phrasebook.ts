@@ -20,29 +20,37 @@ const CATEGORY_WORDS: Record<Category, string[]> = {
 /** Spaces don't count, so that "ps 2" is "ps2". */
 export const nicknameKey = (text: string): string => typedWords(text).join('');
 
+const SHORTEST_BEGINNING = 2;
+
 /** What typed words may stand for: the staff's nicknames, and the words for each category. */
 export class Phrasebook {
-  private readonly meanings = new Map<string, string[][]>();
-  private readonly categories = new Map<string, string[][]>();
+  private readonly whole = new Map<string, string[][]>();
+  private readonly begun = new Map<string, string[][]>();
 
   constructor(nicknames: NewNickname[]) {
-    for (const { nickname, meaning } of nicknames) add(this.meanings, nickname, typedWords(meaning));
+    for (const { nickname, meaning } of nicknames) this.add(nickname, typedWords(meaning));
     for (const category of CATEGORIES) {
       for (const word of CATEGORY_WORDS[category].flatMap((one) => [one, `${one}s`]))
-        add(this.categories, word, [CATEGORY_TERMS[category]]);
+        this.add(word, [CATEGORY_TERMS[category]]);
     }
   }
 
   meaningsOf(key: string): string[][] {
-    return this.meanings.get(key) ?? [];
+    return this.whole.get(key) ?? [];
   }
 
-  categoriesOf(key: string): string[][] {
-    return this.categories.get(key) ?? [];
+  /** The meanings of the longer keys that begin with this one. */
+  meaningsBegunBy(key: string): string[][] {
+    return this.begun.get(key) ?? [];
   }
-}
 
-function add(book: Map<string, string[][]>, text: string, meaning: string[]): void {
-  const key = nicknameKey(text);
-  book.set(key, [...(book.get(key) ?? []), meaning]);
+  private add(text: string, meaning: string[]): void {
+    const key = nicknameKey(text);
+    for (let length = Math.min(SHORTEST_BEGINNING, key.length); length <= key.length; length++) {
+      const book = length === key.length ? this.whole : this.begun;
+      const meanings = book.get(key.slice(0, length)) ?? [];
+      if (!meanings.some((other) => other.join() === meaning.join()))
+        book.set(key.slice(0, length), [...meanings, meaning]);
+    }
+  }
 }

@@ -45,7 +45,8 @@ export class Reader {
         this.from = from;
         this.to = to;
         const isOpen = typing && to === words.length;
-        this.readNicknames(joined);
+        this.readMeanings(this.phrasebook.meaningsOf(joined), COST.nickname);
+        if (isOpen && doubtful) this.readMeanings(this.phrasebook.meaningsBegunBy(joined), COST.unfinishedMidway);
         if (to === from + 1) this.readWord(joined, isOpen, doubtful);
         else if (!isDigits(joined)) this.readJoined(joined, isOpen, doubtful);
       }
@@ -96,10 +97,12 @@ export class Reader {
     }
   }
 
-  private readNicknames(key: string): void {
-    const termsOf = (words: string[]): Phrase => words.map((word) => this.vocabulary.termOf(word));
-    for (const meaning of this.phrasebook.meaningsOf(key)) this.addPhrase(termsOf(meaning), COST.nickname);
-    for (const category of this.phrasebook.categoriesOf(key)) this.addPhrase(termsOf(category), 0);
+  private readMeanings(meanings: string[][], cost: number): void {
+    for (const words of meanings)
+      this.addPhrase(
+        words.map((word) => this.vocabulary.termOf(word)),
+        cost,
+      );
   }
 
   /** Completions of one cost share a reading: a single letter has thousands. */

@@ -1,0 +1,53 @@
+import { MAX_RESULTS } from '@toyback/core/search/routes';
+import {
+  addNickname,
+  changeNickname,
+  dismissMiss,
+  listMisses,
+  listNicknames,
+  type Nickname,
+  removeNickname,
+  searchWholeCatalog,
+} from '@toyback/core/search/staff-routes';
+import { toCatalogItem } from '../catalog/items';
+import type { Context } from '../context';
+import type { Database } from '../database/tables';
+import { transact } from '../database/transact';
+import type { Api } from '../http/api';
+import { commonestMisses, saveMisses } from './misses';
+import { deleteNickname, saveNickname, storedNicknames } from './nicknames';
+
+async function editNicknames(ctx: Context, edit: (db: Database) => Promise<void>): Promise<{ nicknames: Nickname[] }> {
+  await transact(ctx, ({ db }) => edit(db));
+  await ctx.catalog.refresh();
+  return { nicknames: await storedNicknames(ctx.db) };
+}
+
+export function staffSearchRoutes(api: Api): void {
+  api.handle(searchWholeCatalog, async ({ ctx, query: { q, category } }) => {
+    const sku = q.replaceAll('\0', '').trim();
+    const rows = await ctx.db
+      .selectFrom('catalog')
+      .selectAll()
+      .where('sku', 'in', [sku, sku.toUpperCase()])
+      .where('removed', '=', 0)
+      .execute();
+    const byWords = ctx.catalog
+      .search(q, { category, inactive: true })
+      .filter(({ id }) => !rows.some((row) => row.id === id));
+    return { items: [...rows.map(toCatalogItem), ...byWords].slice(0, MAX_RESULTS) };
+  });
+
+  api.handle(listNicknames, async ({ ctx }) => ({ nicknames: await storedNicknames(ctx.db) }));
+  api.handle(addNickname, ({ ctx, body }) => editNicknames(ctx, (db) => saveNickname(db, body)));
+  api.handle(changeNickname, ({ ctx, body, params }) => editNicknames(ctx, (db) => saveNickname(db, body, params.id)));
+  api.handle(removeNickname, ({ ctx, params }) => editNicknames(ctx, (db) => deleteNickname(db, params.id)));
+
+  api.handle(listMisses, async ({ ctx, query }) => {
+    await saveMisses(ctx, 0);
+    return { misses: await commonestMisses(ctx, query.kind) };
+  });
+  api.handle(dismissMiss, ({ ctx, params }) =>
+    transact(ctx, ({ db }) => db.deleteFrom('misses').where('id', '=', params.id).execute()),
+  );
+}
