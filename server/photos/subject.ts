@@ -1,3 +1,37 @@
+import { notFound } from '@toyback/core/api/refusal';
+import { getPhoto, uploadPhoto } from '@toyback/core/photos/routes';
+import type { Database } from '../database/tables';
+import { shipmentIdsOf } from '../shipments/find';
 import type { Subject } from '../subject';
+import { erasePhotos, photoKey, storePhoto, sweepPhoto } from './store';
 
-export const photos: Subject = {};
+async function isShownTo(db: Database, sellerId: string, photoId: string): Promise<boolean> {
+  const use = await db
+    .selectFrom('photoUses')
+    .innerJoin('shipments', 'shipments.id', 'photoUses.holderId')
+    .select('photoId')
+    .where((eb) => eb.and({ photoId, sellerId }))
+    .where('reviewedAt', 'is not', null)
+    .executeTakeFirst();
+  return use !== undefined;
+}
+
+export const photos: Subject = {
+  routes(api) {
+    api.handle(uploadPhoto, async ({ ctx, file }) => ({ id: await storePhoto(ctx, file.bytes) }));
+
+    api.handle(getPhoto, async ({ ctx: { db, files }, user, params: { id } }) => {
+      const stored = await db.selectFrom('photos').select('id').where('id', '=', id).executeTakeFirst();
+      const allowed = stored && (user.role === 'staff' || (await isShownTo(db, user.id, id)));
+      const content = allowed && (await files.get(photoKey(id)));
+      if (!content) throw notFound('photo');
+      return { content, filename: `${id}.jpg` };
+    });
+  },
+
+  jobs: [sweepPhoto],
+
+  async erasePerson(change, userId) {
+    for (const { id } of await shipmentIdsOf(change.db, userId).execute()) await erasePhotos(change, id);
+  },
+};

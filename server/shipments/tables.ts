@@ -60,6 +60,8 @@ export interface ShipmentTables {
     condition: Condition;
     qty: number;
     offerCents: Cents;
+    /** Units that the reviewer has seen. */
+    ticks: Generated<number>;
     /** This and the rest are drafts, hidden from the seller, until the shipment has `reviewedAt`. */
     lineState: Generated<LineState>;
     revisedCents: Cents | null;

@@ -49,6 +49,7 @@ export const createShipments = (db: Database): Promise<void> =>
       condition text not null,
       qty integer not null check (qty > 0),
       "offerCents" integer not null,
+      ticks integer not null default 0,
       "lineState" text not null default 'pending',
       "revisedCents" integer,
       "issueReason" text,

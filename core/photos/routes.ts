@@ -1,0 +1,24 @@
+import * as v from 'valibot';
+import { route } from '../api/route';
+
+export const MAX_PHOTO_BYTES = 25 * 2 ** 20;
+
+/** The longer side of a stored photo: enough to show a hairline scratch on a card. */
+export const PHOTO_SIDE = 2560;
+
+export const uploadPhoto = route({
+  method: 'POST',
+  path: '/api/staff/photos',
+  access: 'staff',
+  summary: 'Store a photo for an issue or a stray parcel. One that nothing uses is deleted after a day',
+  upload: { maxBytes: MAX_PHOTO_BYTES },
+  answer: v.object({ id: v.string() }),
+});
+
+export const getPhoto = route({
+  method: 'GET',
+  path: '/api/photos/:id',
+  access: 'user',
+  summary: 'Get a photo of an issue on one of your shipments',
+  download: 'image/jpeg',
+});

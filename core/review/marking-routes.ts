@@ -1,0 +1,54 @@
+import * as v from 'valibot';
+import { Id } from '../api/fields';
+import { route } from '../api/route';
+import { Condition } from '../catalog/categories';
+import { staffAction } from '../shipments/routes';
+import { Issue, Mark, Units } from './mark';
+
+export const markLine = route({
+  ...staffAction,
+  method: 'PUT',
+  path: '/api/staff/shipments/:id/lines/:lineId',
+  summary: 'Mark a line OK, or record an issue with some or all of it. The first mark claims the box',
+  body: Mark,
+});
+
+export const unmarkLine = route({
+  ...staffAction,
+  path: '/api/staff/shipments/:id/lines/:lineId/undo',
+  summary: "Undo a line's mark and ticks, or remove an item that was added",
+});
+
+export const tickLine = route({
+  ...staffAction,
+  method: 'PUT',
+  path: '/api/staff/shipments/:id/lines/:lineId/ticks',
+  summary: 'Record how many units of a line have been scanned in all. With the last, the line is OK',
+  body: v.object({ ticks: Units }),
+});
+
+export const addUnlistedItem = route({
+  ...staffAction,
+  path: '/api/staff/shipments/:id/lines',
+  summary: 'Add an item that was in the box but not on the list. The same `Idempotency-Key` adds it once',
+  idempotent: true,
+  body: v.object({ ...v.omit(Issue, ['reason']).entries, catalogItemId: Id, condition: Condition }),
+});
+
+export const markRestOk = route({
+  ...staffAction,
+  path: '/api/staff/shipments/:id/rest-ok',
+  summary: 'Mark every unmarked line OK',
+});
+
+export const completeBox = route({
+  ...staffAction,
+  path: '/api/staff/shipments/:id/complete',
+  summary: 'Complete the review: the shipment is approved, or its revised offers go to the seller',
+});
+
+export const takeOverBox = route({
+  ...staffAction,
+  path: '/api/staff/shipments/:id/take-over',
+  summary: 'Take a box over from its reviewer, with their marks',
+});

@@ -1,0 +1,36 @@
+import { invalidField } from '@toyback/core/api/refusal';
+import { PHOTO_SIDE } from '@toyback/core/photos/routes';
+import pLimit from 'p-limit';
+
+const FORMATS = ['jpeg', 'png', 'webp'];
+const MAX_MEGAPIXELS = 64;
+
+/** sharp works on Node's four background threads, which files and passwords need too. */
+const oneAtATime = pLimit(1);
+
+function notAPhoto(): never {
+  throw invalidField('file', "That file isn't a photo that we can read. Use a JPEG, PNG or WebP.", 'not_a_photo');
+}
+
+/** An upright sRGB JPEG of at most `side` pixels each way, with no location or other metadata. */
+export const cleanPhoto = (bytes: Uint8Array, side = PHOTO_SIDE): Promise<Buffer> =>
+  oneAtATime(async () => {
+    const { default: sharp } = await import('sharp');
+    sharp.cache(false);
+    if (bytes.length === 0) notAPhoto();
+    const photo = sharp(bytes, { limitInputPixels: false, autoOrient: true, failOn: 'error' });
+    const { format, width, height } = await photo.metadata().catch(notAPhoto);
+    if (!FORMATS.includes(format)) notAPhoto();
+    if (width * height > MAX_MEGAPIXELS * 2 ** 20) {
+      throw invalidField('file', `A photo can have at most ${MAX_MEGAPIXELS} megapixels.`, 'photo_too_large');
+    }
+    return (
+      photo
+        .resize(side, side, { fit: 'inside', withoutEnlargement: true })
+        .flatten({ background: 'white' })
+        // Full colour resolution keeps a thin scuff on printed card from blurring away.
+        .jpeg({ quality: 85, chromaSubsampling: '4:4:4' })
+        .toBuffer()
+        .catch(notAPhoto)
+    );
+  });

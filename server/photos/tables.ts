@@ -1,0 +1,7 @@
+import type { Instant } from '@toyback/core/api/fields';
+
+export interface PhotoTables {
+  photos: { id: string; createdAt: Instant };
+  /** The holder is a shipment or a stray parcel. */
+  photoUses: { holderId: string; photoId: string };
+}
