@@ -5,6 +5,8 @@ import type { Keys } from './config/secret';
 import type { Database } from './database/tables';
 import type { FileStore } from './files/store';
 import type { Worker } from './jobs/worker';
+import type { Mailer } from './notices/mailer';
+import type { PayoutProvider } from './payouts/provider';
 import type { LiveCatalog } from './search/live-catalog';
 import type { Subject } from './subject';
 import type { Threads } from './threads/threads';
@@ -34,6 +36,8 @@ export interface Installation {
 export interface Context extends Installation {
   subjects: Subject[];
   worker: Worker;
+  mailer: Mailer;
+  payoutProvider: PayoutProvider | undefined;
   /** The catalog in memory, for finding. Await its `refresh` after changing an item. */
   catalog: LiveCatalog;
   /** The address for links that leave the server, with no final slash. */

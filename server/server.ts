@@ -4,6 +4,8 @@ import type { Context } from './context';
 import { createHttp } from './http/create-http';
 import { closeInstallation, type InstallationOptions, openInstallation } from './installation';
 import { Worker } from './jobs/worker';
+import { mailerFor } from './notices/mailer';
+import { openPayoutProvider } from './payouts/open-provider';
 import { LiveCatalog } from './search/live-catalog';
 import { SUBJECTS } from './subjects';
 
@@ -34,6 +36,8 @@ export async function startServer(config: Config, options: ServerOptions): Promi
     ...installation,
     subjects: SUBJECTS,
     worker,
+    mailer: mailerFor(installation),
+    payoutProvider: openPayoutProvider(installation),
     catalog: new LiveCatalog(installation.db),
     onCommit: () => worker.wake(),
     publicUrl: () => config.PUBLIC_URL ?? url,

@@ -2,6 +2,10 @@ import * as v from 'valibot';
 import { PayoutMethod } from '../accounts/user';
 import { Instant } from '../api/fields';
 import { Cents } from '../money/cents';
+import { Destination } from './destination';
+
+export const WaitingFor = v.picklist(['release', 'checkToBeMailed', 'sellerToClaim', 'staff']);
+export type WaitingFor = v.InferOutput<typeof WaitingFor>;
 
 export const Payout = v.object({
   id: v.string(),
@@ -12,7 +16,11 @@ export const Payout = v.object({
   providerRef: v.nullable(v.string()),
   state: v.picklist(['queued', 'sent', 'failed']),
   /** What a queued payout waits for, where it is not simply on its way. */
-  waitingFor: v.nullable(v.picklist(['release', 'checkToBeMailed', 'sellerToClaim', 'staff'])),
+  waitingFor: v.nullable(WaitingFor),
+  /** Where the latest attempt goes. Null once the account is deleted. */
+  destination: v.nullable(Destination),
+  /** The seller asked us to take back an unclaimed payment and send it elsewhere. */
+  redirecting: v.boolean(),
   /** Why it failed, in words for the seller. */
   failure: v.nullable(v.string()),
   issuedAt: v.nullable(Instant),

@@ -7,6 +7,7 @@ import type { Installation } from '../context';
 import { toJson } from '../database/columns';
 import { transact } from '../database/transact';
 import { notifyAccount } from '../notices/notify';
+import { readdressPayouts } from '../payouts/queue';
 import { checkMethodOffered, checkStateServed } from './destination';
 import { confirmPassword, passwordRequired } from './passwords';
 import type { UserRow } from './tables';
@@ -34,6 +35,8 @@ export async function editProfile(ctx: Installation, caller: UserRow, edits: Edi
     if (!(await hasShipments(change.db, user.id))) return updateUser(change.db, user.id, fields);
     if (password === undefined) throw passwordRequired();
     await notifyAccount(change, user.id, 'payoutDetailsChanged');
-    return updateUser(change.db, user.id, { ...fields, destinationChangedAt: change.now });
+    const updated = await updateUser(change.db, user.id, { ...fields, destinationChangedAt: change.now });
+    await readdressPayouts(change, updated);
+    return updated;
   });
 }

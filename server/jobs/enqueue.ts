@@ -21,3 +21,12 @@ export async function enqueue(
     )
     .execute();
 }
+
+/** Makes every waiting job of a kind due now. */
+export async function hasten({ db, now }: Pick<Change, 'db' | 'now'>, kind: Pick<JobKind, 'name'>): Promise<void> {
+  await db
+    .updateTable('jobs')
+    .set({ dueAt: now, generation: sql`generation + 1` })
+    .where('kind', '=', kind.name)
+    .execute();
+}

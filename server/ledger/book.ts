@@ -11,6 +11,14 @@ const ENTRIES = {
   writeOff: ['writeOffs', 'owedToSellers'],
   postage: ['postage', 'carrierAccount'],
   postageRefund: ['carrierAccount', 'postage'],
+  paypalPayout: ['owedToSellers', 'paypal'],
+  paypalReversal: ['paypal', 'owedToSellers'],
+  checkPayout: ['owedToSellers', 'bank'],
+  checkReversal: ['bank', 'owedToSellers'],
+  providerFee: ['providerFees', 'paypal'],
+  overpayment: ['overpaid', 'paypal'],
+  overpaymentRecovered: ['paypal', 'overpaid'],
+  overpaymentLost: ['writeOffs', 'overpaid'],
 } as const;
 export type EntryKind = keyof typeof ENTRIES;
 

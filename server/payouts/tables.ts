@@ -1,6 +1,45 @@
+import type { PayoutMethod } from '@toyback/core/accounts/user';
 import type { Instant } from '@toyback/core/api/fields';
+import type { Cents } from '@toyback/core/money/cents';
+import type { Attempt } from '@toyback/core/payouts/attempt';
+import type { Destination } from '@toyback/core/payouts/destination';
+import type { HoldReason } from '@toyback/core/payouts/holds';
 import type { Payout } from '@toyback/core/payouts/payout';
+import type { Generated, Selectable } from 'kysely';
+import type { Json } from '../database/columns';
+import type { ReportedState } from './provider';
+
+/** Where staff find a payout that waits for somebody. */
+export type PayoutQueue = 'checks' | 'held' | 'unclaimed' | 'failed' | 'staff';
 
 export interface PayoutTables {
-  payouts: Payout & { createdAt: Instant };
+  /** One for each shipment that is owed something. All but its amount is a summary of its attempts. */
+  payouts: Omit<Payout, 'destination' | 'redirecting'> & {
+    /** The live attempt, or else the last. */
+    attemptId: string | null;
+    queue: PayoutQueue | null;
+    queuedSince: Instant | null;
+    createdAt: Instant;
+  };
+  /** The id is the shipment's and the attempt's number: the key by which a provider knows a repeat. */
+  payoutAttempts: Omit<Attempt, 'destination' | 'holdReasons'> & {
+    destination: Json<Destination> | null;
+    holdReasons: Json<HoldReason[]>;
+    releasedBy: string | null;
+    /** Calls that may have reached the provider, and were not definitely refused. */
+    sends: Generated<number>;
+    /** When the first of those was made, or the check was printed. */
+    sentAt: Instant | null;
+    /** What the provider last said. Only news is acted on, so that a decision by staff stands. */
+    reported: ReportedState | null;
+    /** How the seller wants to be paid once this unclaimed payment is back. */
+    redirectTo: PayoutMethod | null;
+    feeCents: Generated<Cents>;
+    /** Why it failed, in words for the seller. */
+    failure: string | null;
+  };
+  /** The sandbox provider's own records. */
+  localPayouts: { key: string; amountCents: Cents; state: ReportedState };
 }
+
+export type AttemptRow = Selectable<PayoutTables['payoutAttempts']>;

@@ -1,0 +1,49 @@
+import * as v from 'valibot';
+import { PayoutMethod } from '../accounts/user';
+import { Instant } from '../api/fields';
+import { Cents } from '../money/cents';
+import { Destination } from './destination';
+import { HoldReason } from './holds';
+
+export const ATTEMPT_STATE_NAMES = {
+  held: 'Waiting for release',
+  ready: 'Not sent yet',
+  unanswered: 'Sent, no answer yet',
+  pending: 'With PayPal',
+  unclaimed: 'Unclaimed',
+  printed: 'Printed, not mailed',
+  undecided: 'Needs a decision',
+  paid: 'Paid',
+  /** It was closed as unpaid, another attempt left, and then the provider paid it after all. */
+  surplus: 'Paid on top of another',
+  closed: 'Closed',
+};
+export type AttemptState = keyof typeof ATTEMPT_STATE_NAMES;
+
+/** Nothing has left the building, so the attempt can be withdrawn. */
+export const UNSENT: readonly AttemptState[] = ['held', 'ready'];
+
+/** A shipment has at most one live attempt. */
+export const isLive = ({ state }: { state: AttemptState }): boolean => state !== 'closed' && state !== 'surplus';
+
+/** One try at paying a shipment. Its method, destination and amount never change. */
+export const Attempt = v.object({
+  id: v.string(),
+  shipmentId: v.string(),
+  number: v.number(),
+  method: PayoutMethod,
+  amountCents: Cents,
+  destination: v.nullable(Destination),
+  state: v.picklist(Object.keys(ATTEMPT_STATE_NAMES) as AttemptState[]),
+  holdReasons: v.array(HoldReason),
+  batchRef: v.nullable(v.string()),
+  providerRef: v.nullable(v.string()),
+  checkNumber: v.nullable(v.number()),
+  /** What staff must look into. */
+  problem: v.nullable(v.string()),
+  /** How it ended, for staff. */
+  note: v.nullable(v.string()),
+  createdAt: Instant,
+  paidAt: v.nullable(Instant),
+});
+export type Attempt = v.InferOutput<typeof Attempt>;

@@ -1,0 +1,51 @@
+import type { Instant } from '@toyback/core/api/fields';
+import type { Context } from '../context';
+import { transact } from '../database/transact';
+import { after, DAY, HOUR, SECOND } from '../time';
+import { findAttempt, updateAttempt } from './attempts';
+import type { PayoutProvider } from './provider';
+import { applyReport } from './reports';
+import type { AttemptRow } from './tables';
+
+/** Money can come back long after it was paid, and the webhook that says so may never come. */
+const LATER_LOOKS_DAYS = [7, 45, 180];
+
+function nextLook({ state, reported, sentAt, createdAt }: AttemptRow, now: Instant): Instant | undefined {
+  const since = sentAt ?? createdAt;
+  if (reported === 'failed' || reported === 'returned') return undefined;
+  if (state === 'paid' || (state === 'closed' && reported !== 'pending' && reported !== 'onHold')) {
+    return LATER_LOOKS_DAYS.map((days) => after(since, days * DAY)).find((look) => look > now);
+  }
+  const age = Date.parse(now) - Date.parse(since);
+  return after(now, Math.min(Math.max(age / 2, 5 * SECOND), 6 * HOUR));
+}
+
+async function look(ctx: Context, provider: PayoutProvider, id: string, batchRef: string): Promise<AttemptRow> {
+  const report = await provider.status(batchRef);
+  return transact(ctx, async (change) => {
+    await applyReport(change, (await findAttempt(change.db, id)) as AttemptRow, report);
+    return (await findAttempt(change.db, id)) as AttemptRow;
+  });
+}
+
+const abandon = (ctx: Context, id: string): Promise<undefined> =>
+  transact(ctx, async (change): Promise<undefined> => {
+    const attempt = await findAttempt(change.db, id);
+    if (attempt?.state !== 'pending' && attempt?.state !== 'unclaimed') return;
+    const problem = 'PayPal was switched off while it had this payment. Record whether it was paid.';
+    await updateAttempt(change, attempt, { state: 'undecided', problem, reported: null });
+  });
+
+/** Reads an attempt's state from the provider. A webhook only makes this happen sooner. */
+export async function followPayout(ctx: Context, attemptId: string): Promise<Instant | undefined> {
+  const provider = ctx.payoutProvider;
+  const batchRef = (await findAttempt(ctx.db, attemptId))?.batchRef;
+  if (!batchRef) return undefined;
+  if (!provider) return abandon(ctx, attemptId);
+  let attempt = await look(ctx, provider, attemptId, batchRef);
+  if (attempt.state === 'unclaimed' && attempt.redirectTo && attempt.providerRef) {
+    await provider.cancel(attempt.providerRef);
+    attempt = await look(ctx, provider, attemptId, batchRef);
+  }
+  return nextLook(attempt, ctx.now());
+}

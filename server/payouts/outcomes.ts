@@ -1,0 +1,52 @@
+import type { PayoutMethod } from '@toyback/core/accounts/user';
+import type { Change } from '../database/transact';
+import { book } from '../ledger/book';
+import { notifySeller } from '../notices/notify';
+import { findShipment } from '../shipments/find';
+import { move } from '../shipments/move';
+import { markPaid } from '../shipments/settle';
+import type { ShipmentRow } from '../shipments/tables';
+import { closeAttempt, updateAttempt } from './attempts';
+import { openAttempt, sellerOf } from './queue';
+import type { AttemptRow } from './tables';
+
+const ENTRIES = {
+  paypal: { out: 'paypalPayout', back: 'paypalReversal' },
+  check: { out: 'checkPayout', back: 'checkReversal' },
+} as const;
+
+/** The provider confirmed it, or the check was mailed. */
+export async function recordPaid(change: Change, attempt: AttemptRow, note: string | null = null): Promise<void> {
+  const paidAt = attempt.paidAt ?? change.now;
+  await updateAttempt(change, attempt, { state: 'paid', problem: null, failure: null, redirectTo: null, paidAt, note });
+  if (attempt.paidAt) return;
+  await book(change, attempt.shipmentId, { [ENTRIES[attempt.method].out]: attempt.amountCents });
+  await markPaid(change, await findShipment(change.db, attempt.shipmentId));
+}
+
+interface Ending {
+  /** For the seller. */
+  failure: string;
+  /** For staff. */
+  note: string;
+}
+
+/** No money is out, or it has come back. The seller is owed again, and chooses how to be paid. */
+export async function recordUnpaid(change: Change, attempt: AttemptRow, ending: Ending): Promise<undefined> {
+  const shipment = await findShipment(change.db, attempt.shipmentId);
+  const { deletedAt } = await sellerOf(change.db, shipment);
+  const problem = deletedAt ? 'This money is still owed, and the seller has deleted their account.' : null;
+  await closeAttempt(change, attempt, { ...ending, problem });
+  if (attempt.paidAt) await book(change, shipment.id, { [ENTRIES[attempt.method].back]: attempt.amountCents });
+  const failed = await move(change, shipment, attempt.paidAt ? 'payoutCameBack' : 'payoutRefused', { paidAt: null });
+  if (!deletedAt) await notifySeller(change, failed, 'payoutFailed');
+}
+
+/** Opens the next attempt of a failed payout. */
+export async function tryAgain(
+  change: Change,
+  shipment: ShipmentRow,
+  opening: { method: PayoutMethod; destination?: AttemptRow['destination'] },
+): Promise<void> {
+  await openAttempt(change, await move(change, shipment, 'payoutRetried', { payoutMethod: opening.method }), opening);
+}

@@ -1,0 +1,94 @@
+import { UNSENT } from '@toyback/core/payouts/attempt';
+import type { Change } from '../database/transact';
+import { book } from '../ledger/book';
+import { notifySeller } from '../notices/notify';
+import { findShipment } from '../shipments/find';
+import { move, updateShipment } from '../shipments/move';
+import { after, HOUR } from '../time';
+import { closeAttempt, liveAttemptOf, updateAttempt } from './attempts';
+import { recordPaid, recordUnpaid } from './outcomes';
+import type { PayoutReport } from './provider';
+import { openAttempt } from './queue';
+import { receiverOf } from './send';
+import type { AttemptRow } from './tables';
+import { buyerProblem, FAILURES } from './wording';
+
+/** A restored backup can reuse a key, and the provider then points at a payment that we didn't mean. */
+function isAnotherPayment(attempt: AttemptRow, { order = {} }: PayoutReport): boolean {
+  const meant = receiverOf(attempt);
+  const { key = attempt.id, amountCents = attempt.amountCents, receiver = meant } = order;
+  const sameReceiver = meant === undefined || receiver?.toLowerCase() === meant.toLowerCase();
+  return key !== attempt.id || amountCents !== attempt.amountCents || !sameReceiver;
+}
+
+/** An attempt that was closed as unpaid has been paid after all. It counts, unless another has left since. */
+async function paidAfterAll(change: Change, attempt: AttemptRow): Promise<void> {
+  const next = await liveAttemptOf(change.db, attempt.shipmentId);
+  if (next && !UNSENT.includes(next.state)) {
+    const problem = `PayPal paid this after it was closed, and attempt ${next.number} has left too. Ask for one back.`;
+    await updateAttempt(change, attempt, { state: 'surplus', problem });
+    return book(change, attempt.shipmentId, { overpayment: attempt.amountCents });
+  }
+  const shipment = await findShipment(change.db, attempt.shipmentId);
+  if (next) await closeAttempt(change, next, { note: `Attempt ${attempt.number} was paid after all.` });
+  else await move(change, shipment, 'payoutRetried');
+  await updateShipment(change, shipment, { payoutMethod: attempt.method });
+  await recordPaid(change, attempt);
+}
+
+async function noMoneyOut(change: Change, attempt: AttemptRow, { state, status, fault }: PayoutReport): Promise<void> {
+  const note = `PayPal reports ${status}${fault ? ` (${fault.code})` : ''}.`;
+  if (attempt.paidAt) return recordUnpaid(change, attempt, { failure: FAILURES.cameBack, note });
+  const shipment = await findShipment(change.db, attempt.shipmentId);
+  const method = attempt.redirectTo;
+  if (method) {
+    await closeAttempt(change, attempt, { note: `${note} The seller redirected it.` });
+    return openAttempt(change, await updateShipment(change, shipment, { payoutMethod: method }), { method });
+  }
+  if (fault?.side !== 'buyer') {
+    const failure = state === 'returned' ? FAILURES.returned : FAILURES.receiverRefused;
+    return recordUnpaid(change, attempt, { failure, note });
+  }
+  await closeAttempt(change, attempt, { note });
+  await openAttempt(change, shipment, { method: 'paypal', sendAt: after(change.now, 6 * HOUR) });
+  const next = (await liveAttemptOf(change.db, shipment.id)) as AttemptRow;
+  if (next.state === 'ready') await updateAttempt(change, next, { problem: buyerProblem(fault) });
+}
+
+async function stillOpen(change: Change, attempt: AttemptRow, { state, status }: PayoutReport): Promise<void> {
+  if (state === 'unclear' || attempt.paidAt) {
+    const problem = `PayPal reports ${status}. Find out there whether the seller has the money, and record it.`;
+    await updateAttempt(change, attempt, { state: 'undecided', problem });
+  } else if (state === 'unclaimed') {
+    await updateAttempt(change, attempt, { state, problem: null });
+    await notifySeller(change, await findShipment(change.db, attempt.shipmentId), 'payoutUnclaimed');
+  } else {
+    const problem = state === 'onHold' ? 'PayPal is reviewing this payment. It goes on when they finish.' : null;
+    await updateAttempt(change, attempt, { state: 'pending', problem });
+  }
+}
+
+export async function recoverSurplus(change: Change, attempt: AttemptRow, note: string): Promise<void> {
+  await closeAttempt(change, attempt, { note });
+  await book(change, attempt.shipmentId, { overpaymentRecovered: attempt.amountCents });
+}
+
+/** Acts on what the provider says of an attempt, if it is news. */
+export async function applyReport(change: Change, known: AttemptRow, received: PayoutReport): Promise<void> {
+  const report: PayoutReport = isAnotherPayment(known, received)
+    ? { state: 'unclear', status: 'another receiver or amount under this key' }
+    : received;
+  if (report.state === known.reported) return;
+  const { state, providerRef = known.providerRef } = report;
+  const newFee = state === 'paid' && known.feeCents === 0 ? report.feeCents : undefined;
+  const attempt = await updateAttempt(change, known, { reported: state, providerRef, feeCents: newFee });
+  if (newFee) await book(change, attempt.shipmentId, { providerFee: newFee });
+
+  const isBack = state === 'failed' || state === 'returned';
+  if (attempt.state === 'closed') return state === 'paid' ? paidAfterAll(change, attempt) : undefined;
+  if (attempt.state === 'surplus') {
+    return isBack ? recoverSurplus(change, attempt, `PayPal reports ${report.status}.`) : undefined;
+  }
+  if (state === 'paid') return recordPaid(change, attempt);
+  return (isBack ? noMoneyOut : stillOpen)(change, attempt, report);
+}

@@ -1,0 +1,91 @@
+import type { Instant } from '@toyback/core/api/fields';
+import type { Context } from '../context';
+import { fromJson } from '../database/columns';
+import { type Change, transact } from '../database/transact';
+import { enqueue } from '../jobs/enqueue';
+import { findShipment } from '../shipments/find';
+import { after, DAY, HOUR } from '../time';
+import { findAttempt, liveAttemptOf, updateAttempt } from './attempts';
+import { FOLLOW_PAYOUT } from './jobs';
+import { recordUnpaid } from './outcomes';
+import { pausedAt } from './pause';
+import type { Fault, PayoutOrder } from './provider';
+import type { AttemptRow } from './tables';
+import { buyerProblem, FAILURES } from './wording';
+
+/** PayPal remembers a key for 30 days. After that, sending it again would pay again. */
+const RESEND_DAYS = 25;
+
+const CHECK_AT_PAYPAL = "Look for it in PayPal's activity, and record whether it was paid.";
+
+export function receiverOf({ destination }: AttemptRow): string | undefined {
+  const frozen = destination === null ? undefined : fromJson(destination);
+  return frozen && 'email' in frozen ? frozen.email : undefined;
+}
+
+async function handToStaff(change: Change, attempt: AttemptRow, why: string): Promise<undefined> {
+  await updateAttempt(change, attempt, { state: 'undecided', problem: `${why} ${CHECK_AT_PAYPAL}` });
+}
+
+/** Records that a call is about to be made, so that a crash during it counts as a call with no answer. */
+async function begin(
+  change: Change,
+  shipmentId: string,
+  hasProvider: boolean,
+): Promise<PayoutOrder | 'paused' | undefined> {
+  const attempt = await liveAttemptOf(change.db, shipmentId);
+  if (attempt?.method !== 'paypal' || (attempt.state !== 'ready' && attempt.state !== 'unanswered')) return;
+  if (attempt.sentAt && change.now >= after(attempt.sentAt, RESEND_DAYS * DAY)) {
+    return handToStaff(change, attempt, `PayPal has given no clear answer in ${RESEND_DAYS} days.`);
+  }
+  if (!hasProvider) {
+    return attempt.sentAt
+      ? handToStaff(change, attempt, 'PayPal was switched off before it answered.')
+      : recordUnpaid(change, attempt, { failure: FAILURES.checksOnly, note: 'PayPal is not set up.' });
+  }
+  if (await pausedAt(change.db)) return 'paused';
+  const sentAt = attempt.sentAt ?? change.now;
+  await updateAttempt(change, attempt, { state: 'unanswered', sends: attempt.sends + 1, sentAt });
+  const { code } = await findShipment(change.db, shipmentId);
+  return { key: attempt.id, amountCents: attempt.amountCents, receiver: receiverOf(attempt) ?? '', shipmentCode: code };
+}
+
+/** The provider has the attempt. From here on it is only asked about, and never sent again. */
+export async function recordTaken(change: Change, attempt: AttemptRow, batchRef: string): Promise<void> {
+  if (!attempt.batchRef) {
+    const waiting = attempt.state === 'ready' || attempt.state === 'unanswered';
+    const sentAt = attempt.sentAt ?? change.now;
+    await updateAttempt(change, attempt, { batchRef, sentAt, ...(waiting && { state: 'pending', problem: null }) });
+  }
+  await enqueue(change, FOLLOW_PAYOUT, attempt.id);
+}
+
+async function recordRefusal(change: Change, attempt: AttemptRow, fault: Fault): Promise<Instant | undefined> {
+  if (attempt.state !== 'unanswered') return undefined;
+  // A refusal says nothing about an earlier call that went unanswered.
+  const definite = attempt.sends === 1;
+  if (fault.side === 'buyer') {
+    const unsent = definite && ({ state: 'ready', sends: 0, sentAt: null } as const);
+    await updateAttempt(change, attempt, { problem: buyerProblem(fault), ...unsent });
+    return after(change.now, HOUR);
+  }
+  const note = `PayPal refused the receiver (${fault.code}).`;
+  await (definite
+    ? recordUnpaid(change, attempt, { failure: FAILURES.receiverRefused, note })
+    : handToStaff(change, attempt, `${note} An earlier call got no answer.`));
+  return undefined;
+}
+
+export async function sendPayout(ctx: Context, shipmentId: string): Promise<Instant | undefined> {
+  const provider = ctx.payoutProvider;
+  const order = await transact(ctx, (change) => begin(change, shipmentId, provider !== undefined));
+  if (order === 'paused') return after(ctx.now(), DAY);
+  if (!order || !provider) return undefined;
+  const result = await provider.send(order);
+  return transact(ctx, async (change) => {
+    const attempt = (await findAttempt(change.db, order.key)) as AttemptRow;
+    if (result.outcome === 'refused') return recordRefusal(change, attempt, result.fault);
+    await recordTaken(change, attempt, result.batchRef);
+    return undefined;
+  });
+}
