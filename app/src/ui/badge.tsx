@@ -25,7 +25,7 @@ export function CountBadge({ count, style }: { count: number | true; style?: Sty
   return (
     <View aria-hidden style={[count === true ? styles.dot : styles.count, style]}>
       {count !== true && (
-        <Text variant="tag" tone="onInk" tabular numberOfLines={1} maxFontSizeMultiplier={1} style={styles.figures}>
+        <Text variant="tag" tone="onInk" tabular numberOfLines={1} maxFontSizeMultiplier={1} align="center">
           {count > 999 ? '999+' : count}
         </Text>
       )}
@@ -54,5 +54,4 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.needsYou,
   },
   count: { minWidth: 18, paddingHorizontal: space[1], borderRadius: radius.round, backgroundColor: colors.link },
-  figures: { fontSize: 13, lineHeight: 18, textAlign: 'center' },
 }));

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet, type TextStyle } from 'react-native';
 import { BOLD, MEDIUM } from './fonts';
 import { type Tone, useTheme } from './theme';
-import { typeSize } from './type-size';
+import { cappedSize, typeSize } from './type-size';
 
 export const TYPE = StyleSheet.create({
   display: { ...BOLD, ...typeSize(34, 40), letterSpacing: -0.6 },
@@ -36,13 +36,25 @@ export function Text({
   ...rest
 }: TextProps): ReactElement {
   const { colors } = useTheme();
+  const cap = rest.maxFontSizeMultiplier ? cappedSize(TYPE[variant], rest.maxFontSizeMultiplier) : undefined;
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
       {...rest}
-      style={[TYPE[variant], { color: colors[tone], textAlign: align }, tabular && styles.tabular, style]}
+      style={[
+        styles.text,
+        TYPE[variant],
+        cap,
+        { color: colors[tone], textAlign: align },
+        tabular && styles.tabular,
+        style,
+      ]}
     />
   );
 }
 
-const styles = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({
+  // A browser breaks a long word only where its box may shrink, as a phone's always may.
+  text: { minWidth: 0, maxWidth: '100%' },
+  tabular: { fontVariant: ['tabular-nums'] },
+});

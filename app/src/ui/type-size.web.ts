@@ -10,6 +10,13 @@ export const typeSize = (fontSize: number, lineHeight: number): TextStyle => ({
   lineHeight: rem(lineHeight),
 });
 
+/** What `maxFontSizeMultiplier` does on a phone. */
+export function cappedSize({ fontSize, lineHeight }: TextStyle, maxScale: number): TextStyle {
+  const capped = (rems?: number): number =>
+    `min(${rems}, ${Number.parseFloat(String(rems)) * USUAL_ROOT_SIZE * maxScale}px)` as unknown as number;
+  return { fontSize: capped(fontSize), lineHeight: capped(lineHeight) };
+}
+
 let scale: number | undefined;
 
 export function useTextScale(): number {
