@@ -66,8 +66,8 @@ export async function updateUser(user: User): Promise<void> {
   await AsyncStorage.setItem(USER_KEY, JSON.stringify(user));
 }
 
-export async function endSession(reason: SessionEnd['reason']): Promise<void> {
-  const userId = currentUser()?.id;
+/** Give `userId` after asking the server to end the session: another request may have met its end first. */
+export async function endSession(reason: SessionEnd['reason'], userId = currentUser()?.id): Promise<void> {
   if (!userId) return;
   token = null;
   store.set(userAtom, null);

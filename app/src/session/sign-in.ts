@@ -11,6 +11,7 @@ export async function signInWith(token: string): Promise<void> {
 
 /** The device forgets the account even where the server can't be told. */
 export async function signOutHere(): Promise<void> {
-  if (currentUser()) await call(signOut, { timeoutMs: 5_000 }).catch(() => undefined);
-  await endSession('signedOut');
+  const userId = currentUser()?.id;
+  if (userId) await call(signOut, { timeoutMs: 5_000 }).catch(() => undefined);
+  await endSession('signedOut', userId);
 }

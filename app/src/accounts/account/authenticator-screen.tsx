@@ -13,7 +13,6 @@ import { Stack } from '../../ui/layout';
 import { Panel } from '../../ui/panel';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { radius, space } from '../../ui/theme';
 import { toast } from '../../ui/toast';
 import { CodeField } from '../code-field';
 import { takeUser } from '../save-profile';
@@ -21,7 +20,7 @@ import { finish } from './finish';
 
 type Setup = AnswerOf<typeof startAuthenticator>;
 
-const QR_SIZE = 180;
+const QR_SIZE = 200;
 
 function Start({ onStarted }: { onStarted: (setup: Setup) => void }): ReactElement {
   const { form, submit, busy } = useSchemaForm(startAuthenticator.body, { password: '' }, async (body) =>
@@ -54,13 +53,7 @@ function Pair({ setup: { secret, uri, qrCodeSvg } }: { setup: Setup }): ReactEle
     <>
       <Text tone="quiet">Scan this with your authenticator app, or type the key into it.</Text>
       <Panel style={{ alignItems: 'center' }}>
-        {/* A scanner needs dark on white, in dark mode too. */}
-        <Stack
-          accessible
-          role="img"
-          aria-label="QR code of the key"
-          style={{ padding: space[4], borderRadius: radius.control, backgroundColor: 'white' }}
-        >
+        <Stack accessible role="img" aria-label="QR code of the key">
           <SvgXml xml={qrCodeSvg} width={QR_SIZE} height={QR_SIZE} />
         </Stack>
         <Text variant="smallLabel" align="center" selectable testID="authenticator-key">

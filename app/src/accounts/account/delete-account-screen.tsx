@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import { call } from '../../api/client';
 import { isRefusal } from '../../api/errors';
 import { go } from '../../navigation/go';
-import { endSession } from '../../session/session';
+import { endSession, useUser } from '../../session/session';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { FormError, PasswordField, TextField } from '../../ui/form/fields';
@@ -21,11 +21,9 @@ const Confirmation = v.object({
   confirm: v.pipe(v.string(), v.trim(), deleteMe.body.entries.confirm),
 });
 
-type Blocked = DeletionBlocked & { message: string };
-
-function Blockers({ message, blockers }: Blocked): ReactElement {
+function Blockers({ blockers }: DeletionBlocked): ReactElement {
   return (
-    <Banner mood="bad" title="We can't delete your account yet" message={message}>
+    <Banner mood="bad" title="We can't delete your account yet">
       <Stack grow gap={1}>
         {blockers.map(({ shipmentId, reason }) => (
           <Inline key={`${shipmentId} ${reason}`}>
@@ -42,22 +40,26 @@ function Blockers({ message, blockers }: Blocked): ReactElement {
             )}
           </Inline>
         ))}
+        {blockers.some(({ shipmentId }) => shipmentId) && (
+          <Text variant="small">We need your details until each shipment is paid, returned or cancelled.</Text>
+        )}
       </Stack>
     </Banner>
   );
 }
 
 export function DeleteAccountScreen(): ReactElement {
-  const [blocked, setBlocked] = useState<Blocked>();
+  const userId = useUser()?.id;
+  const [blocked, setBlocked] = useState<DeletionBlocked>();
   const { form, submit, busy } = useSchemaForm(Confirmation, { confirm: '', password: '' }, async (body) => {
     setBlocked(undefined);
     try {
       await call(deleteMe, { body });
     } catch (error) {
       if (!isRefusal(error, 'deletion_blocked')) throw error;
-      return setBlocked({ ...v.parse(DeletionBlocked, error.body), message: error.message });
+      return setBlocked(v.parse(DeletionBlocked, error.body));
     }
-    await leave(() => endSession('deleted'));
+    await leave(() => endSession('deleted', userId));
     toast('Your account has been deleted.');
   });
 
