@@ -1,0 +1,130 @@
+import { isUtf8 } from 'node:buffer';
+import { Readable } from 'node:stream';
+import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import { CsvError, type Options, parse } from 'csv-parse';
+import { parse as parseAtOnce } from 'csv-parse/sync';
+import { type Grid, HEAD_ROWS, type Row, tooManyRows, unreadable } from './sheet';
+
+const SEPARATORS = [',', ';', '\t', '|'];
+const CHUNK_BYTES = 2 ** 18;
+const BATCH_ROWS = 2000;
+const MAX_ROW_LENGTH = 100_000;
+const LINE_END = /\r\n|\n|\r/g;
+
+const optionsFor = (delimiter: string): Options => ({
+  delimiter,
+  record_delimiter: ['\r\n', '\n', '\r'],
+  relax_quotes: true,
+  relax_column_count: true,
+  ltrim: true,
+  max_record_size: MAX_ROW_LENGTH,
+});
+
+const openQuote = (line: number) =>
+  unreadable(`Line ${line} opens a quotation mark (") that is not closed. Close or remove it, and try again.`);
+
+/** Gives each record its line. The parser's own count costs as much as the parsing. */
+function numberer(firstLine: number, separator: string): { next(): number; rowOf(cells: string[]): Row } {
+  let next = firstLine;
+  const rowOf = (cells: string[]): Row => {
+    const line = next++;
+    for (const [at, cell] of cells.entries()) {
+      const breaks = cell.includes('\n') || cell.includes('\r') ? (cell.match(LINE_END)?.length ?? 0) : 0;
+      next += breaks;
+      if (!cell.startsWith('"')) continue;
+      // The parser keeps the quotes of a cell that goes on after its closing one: by a space, or by the rows below.
+      if (/"\s+$/.test(cell)) cells[at] = cell.trimEnd().slice(1, -1);
+      else if (breaks > 0 && cell.split(separator).length >= Math.max(cells.length, 3)) throw openQuote(line);
+    }
+    return { line, cells };
+  };
+  return { next: () => next, rowOf };
+}
+
+function headOf(text: string, separator: string): Row[] {
+  const records: string[][] = parseAtOnce(text, {
+    ...optionsFor(separator),
+    to: HEAD_ROWS,
+    max_record_size: 0,
+    skip_records_with_error: true,
+  });
+  let next = 1;
+  return records.map((cells) => {
+    const line = next;
+    next += cells.join().split(LINE_END).length;
+    return { line, cells };
+  });
+}
+
+/** Far quicker than parsing. It counts only lines that are surely rows, and the parser holds the exact limit. */
+function refuseIfLong(chunks: Iterable<string>, maxRows: number): void {
+  let rows = -HEAD_ROWS;
+  let quoted = false;
+  for (const chunk of chunks) {
+    for (const [at, part] of chunk.split('"').entries()) {
+      if (at > 0) quoted = !quoted;
+      if (!quoted) rows += part.match(/\n(?=\w|$)/g)?.length ?? 0;
+    }
+    if (rows > maxRows * 1.01) throw tooManyRows(maxRows);
+  }
+}
+
+/** The text as each common separator splits it. */
+export function csvGrids(bytes: Uint8Array, maxRows: number): Grid[] {
+  const encoding = getBOMEncoding(bytes) ?? (isUtf8(bytes) ? 'utf-8' : 'windows-1252');
+  let bytesRead = 0;
+
+  function* chunks(): Generator<string> {
+    const decoder = new TextDecoder(encoding);
+    for (bytesRead = 0; bytesRead < bytes.length; bytesRead += CHUNK_BYTES) {
+      const end = bytesRead + CHUNK_BYTES;
+      yield decoder.decode(bytes.subarray(bytesRead, end), { stream: end < bytes.length });
+    }
+  }
+
+  // The parser is slow on rows that differ in width from its first, so it starts at the data.
+  function* chunksFrom(line: number): Generator<string> {
+    let linesAbove = new RegExp(`^(?:[^\\r\\n]*(?:\\r\\n|\\n|\\r|$)){${line - 1}}`);
+    for (const chunk of chunks()) {
+      yield chunk.replace(linesAbove, '');
+      linesAbove = /^/;
+    }
+  }
+
+  async function* rowsFrom(firstLine: number, separator: string): AsyncGenerator<Row[]> {
+    const { next, rowOf } = numberer(firstLine, separator);
+    const parser = Readable.from(chunksFrom(firstLine), { highWaterMark: 1 }).pipe(parse(optionsFor(separator)));
+    let batch: Row[] = [];
+    try {
+      for await (const cells of parser) {
+        if (batch.push(rowOf(cells)) < BATCH_ROWS) continue;
+        yield batch;
+        batch = [];
+      }
+    } catch (error) {
+      if (!(error instanceof CsvError)) throw error;
+      // Records that were parsed before the fault are still in the stream's buffer.
+      for (let cells = parser.read(); cells; cells = parser.read()) rowOf(cells);
+      if (error.code === 'CSV_QUOTE_NOT_CLOSED') throw openQuote(next());
+      throw unreadable(`Line ${next()} is too long, or opens a quotation mark (") that is not closed.`);
+    }
+    yield batch;
+  }
+
+  const [start = ''] = chunks();
+  if (start.slice(0, 2000).split('\0').length > 4) {
+    throw unreadable("That file isn't a CSV or xlsx sheet. Save it as one of those, and try again.");
+  }
+  if (/^\s*(<[?!a-z]|[{[]\s*["{])/i.test(start)) {
+    throw unreadable('That file holds a web page, XML or JSON, not a sheet. Save it as CSV or xlsx, and try again.');
+  }
+  refuseIfLong(chunks(), maxRows);
+
+  const declared = /^"?sep=(.)"?[\r\n]/i.exec(start)?.[1];
+  return (declared ? [declared] : SEPARATORS).map((separator) => ({
+    separator,
+    head: async () => headOf(start, separator).slice(declared ? 1 : 0),
+    rowsFrom: (line) => rowsFrom(line, separator),
+    progress: () => Math.min(1, bytesRead / bytes.length),
+  }));
+}

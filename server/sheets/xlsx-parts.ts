@@ -1,0 +1,79 @@
+import { decodeXML } from 'entities';
+import { Parser } from 'saxen';
+import yauzl, { type Entry } from 'yauzl';
+import { unreadable } from './sheet';
+
+const MAX_PARTS = 5000;
+/** A sheet of 1,048,576 full rows unpacks to under half of this. */
+const MAX_UNPACKED_BYTES = 1.5 * 2 ** 30;
+/** Real sheets unpack to about 15 times their size. */
+const MAX_GROWTH = 100;
+
+export interface XmlListener {
+  open?(tag: string, attributes: () => Record<string, string>): void;
+  close?(tag: string): void;
+  text?(text: string): void;
+}
+
+export interface Parts {
+  has(path: string): boolean;
+  /** Feeds a part to `listener`, pausing after each piece to give the share that is read. */
+  walk(path: string, listener: XmlListener): AsyncGenerator<number>;
+  read(path: string, listener: XmlListener): Promise<void>;
+}
+
+export const damagedWorkbook = () =>
+  unreadable('That xlsx file is damaged or incomplete. Save or download it again, and try again.');
+
+const withoutPrefix = (tag: string): string => tag.slice(tag.indexOf(':') + 1);
+
+function parserFor({ open, close, text }: XmlListener): Parser {
+  const parser = new Parser();
+  if (open) parser.on('openTag', (tag, attributes) => open(withoutPrefix(tag), attributes));
+  if (close) parser.on('closeTag', (tag) => close(withoutPrefix(tag)));
+  if (text) parser.on('text', (raw) => text(raw.includes('&') ? decodeXML(raw) : raw)).on('cdata', text);
+  return parser;
+}
+
+/** An xlsx file is a zip of XML parts. They are unpacked piece by piece, so a large sheet is never whole in memory. */
+export async function openParts(bytes: Uint8Array): Promise<Parts> {
+  const entries = new Map<string, Entry>();
+  const zip = await yauzl.fromBufferPromise(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length)).catch(() => {
+    throw damagedWorkbook();
+  });
+  try {
+    for await (const entry of zip.eachEntry()) {
+      if (entries.set(entry.fileName.toLowerCase(), entry).size === MAX_PARTS) break;
+    }
+  } catch {
+    throw damagedWorkbook();
+  }
+
+  async function* walk(path: string, listener: XmlListener): AsyncGenerator<number> {
+    const entry = entries.get(path.toLowerCase());
+    if (!entry) return;
+    if (entry.uncompressedSize > Math.min(MAX_UNPACKED_BYTES, 2 ** 26 + bytes.length * MAX_GROWTH)) {
+      throw unreadable('That xlsx file is too large once unpacked. Save it as CSV, and try again.');
+    }
+    const parser = parserFor(listener);
+    let read = 0;
+    try {
+      for await (const piece of (await zip.openReadStreamPromise(entry)).setEncoding('utf8')) {
+        parser.write(piece);
+        read += piece.length;
+        yield read / entry.uncompressedSize;
+      }
+      parser.end();
+    } catch {
+      throw damagedWorkbook();
+    }
+  }
+
+  return {
+    has: (path) => entries.has(path.toLowerCase()),
+    walk,
+    async read(path, listener) {
+      for await (const _ of walk(path, listener));
+    },
+  };
+}
