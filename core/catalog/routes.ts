@@ -1,0 +1,10 @@
+import { route } from '../api/route';
+import { CatalogItem } from './item';
+
+export const getItem = route({
+  method: 'GET',
+  path: '/api/catalog/items/:id',
+  access: 'public',
+  summary: 'Read one item with its offers. One that we no longer buy has `active` false',
+  answer: CatalogItem,
+});
