@@ -5,6 +5,7 @@ import { after, HOUR } from '../time';
 import { staffCommands } from './commands';
 import { authenticatorRoutes, emailRoutes, passwordRoutes } from './credential-routes';
 import { scrubDatabase } from './deletion';
+import { privacyPage } from './privacy-page';
 import { accountRoutes, teamRoutes } from './routes';
 
 const sweep: JobHandler = {
@@ -23,6 +24,7 @@ export const accounts: Subject = {
     emailRoutes(api);
     authenticatorRoutes(api);
     teamRoutes(api);
+    privacyPage(api);
   },
   jobs: [sweep, scrubDatabase],
   commands: staffCommands,

@@ -12,7 +12,7 @@ const address = (...protocols: string[]) =>
     v.transform((text) => text.replace(/\/+$/, '')),
   );
 
-const isLoopback = (url: URL): boolean => ['localhost', '127.0.0.1', '[::1]'].includes(url.hostname);
+export const isLoopback = (url: URL): boolean => ['localhost', '127.0.0.1', '[::1]'].includes(url.hostname);
 
 /** Keys and sellers' details travel to a provider, so only this machine may be reached in the clear. */
 const ProviderUrl = v.pipe(
@@ -70,7 +70,10 @@ export const SERVICES = {
     PAYPAL_WEBHOOK_ID: Text,
     PAYPAL_URL: v.optional(ProviderUrl, 'https://api-m.paypal.com'),
   }),
-  smtp: v.object({ SMTP_URL: address('smtps', 'smtp'), MAIL_FROM: Text }),
+  smtp: v.object({
+    SMTP_URL: address('smtps', 'smtp'),
+    MAIL_FROM: v.pipe(Text, v.includes('@', 'must hold an email address')),
+  }),
   hobbydb: v.object({
     HOBBYDB_CLIENT_ID: Text,
     HOBBYDB_CLIENT_SECRET: Text,

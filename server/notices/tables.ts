@@ -1,5 +1,25 @@
 import type { Instant } from '@toyback/core/api/fields';
+import type { Selectable } from 'kysely';
+import type { NoticeKind } from './kinds';
 
 export interface NoticeTables {
-  notices: { id: string; userId: string; kind: string; shipmentId: string | null; createdAt: Instant };
+  /** Worded when it happens, so that it says the same whenever it is read. */
+  notices: {
+    id: string;
+    userId: string;
+    kind: NoticeKind;
+    shipmentId: string | null;
+    title: string;
+    body: string;
+    createdAt: Instant;
+    readAt: Instant | null;
+    emailedAt: Instant | null;
+  };
+  /** A phone gets notices only while the session that registered it lasts. */
+  pushTokens: { token: string; userId: string; sessionId: string };
+  /** Pushes that Expo took, and whose receipts we have yet to read. */
+  pushTickets: { id: string; token: string; createdAt: Instant };
+  sandboxMail: { id: string; to: string; subject: string; text: string; sentAt: Instant };
 }
+
+export type NoticeRow = Selectable<NoticeTables['notices']>;

@@ -11,6 +11,7 @@ import {
   settleLostParcel,
   submitShipment,
 } from '@toyback/core/shipments/routes';
+import { newestFirst } from '../database/paging';
 import type { Api } from '../http/api';
 import { awaitLabel } from '../labels/requests';
 import { actAsSeller, actAsStaff } from './act';
@@ -23,8 +24,6 @@ import { quote } from './quote';
 import { sendReturn } from './returns';
 import { acceptAll, answer } from './revisions';
 import { countUnusedLabels, submit } from './submit';
-
-const PAGE_SIZE = 50;
 
 export function sellerRoutes(api: Api): void {
   api.handle(quoteCart, async ({ ctx, body }) => ({ lines: await quote(ctx.db, body.lines) }));
@@ -42,16 +41,9 @@ export function sellerRoutes(api: Api): void {
 
   api.handle(listShipments, async ({ ctx: { db }, user, query: { cursor } }) => {
     const own = db.selectFrom('shipments').selectAll().where('sellerId', '=', user.id);
-    const rows = await (cursor ? own.where('id', '<', cursor) : own)
-      .orderBy('id', 'desc')
-      .limit(PAGE_SIZE + 1)
-      .execute();
-    const page = rows.slice(0, PAGE_SIZE);
-    return {
-      shipments: await presentShipments(db, page, 'seller'),
-      next: rows.length > PAGE_SIZE ? (page.at(-1)?.id ?? null) : null,
-      unusedLabels: await countUnusedLabels(db, user.id),
-    };
+    const { rows, next } = await newestFirst(own, cursor);
+    const shipments = await presentShipments(db, rows, 'seller');
+    return { shipments, next, unusedLabels: await countUnusedLabels(db, user.id) };
   });
 
   api.handle(getShipment, async ({ ctx: { db }, user, params }) => {

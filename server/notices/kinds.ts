@@ -1,0 +1,34 @@
+import type { MailedLink } from '../accounts/mailed-links';
+import type { JobKind } from '../jobs/kind';
+
+export type ShipmentNotice =
+  | 'labelReady'
+  | 'shipByReminder'
+  | 'expired'
+  | 'lost'
+  | 'received'
+  | 'revised'
+  | 'revisionReminder'
+  | 'acceptedByDeadline'
+  | 'paid'
+  | 'payoutFailed'
+  | 'payoutUnclaimed'
+  | 'returnSent'
+  | 'message';
+
+export type AccountNotice = 'payoutDetailsChanged' | 'passwordChanged' | 'passwordReset' | 'confirmEmail';
+
+export type NoticeKind = ShipmentNotice | AccountNotice;
+
+/** These prove that somebody reads the inbox, so they go by email alone. */
+export const EMAIL_ONLY: Partial<Record<NoticeKind, MailedLink>> = {
+  passwordReset: 'password-reset',
+  confirmEmail: 'email-confirmation',
+};
+
+/** Each takes a notice's id. */
+export const EMAIL_NOTICE: JobKind = { name: 'notices.email', title: 'Sending an email' };
+export const PUSH_NOTICE: JobKind = { name: 'notices.push', title: 'Sending a push notification' };
+
+export const screenOf = ({ shipmentId }: { shipmentId: string | null }): string =>
+  shipmentId ? `/shipments/${shipmentId}` : '/account';

@@ -1,0 +1,16 @@
+import escapeHtml from 'escape-html';
+
+export class Html {
+  constructor(readonly markup: string) {}
+}
+
+type Piece = string | number | Html | Piece[];
+
+function markupOf(piece: Piece): string {
+  if (Array.isArray(piece)) return piece.map(markupOf).join('');
+  return piece instanceof Html ? piece.markup : escapeHtml(String(piece));
+}
+
+/** Whatever is put into the template stays text, unless it came from this tag itself. */
+export const html = (parts: TemplateStringsArray, ...pieces: Piece[]): Html =>
+  new Html(String.raw({ raw: parts }, ...pieces.map(markupOf)));
