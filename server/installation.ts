@@ -14,6 +14,8 @@ import { createLog } from './log';
 import { inlineThreads, type Threads } from './threads/threads';
 
 const MODE: Fact<Mode> = 'mode';
+/** Set on a SQLite database whose contents now live in PostgreSQL. */
+export const MOVED: Fact<boolean> = 'moved';
 const SANDBOX_SECRET: Fact<string> = 'sandboxSecret';
 
 export interface InstallationOptions {
@@ -27,6 +29,10 @@ export interface InstallationOptions {
 /** The first server to run on the data fixes its mode, so that a local provider can never mark a real seller Paid. */
 async function modeOf(db: Database, serving: Mode | undefined): Promise<Mode | undefined> {
   if (!serving) return readFact(db, MODE);
+  if (await readFact(db, MOVED)) {
+    const message = 'This data was moved to PostgreSQL, and serving both could pay twice. Set DATABASE_URL.';
+    throw new Refusal(500, { code: 'moved', message });
+  }
   const mode = await settleFact(db, MODE, serving);
   if (mode === serving) return mode;
   const message = `This data belongs to a ${mode} server, and can't be served as ${serving}. Use another DATA_DIR or DATABASE_URL.`;

@@ -2,6 +2,7 @@ import { Command } from 'commander';
 import { version } from '../../package.json';
 import { readConfig } from '../config/config';
 import { closeInstallation, openInstallation } from '../installation';
+import { operationsCommands } from '../operations/commands';
 import { SUBJECTS } from '../subjects';
 import type { Cli } from './cli';
 import { serveCommands } from './serve';
@@ -31,5 +32,6 @@ export function createProgram(): Command {
   };
   serveCommands(cli);
   for (const subject of SUBJECTS) subject.commands?.(cli);
+  operationsCommands(cli, SUBJECTS);
   return program;
 }
