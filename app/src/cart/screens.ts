@@ -1,4 +1,5 @@
 import type { Subject } from '../navigation/subject';
+import { CartKeeper } from './cart-keeper';
 
 declare module '../navigation/subject' {
   interface ScreenParams {
@@ -6,4 +7,4 @@ declare module '../navigation/subject' {
   }
 }
 
-export const cart: Subject = { screens: {} };
+export const cart: Subject = { screens: {}, Background: CartKeeper };

@@ -1,0 +1,104 @@
+import { productCode } from '@toyback/core/cart/scans';
+import { type BarcodeScanningResult, type BarcodeType, CameraView } from 'expo-camera';
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { Button } from '../ui/button';
+import { EmptyState } from '../ui/states';
+import { CameraSettingsButton } from './camera-settings';
+import { FrameGate, TICK_MS } from './frame-gate';
+import { useCamera } from './use-camera';
+import { Viewfinder } from './viewfinder';
+
+export const PRODUCT_BARCODES: BarcodeType[] = ['upc_a', 'upc_e', 'ean13', 'ean8'];
+
+/** iOS names some types in its own way, such as "org.gs1.EAN-13". */
+const isProductType = (type: string): boolean => /upc|ean/i.test(type);
+
+interface BarcodeCameraProps {
+  /** Called once for each showing of a barcode. A UPC or EAN comes in one spelling, whatever the device read. */
+  onRead: (code: string) => void;
+  types?: BarcodeType[];
+  /** Reads are dropped, but the camera keeps watching: a code still in view afterwards is not read again. */
+  paused?: boolean;
+  hint?: string;
+  /** Buttons for other ways to go on, shown where the camera is denied or broken. */
+  alternatives?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+interface LensProps extends Pick<BarcodeCameraProps, 'onRead' | 'paused'> {
+  types: BarcodeType[];
+  torch: boolean;
+  onBroken: () => void;
+}
+
+function Lens({ types, torch, onBroken, ...reader }: LensProps): ReactElement {
+  const [gate] = useState(() => new FrameGate());
+  // In a browser, expo-camera keeps the first callback that it is given.
+  const latest = useRef(reader);
+  latest.current = reader;
+
+  useEffect(() => {
+    const timer = setInterval(() => gate.tick(), TICK_MS);
+    return () => clearInterval(timer);
+  }, [gate]);
+
+  function see({ type, data }: BarcodeScanningResult): void {
+    const code = data && isProductType(String(type)) ? productCode(data) : data?.trim();
+    if (code && gate.see(code) && !latest.current.paused) latest.current.onRead(code);
+  }
+
+  return (
+    <CameraView
+      facing="back"
+      enableTorch={torch}
+      barcodeScannerSettings={{ barcodeTypes: types }}
+      onBarcodeScanned={see}
+      onMountError={onBroken}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+/** The live view, with its torch and its denied and broken states. It grows to fill its parent. */
+export function BarcodeCamera({
+  types = PRODUCT_BARCODES,
+  hint = 'Hold a barcode in the frame',
+  alternatives,
+  style,
+  ...reader
+}: BarcodeCameraProps): ReactElement {
+  const { state, onBroken, retry } = useCamera();
+  const [torch, setTorch] = useState(false);
+
+  if (state === 'denied') {
+    return (
+      <EmptyState
+        icon={CameraOff}
+        title="We need the camera to scan"
+        message="The camera reads the barcode on the box, so that you don't have to type. Scanning saves and sends no pictures."
+      >
+        <CameraSettingsButton />
+        {alternatives}
+      </EmptyState>
+    );
+  }
+  if (state === 'broken') {
+    return (
+      <EmptyState
+        icon={CameraOff}
+        title="The camera didn't start"
+        message="Another app may be using it, or the scanner could not be loaded."
+      >
+        <Button kind="primary" label="Try again" onPress={retry} />
+        {alternatives}
+      </EmptyState>
+    );
+  }
+  return (
+    <Viewfinder hint={state === 'on' ? hint : 'Starting the camera…'} torch={torch} onTorch={setTorch} style={style}>
+      {state === 'on' && <Lens {...{ types, torch, onBroken, ...reader }} />}
+    </Viewfinder>
+  );
+}

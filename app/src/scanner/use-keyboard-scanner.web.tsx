@@ -1,0 +1,59 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import type { KeyboardScannerOptions } from './use-keyboard-scanner';
+
+/** A scanner's keys come closer together than this. A person's rarely do, six times running. */
+const BURST_GAP_MS = 150;
+const SHORTEST_CODE = 6;
+
+const isTyping = ({ target }: KeyboardEvent): boolean =>
+  target instanceof HTMLInputElement || target instanceof HTMLTextAreaElement;
+
+/** Listens to a USB or Bluetooth scanner, which types a code and then Enter or Tab. A text box keeps its own keys. */
+export function useKeyboardScanner(
+  onScan: (code: string) => void,
+  { enabled = true, onKey }: KeyboardScannerOptions = {},
+): null {
+  const listening = useIsFocused() && enabled;
+  const latest = useRef({ onScan, onKey });
+  latest.current = { onScan, onKey };
+
+  useEffect(() => {
+    if (!listening) return;
+    let burst = '';
+    let lastKeyAt = 0;
+    let loneKey: ReturnType<typeof setTimeout> | undefined;
+
+    function hear(event: KeyboardEvent): void {
+      const { key, timeStamp, ctrlKey, metaKey, altKey, repeat } = event;
+      if (isTyping(event) || ctrlKey || metaKey || altKey || repeat) return;
+      const ends = key === 'Enter' || key === 'Tab';
+      if (key.length > 1 && !ends) return;
+      // The end of a long burst may come late, as when a busy page holds up the keys.
+      if (timeStamp - lastKeyAt > BURST_GAP_MS * (burst.length > 1 ? 6 : 1)) burst = '';
+      lastKeyAt = timeStamp;
+      if (burst) clearTimeout(loneKey);
+
+      if (!ends) {
+        burst += key;
+        if (burst.length === 1) loneKey = setTimeout(() => latest.current.onKey?.(key), BURST_GAP_MS);
+        return;
+      }
+      const code = burst.trim();
+      burst = '';
+      if (code.length < SHORTEST_CODE) return;
+      // Otherwise the scanner's Enter would press whichever button has the focus.
+      event.preventDefault();
+      event.stopPropagation();
+      latest.current.onScan(code);
+    }
+
+    window.addEventListener('keydown', hear, { capture: true });
+    return () => {
+      clearTimeout(loneKey);
+      window.removeEventListener('keydown', hear, { capture: true });
+    };
+  }, [listening]);
+
+  return null;
+}

@@ -1,0 +1,95 @@
+import Flashlight from 'lucide-react-native/icons/flashlight';
+import type { ReactElement, ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Tappable } from '../ui/tappable';
+import { Text } from '../ui/text';
+import { radius, space, TARGET } from '../ui/theme';
+
+/** These lie over the camera's picture, so they are the same in light and dark. */
+const NIGHT = '#0D1326';
+const WHITE = '#FFFFFF';
+
+const CORNERS = [
+  { top: 0, left: 0 },
+  { top: 0, right: 0, transform: [{ rotate: '90deg' }] },
+  { bottom: 0, right: 0, transform: [{ rotate: '180deg' }] },
+  { bottom: 0, left: 0, transform: [{ rotate: '270deg' }] },
+];
+
+interface ViewfinderProps {
+  hint: string;
+  torch: boolean;
+  onTorch: (on: boolean) => void;
+  style?: StyleProp<ViewStyle>;
+  /** The camera's picture. */
+  children: ReactNode;
+}
+
+export function Viewfinder({ hint, torch, onTorch, style, children }: ViewfinderProps): ReactElement {
+  return (
+    <View style={[styles.stage, style]}>
+      <View aria-hidden style={styles.picture}>
+        {children}
+        <View style={styles.frame}>
+          {CORNERS.map((corner) => (
+            <View key={Object.keys(corner).join()} style={[styles.corner, corner]} />
+          ))}
+        </View>
+      </View>
+      <View style={styles.controls}>
+        <Text variant="tag" style={styles.hint}>
+          {hint}
+        </Text>
+        <Tappable
+          role="switch"
+          aria-label="Torch"
+          aria-checked={torch}
+          onPress={() => onTorch(!torch)}
+          style={[styles.torch, { backgroundColor: torch ? WHITE : NIGHT }]}
+        >
+          <View aria-hidden>
+            <Flashlight color={torch ? NIGHT : WHITE} size={22} />
+          </View>
+        </Tappable>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: {
+    flexGrow: 1,
+    minHeight: 180,
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    borderRadius: radius.sheet,
+    backgroundColor: NIGHT,
+  },
+  picture: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+  frame: { width: '72%', maxWidth: 360, height: '48%', maxHeight: 200, marginBottom: space[6] },
+  corner: {
+    position: 'absolute',
+    width: space[6],
+    height: space[6],
+    borderTopWidth: 3,
+    borderLeftWidth: 3,
+    borderTopLeftRadius: radius.control,
+    borderColor: WHITE,
+  },
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space[2],
+    padding: space[3],
+  },
+  hint: {
+    flexShrink: 1,
+    paddingHorizontal: space[3],
+    paddingVertical: space[1],
+    borderRadius: radius.control,
+    color: WHITE,
+    backgroundColor: NIGHT,
+  },
+  torch: { width: TARGET, height: TARGET, alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
+});

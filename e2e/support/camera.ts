@@ -1,0 +1,55 @@
+import { randomUUID } from 'node:crypto';
+import { renameSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import bwip from 'bwip-js';
+import sharp from 'sharp';
+import { CHROMIUM } from './browser';
+
+const WIDTH = 640;
+const HEIGHT = 480;
+const FRAMES_A_SECOND = 10;
+const SYMBOLOGY_BY_LENGTH: Record<number, string> = { 8: 'upce', 12: 'upca', 13: 'ean13' };
+
+/** A barcode held in view or, with no `code`, an empty bench. `bcid` is a bwip-js symbology, such as "code128". */
+export interface Scene {
+  code?: string;
+  bcid?: string;
+  seconds?: number;
+}
+
+async function framesOf({ code, bcid, seconds = 1 }: Scene): Promise<Buffer[]> {
+  const symbology = bcid ?? SYMBOLOGY_BY_LENGTH[code?.split(' ')[0]?.length ?? 0] ?? 'code128';
+  const options = { bcid: symbology, scale: symbology.endsWith('128') ? 2 : 3, height: 16, includetext: true };
+  const label = code && (await bwip.toBuffer({ ...options, text: code, padding: 12, backgroundcolor: 'FFFFFF' }));
+  const bench = () => sharp({ create: { width: WIDTH, height: HEIGHT, channels: 3, background: '#8a7a66' } });
+  const still = await bench()
+    .composite(label ? [{ input: label }] : [])
+    .removeAlpha()
+    .toColourspace('b-w')
+    .raw()
+    .toBuffer();
+  const noColour = Buffer.alloc((WIDTH * HEIGHT) / 2, 128);
+  const frame = Buffer.concat([Buffer.from('FRAME\n'), still, noColour]);
+  return Array.from({ length: Math.round(seconds * FRAMES_A_SECOND) }, () => frame);
+}
+
+/**
+ * Chromium's fake camera. Give `options` to `test.use` at the top of a file, and `play` scenes before the camera opens.
+ * They start from the first each time that it opens, and loop.
+ */
+export function fakeCamera() {
+  const file = join(tmpdir(), `toyback-camera-${randomUUID()}.y4m`);
+  process.once('exit', () => rmSync(file, { force: true }));
+  const args = ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${file}`];
+
+  return {
+    options: { permissions: ['camera'], launchOptions: { executablePath: CHROMIUM, args } },
+    async play(...scenes: Scene[]) {
+      const header = Buffer.from(`YUV4MPEG2 W${WIDTH} H${HEIGHT} F${FRAMES_A_SECOND}:1 Ip A1:1 C420jpeg\n`);
+      const frames = (await Promise.all(scenes.map(framesOf))).flat();
+      writeFileSync(`${file}.next`, Buffer.concat([header, ...frames]));
+      renameSync(`${file}.next`, file);
+    },
+  };
+}
