@@ -5,6 +5,7 @@ import type { Keys } from './config/secret';
 import type { Database } from './database/tables';
 import type { FileStore } from './files/store';
 import type { Worker } from './jobs/worker';
+import type { LabelProvider } from './labels/provider';
 import type { Mailer } from './notices/mailer';
 import type { PayoutProvider } from './payouts/provider';
 import type { LiveCatalog } from './search/live-catalog';
@@ -36,6 +37,7 @@ export interface Installation {
 export interface Context extends Installation {
   subjects: Subject[];
   worker: Worker;
+  labels: LabelProvider;
   mailer: Mailer;
   payoutProvider: PayoutProvider | undefined;
   /** The catalog in memory, for finding. Await its `refresh` after changing an item. */

@@ -4,6 +4,7 @@ import type { Context } from './context';
 import { createHttp } from './http/create-http';
 import { closeInstallation, type InstallationOptions, openInstallation } from './installation';
 import { Worker } from './jobs/worker';
+import { openLabelProvider } from './labels/open';
 import { mailerFor } from './notices/mailer';
 import { openPayoutProvider } from './payouts/open-provider';
 import { LiveCatalog } from './search/live-catalog';
@@ -36,9 +37,10 @@ export async function startServer(config: Config, options: ServerOptions): Promi
     ...installation,
     subjects: SUBJECTS,
     worker,
+    labels: openLabelProvider(installation),
     mailer: mailerFor(installation),
     payoutProvider: openPayoutProvider(installation),
-    catalog: new LiveCatalog(installation.db),
+    catalog: new LiveCatalog(installation),
     onCommit: () => worker.wake(),
     publicUrl: () => config.PUBLIC_URL ?? url,
   };

@@ -1,5 +1,12 @@
 import * as v from 'valibot';
+import { Instant } from '../api/fields';
 import { Cents } from '../money/cents';
+
+/** Where the carrier says that a parcel is. `waiting` is before its first scan. */
+export const ParcelStatus = v.picklist(['waiting', 'moving', 'heldForPickup', 'delivered', 'bounced']);
+export type ParcelStatus = v.InferOutput<typeof ParcelStatus>;
+
+const LastScan = v.optional(v.object({ status: ParcelStatus, at: Instant }));
 
 /** What a shipment shows of its labels. */
 export const LabelFacts = v.object({
@@ -8,7 +15,10 @@ export const LabelFacts = v.object({
   trackingNumber: v.nullable(v.string()),
   /** Why there is no label yet, where making one failed. */
   labelFailure: v.nullable(v.string()),
+  /** The weight that the postage is for. */
+  labelWeightOz: v.optional(v.number()),
+  lastScan: LastScan,
   /** `costCents` is what the seller pays for it. */
-  returnLabel: v.optional(v.object({ trackingNumber: v.string(), costCents: Cents })),
+  returnLabel: v.optional(v.object({ trackingNumber: v.string(), costCents: Cents, lastScan: LastScan })),
 });
 export type LabelFacts = v.InferOutput<typeof LabelFacts>;

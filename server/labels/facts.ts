@@ -1,6 +1,12 @@
+import { pathOf } from '@toyback/core/api/route';
 import type { LabelFacts } from '@toyback/core/labels/label';
+import { downloadLabel } from '@toyback/core/labels/routes';
 import type { Cents } from '@toyback/core/money/cents';
 import type { Database } from '../database/tables';
+import type { LabelRow } from './tables';
+
+const lastScanOf = (label?: LabelRow): LabelFacts['lastScan'] =>
+  label?.lastScanAt ? { status: label.parcelStatus, at: label.lastScanAt } : undefined;
 
 /** Reads the labels of many shipments at once, and returns what each shows of them. */
 export async function labelFactsOf(
@@ -8,14 +14,18 @@ export async function labelFactsOf(
   shipmentIds: string[],
 ): Promise<(shipmentId: string, returnCostCents: Cents) => LabelFacts> {
   const labels = await db.selectFrom('labels').selectAll().where('shipmentId', 'in', shipmentIds).execute();
-  return (shipmentId, costCents) => {
-    const inbound = labels.find((label) => label.shipmentId === shipmentId && label.direction === 'inbound');
-    const back = labels.find((label) => label.shipmentId === shipmentId && label.direction === 'return');
+  return (id, costCents) => {
+    const inbound = labels.find((label) => label.shipmentId === id && label.direction === 'inbound');
+    const back = labels.find((label) => label.shipmentId === id && label.direction === 'return');
     return {
-      labelUrl: inbound?.state === 'ready' ? `/api/shipments/${shipmentId}/label.pdf` : null,
+      labelUrl: inbound?.state === 'ready' ? pathOf(downloadLabel, { id }) : null,
       trackingNumber: inbound?.trackingNumber ?? null,
       labelFailure: inbound?.failure ?? null,
-      returnLabel: back?.trackingNumber ? { trackingNumber: back.trackingNumber, costCents } : undefined,
+      labelWeightOz: inbound?.weightOz ?? undefined,
+      lastScan: lastScanOf(inbound),
+      returnLabel: back?.trackingNumber
+        ? { trackingNumber: back.trackingNumber, costCents, lastScan: lastScanOf(back) }
+        : undefined,
     };
   };
 }

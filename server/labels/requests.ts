@@ -1,10 +1,12 @@
+import { invalidField } from '@toyback/core/api/refusal';
 import type { Context } from '../context';
 import { newId } from '../database/ids';
 import type { Database } from '../database/tables';
 import type { Change } from '../database/transact';
 import { enqueue } from '../jobs/enqueue';
 import type { JobKind } from '../jobs/kind';
-import type { Direction } from './tables';
+import { labelOf, updateLabel } from './find';
+import type { Direction, LabelRow } from './tables';
 
 /** Each takes a shipment's id. */
 export const BUY_LABEL: Record<Direction, JobKind> = {
@@ -12,6 +14,8 @@ export const BUY_LABEL: Record<Direction, JobKind> = {
   return: { name: 'labels.buyReturn', title: 'Buying a return label' },
 };
 export const VOID_LABEL: JobKind = { name: 'labels.void', title: 'Voiding a label' };
+
+export const NO_FAILURE = { failure: null, failureDetail: null, failedAt: null };
 
 /** A shipment has one label each way, however often it is asked for. */
 export async function requestLabel(change: Change, shipmentId: string, direction: Direction): Promise<void> {
@@ -23,6 +27,16 @@ export async function requestLabel(change: Change, shipmentId: string, direction
   await enqueue(change, BUY_LABEL[direction], shipmentId);
 }
 
+export async function requestAgain(change: Change, label: LabelRow, weightOz?: number): Promise<void> {
+  if (weightOz !== undefined && weightOz !== label.weightOz) {
+    if (label.providerRef) {
+      throw invalidField('weightOz', "This label may be paid for already, so its weight can't change.", 'weight_fixed');
+    }
+    await updateLabel(change.db, label.id, { weightOz });
+  }
+  if (label.state === 'wanted') await enqueue(change, BUY_LABEL[label.direction], label.shipmentId);
+}
+
 /** Gives a label that was just asked for a moment to arrive, so that the answer can show it. */
 export const awaitLabel = (ctx: Context, shipmentId: string, direction: Direction): Promise<void> =>
   ctx.worker.runNow(BUY_LABEL[direction], shipmentId);
@@ -30,17 +44,11 @@ export const awaitLabel = (ctx: Context, shipmentId: string, direction: Directio
 export async function voidLabel(change: Change, shipmentId: string): Promise<void> {
   await change.db
     .updateTable('labels')
-    .set({ state: 'voiding' })
+    .set({ state: 'voiding', ...NO_FAILURE })
     .where((eb) => eb.and({ shipmentId, direction: 'inbound' }))
     .execute();
   await enqueue(change, VOID_LABEL, shipmentId);
 }
 
-export async function hasReturnLabel(db: Database, shipmentId: string): Promise<boolean> {
-  const label = await db
-    .selectFrom('labels')
-    .select('id')
-    .where((eb) => eb.and({ shipmentId, direction: 'return', state: 'ready' }))
-    .executeTakeFirst();
-  return label !== undefined;
-}
+export const hasReturnLabel = async (db: Database, shipmentId: string): Promise<boolean> =>
+  (await labelOf(db, shipmentId, 'return'))?.state === 'ready';

@@ -1,3 +1,34 @@
+import { discardFile } from '../files/discard';
+import { shipmentIdsOf } from '../shipments/find';
 import type { Subject } from '../subject';
+import { buyLabel } from './buy';
+import { fileKeyOf } from './find';
+import { BUY_LABEL, NO_FAILURE, VOID_LABEL } from './requests';
+import { sellerRoutes, staffRoutes } from './routes';
+import { pollParcel, TRACK_PARCEL } from './tracking';
+import { refundLabel } from './void';
 
-export const labels: Subject = {};
+export const labels: Subject = {
+  routes(api) {
+    sellerRoutes(api);
+    staffRoutes(api);
+  },
+
+  jobs: [
+    { kind: BUY_LABEL.inbound, run: (ctx, shipmentId) => buyLabel(ctx, shipmentId, 'inbound') },
+    { kind: BUY_LABEL.return, run: (ctx, shipmentId) => buyLabel(ctx, shipmentId, 'return') },
+    { kind: VOID_LABEL, run: refundLabel },
+    { kind: TRACK_PARCEL, run: pollParcel },
+  ],
+
+  /** The provider's reference and the amounts stay, and with them a refund that is under way. */
+  async erasePerson(change, userId) {
+    const erased = await change.db
+      .updateTable('labels')
+      .set({ trackingNumber: null, troubleAt: null, ...NO_FAILURE })
+      .where('shipmentId', 'in', shipmentIdsOf(change.db, userId))
+      .returning('id')
+      .execute();
+    for (const label of erased) await discardFile(change, fileKeyOf(label));
+  },
+};

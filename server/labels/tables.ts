@@ -1,4 +1,7 @@
 import type { Instant } from '@toyback/core/api/fields';
+import type { ParcelStatus } from '@toyback/core/labels/label';
+import type { Cents } from '@toyback/core/money/cents';
+import type { Generated, Selectable } from 'kysely';
 
 export type Direction = 'inbound' | 'return';
 
@@ -8,8 +11,34 @@ export interface LabelTables {
     shipmentId: string;
     direction: Direction;
     state: 'wanted' | 'ready' | 'voiding' | 'voided';
-    trackingNumber: string | null;
-    failure: string | null;
     createdAt: Instant;
+    /** A correction until the label is bought, and then what it was bought for. */
+    weightOz: number | null;
+    /** The provider's draft. It is stored before it is bought, and replaced only once it is proven unbought. */
+    providerRef: string | null;
+    /** Counts the calls to buy, so that a worker can tell whether another has called since it did. */
+    buys: Generated<number>;
+    /** The last call to buy that the provider did not refuse. */
+    buySentAt: Instant | null;
+    boughtAt: Instant | null;
+    /** With insurance. The ledger holds this, plus `adjustedCents`, less `refundedCents`. */
+    postageCents: Generated<Cents>;
+    refundedCents: Generated<Cents>;
+    /** What the carrier billed or gave back later, after weighing the box itself. */
+    adjustedCents: Generated<Cents>;
+    trackingNumber: string | null;
+    /** For the seller. */
+    failure: string | null;
+    /** For staff. */
+    failureDetail: string | null;
+    failedAt: Instant | null;
+    parcelStatus: Generated<ParcelStatus>;
+    lastScanAt: Instant | null;
+    /** The provider's own time for the newest news that we hold. */
+    trackedAt: Instant | null;
+    /** When staff should look at the parcel, unless news comes first. */
+    troubleAt: Instant | null;
   };
 }
+
+export type LabelRow = Selectable<LabelTables['labels']>;

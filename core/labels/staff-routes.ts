@@ -1,0 +1,23 @@
+import { route } from '../api/route';
+import { staffAction } from '../shipments/routes';
+import { LabelRetry, labelFile } from './routes';
+
+export const retryLabelAsStaff = route({
+  ...staffAction,
+  path: '/api/staff/shipments/:id/label',
+  summary: "Try again to make the label that a shipment waits for: the seller's, or the return's",
+  body: LabelRetry,
+});
+
+export const downloadReturnLabel = route({
+  ...labelFile,
+  path: '/api/staff/shipments/:id/return-label.pdf',
+  access: 'staff',
+  summary: 'Download the label for the items that go back',
+});
+
+export const dismissReturnTrouble = route({
+  ...staffAction,
+  path: '/api/staff/shipments/:id/return-trouble-handled',
+  summary: 'Take a return that bounced or stopped moving off the problem queue',
+});

@@ -1,0 +1,93 @@
+import type { Context } from '../context';
+import { type Change, transact } from '../database/transact';
+import { discardFile } from '../files/discard';
+import { notifySeller } from '../notices/notify';
+import { findShipment } from '../shipments/find';
+import { move } from '../shipments/move';
+import { returnLabelIssued } from '../shipments/returns';
+import { fileKeyOf, findLabel, labelOf, updateLabel } from './find';
+import { orderFor } from './order';
+import { type LabelOrder, LabelRefused, type Purchase } from './provider';
+import { isInDoubt, recordPurchase } from './purchase';
+import { NO_FAILURE, voidLabel } from './requests';
+import type { Direction, LabelRow } from './tables';
+import { startTracking } from './tracking';
+
+const OUR_FAULT = "We couldn't make your label just now. We keep trying, and will tell you when it's ready.";
+
+interface Attempt {
+  ref: string;
+  /** The label as it was before this attempt. */
+  before: LabelRow;
+}
+
+/** Commits to a draft before any money moves. Of two workers with a draft each, both go on with the first. */
+async function beginAttempt(ctx: Context, label: LabelRow, order: LabelOrder): Promise<Attempt | undefined> {
+  const fresh = label.providerRef ? undefined : await ctx.labels.draft(order);
+  return transact(ctx, async ({ db, now }) => {
+    const before = await findLabel(db, label.id);
+    // A change of weight or draft since the order was made has asked for another run.
+    const ref = before.providerRef ?? (before.weightOz === label.weightOz ? fresh : undefined);
+    if (before.state !== 'wanted' || !ref) return undefined;
+    await updateLabel(db, label.id, { providerRef: ref, buys: before.buys + 1, buySentAt: now });
+    return { ref, before };
+  });
+}
+
+/** Drops a refused draft, so that the next try takes a corrected address or weight, unless another call may buy it yet. */
+async function endRefusedAttempt({ db, now }: Change, { before }: Attempt): Promise<void> {
+  const label = await findLabel(db, before.id);
+  if (label.boughtAt || label.buys !== before.buys + 1) return;
+  const { buySentAt } = before;
+  await updateLabel(db, label.id, isInDoubt(buySentAt, now) ? { buySentAt } : { providerRef: null, buySentAt: null });
+}
+
+async function handOver(ctx: Context, change: Change, labelId: string, purchase: Purchase): Promise<void> {
+  const label = await recordPurchase(change, await findLabel(change.db, labelId), purchase);
+  if (label.state === 'ready') return;
+  if (label.state !== 'wanted') {
+    // The shipment was cancelled while we were buying.
+    await discardFile(change, fileKeyOf(label));
+    return voidLabel(change, label.shipmentId);
+  }
+  await updateLabel(change.db, label.id, { state: 'ready', trackingNumber: purchase.trackingNumber, ...NO_FAILURE });
+  if (ctx.labels.track) await startTracking(change, label);
+  const shipment = await findShipment(change.db, label.shipmentId);
+  if (label.direction === 'return') return returnLabelIssued(change, shipment);
+  await notifySeller(change, await move(change, shipment, 'labelStored'), 'labelReady');
+}
+
+async function buyAndStore(ctx: Context, label: LabelRow): Promise<void> {
+  const order = await orderFor(ctx.db, label);
+  const attempt = await beginAttempt(ctx, label, order);
+  if (!attempt) return;
+  const purchase = await ctx.labels.buy(attempt.ref, order).catch(async (error: unknown) => {
+    if (error instanceof LabelRefused) await transact(ctx, (change) => endRefusedAttempt(change, attempt));
+    throw error;
+  });
+  try {
+    await ctx.files.put(fileKeyOf(label), await purchase.fetchPdf());
+  } catch (error) {
+    await transact(ctx, async (change) => recordPurchase(change, await findLabel(change.db, label.id), purchase));
+    throw error;
+  }
+  await transact(ctx, (change) => handOver(ctx, change, label.id, purchase));
+}
+
+export async function buyLabel(ctx: Context, shipmentId: string, direction: Direction): Promise<void> {
+  const label = await labelOf(ctx.db, shipmentId, direction);
+  if (label?.state !== 'wanted') return;
+  try {
+    await buyAndStore(ctx, label);
+  } catch (error) {
+    const advice = error instanceof LabelRefused && direction === 'inbound' ? error.advice : undefined;
+    const failureDetail = (error instanceof Error ? error.message : String(error)).slice(0, 500);
+    await ctx.db
+      .updateTable('labels')
+      .set({ failure: advice ?? OUR_FAULT, failureDetail, failedAt: label.failedAt ?? ctx.now() })
+      .where((eb) => eb.and({ id: label.id, state: 'wanted' }))
+      .execute();
+    // What only the seller can put right waits for their retry. Anything else is tried again by the worker.
+    if (!advice) throw error;
+  }
+}

@@ -1,0 +1,65 @@
+import type { Address } from '@toyback/core/accounts/address';
+import type { Instant } from '@toyback/core/api/fields';
+import type { ParcelStatus } from '@toyback/core/labels/label';
+import type { AddressVerdict } from '@toyback/core/labels/routes';
+import type { Cents } from '@toyback/core/money/cents';
+import type { Parcel } from '@toyback/core/shipments/parcel';
+
+export interface Party {
+  name: string;
+  address: Address;
+}
+
+export interface LabelOrder {
+  from: Party;
+  to: Party;
+  parcel: Parcel;
+  /** Zero where the cover that comes with the postage is enough. */
+  insuredCents: Cents;
+  /** The shipment's code, printed on the label. */
+  reference: string;
+}
+
+export interface Purchase {
+  trackingNumber: string;
+  /** Postage, insurance and fees. */
+  costCents: Cents;
+  weightOz: number;
+  /** A PDF of 4×6 inches. */
+  fetchPdf(): Promise<Uint8Array>;
+}
+
+export type Refund = { state: 'pending' | 'rejected' | 'impossible' } | { state: 'refunded'; refundedCents: Cents };
+
+export interface Tracking {
+  status: ParcelStatus;
+  lastScanAt: Instant | null;
+  /** When the provider learned this. News may reach us in any order. */
+  asOf: Instant;
+}
+
+/** The provider said no, and bought nothing. Any other error leaves the outcome unknown. */
+export class LabelRefused extends Error {
+  /** `advice` is for the seller, where it is they who can put it right. */
+  constructor(
+    message: string,
+    readonly advice?: string,
+  ) {
+    super(message);
+  }
+}
+
+export interface LabelProvider {
+  checkAddress(address: Address): Promise<AddressVerdict>;
+  /** Costs nothing. Returns the reference that every other call takes. */
+  draft(order: LabelOrder): Promise<string>;
+  /** However often it is called, a draft is bought once. */
+  buy(ref: string, order: LabelOrder): Promise<Purchase>;
+  purchaseOf(ref: string): Promise<Purchase | undefined>;
+  /** Asks for the postage back unless that is under way, and tells how it stands. */
+  refund(ref: string, paidCents: Cents): Promise<Refund>;
+  /** A PNG from which a post office prints the label. */
+  qrCode(ref: string): Promise<Uint8Array>;
+  /** Missing where no carrier stands behind the labels. */
+  track?(ref: string): Promise<Tracking | undefined>;
+}

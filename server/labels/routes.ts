@@ -1,0 +1,99 @@
+import { conflict, notFound, Refusal } from '@toyback/core/api/refusal';
+import { checkAddress, downloadLabel, downloadLabelQrCode, type Paper, retryLabel } from '@toyback/core/labels/routes';
+import { dismissReturnTrouble, downloadReturnLabel, retryLabelAsStaff } from '@toyback/core/labels/staff-routes';
+import type { Context } from '../context';
+import type { Database } from '../database/tables';
+import { transact } from '../database/transact';
+import type { Api, Download } from '../http/api';
+import { actAsSeller, actAsStaff } from '../shipments/act';
+import { findOwnShipment, findShipment, findShipmentToHandle } from '../shipments/find';
+import { wrongStatus } from '../shipments/move';
+import { presentShipment } from '../shipments/present';
+import type { ShipmentRow } from '../shipments/tables';
+import { fileKeyOf, labelOf, updateLabel } from './find';
+import { awaitLabel, requestAgain } from './requests';
+import type { Direction, LabelRow } from './tables';
+
+async function readyLabel(db: Database, shipmentId: string, direction: Direction): Promise<LabelRow> {
+  const label = await labelOf(db, shipmentId, direction);
+  if (label?.state !== 'ready') throw notFound('label');
+  return label;
+}
+
+async function labelFile(ctx: Context, shipment: ShipmentRow, direction: Direction, paper: Paper): Promise<Download> {
+  const stored = await ctx.files.get(fileKeyOf(await readyLabel(ctx.db, shipment.id, direction)));
+  if (!stored) throw notFound('label');
+  return {
+    content: paper === 'letter' ? await ctx.threads.run('placeOnLetter', stored) : stored,
+    filename: `${direction === 'return' ? 'return-' : ''}label-${shipment.code}-${paper}.pdf`,
+  };
+}
+
+/** For a call to the provider that somebody is waiting on. */
+const orUnavailable = <Result>(ctx: Context, call: Promise<Result>): Promise<Result> =>
+  call.catch((err: unknown) => {
+    ctx.log.warn({ err }, 'the label provider did not answer');
+    throw new Refusal(503, { code: 'carrier_unavailable', message: "We can't reach the carrier. Please try again." });
+  });
+
+export function sellerRoutes(api: Api): void {
+  const limited = { limit: { max: 60, minutes: 60 } };
+
+  api.handle(checkAddress, ({ ctx, body }) => orUnavailable(ctx, ctx.labels.checkAddress(body.address)), limited);
+
+  api.handle(downloadLabel, async ({ ctx, user, params, query }) =>
+    labelFile(ctx, await findOwnShipment(ctx.db, params.id, user.id), 'inbound', query.paper),
+  );
+
+  api.handle(
+    downloadLabelQrCode,
+    async ({ ctx, user, params }) => {
+      const shipment = await findOwnShipment(ctx.db, params.id, user.id);
+      const { providerRef } = await readyLabel(ctx.db, shipment.id, 'inbound');
+      if (shipment.status !== 'LabelReady' || !providerRef) throw wrongStatus(shipment);
+      const content = await orUnavailable(ctx, ctx.labels.qrCode(providerRef));
+      return { content, filename: `label-${shipment.code}-qr.png` };
+    },
+    limited,
+  );
+
+  api.handle(
+    retryLabel,
+    (call) =>
+      actAsSeller(
+        call,
+        async (change, shipment) => {
+          const label = await labelOf(change.db, shipment.id, 'inbound');
+          // A retry may cross with the label's arrival, which is no reason to refuse it.
+          if (!label || !['Submitted', 'LabelReady'].includes(shipment.status)) throw wrongStatus(shipment);
+          await requestAgain(change, label, call.body.weightOz);
+        },
+        () => awaitLabel(call.ctx, call.params.id, 'inbound'),
+      ),
+    limited,
+  );
+}
+
+export function staffRoutes(api: Api): void {
+  api.handle(retryLabelAsStaff, async ({ ctx, params, body }) => {
+    const direction = await transact(ctx, async (change) => {
+      const { id } = await findShipmentToHandle(change, params.id);
+      const label = (await labelOf(change.db, id, 'return')) ?? (await labelOf(change.db, id, 'inbound'));
+      if (label?.state !== 'wanted') throw conflict('no_label_wanted', 'This shipment is not waiting for a label.');
+      await requestAgain(change, label, body.weightOz);
+      return label.direction;
+    });
+    await awaitLabel(ctx, params.id, direction);
+    return presentShipment(ctx.db, params.id, 'staff');
+  });
+
+  api.handle(downloadReturnLabel, async ({ ctx, params, query }) =>
+    labelFile(ctx, await findShipment(ctx.db, params.id), 'return', query.paper),
+  );
+
+  api.handle(dismissReturnTrouble, (call) =>
+    actAsStaff(call, async ({ db }, shipment) =>
+      updateLabel(db, (await readyLabel(db, shipment.id, 'return')).id, { troubleAt: null }),
+    ),
+  );
+}

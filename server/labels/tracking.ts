@@ -1,0 +1,81 @@
+import type { Instant } from '@toyback/core/api/fields';
+import type { ParcelStatus } from '@toyback/core/labels/label';
+import { canMove } from '@toyback/core/shipments/status';
+import type { Context } from '../context';
+import { type Change, transact } from '../database/transact';
+import { enqueue } from '../jobs/enqueue';
+import type { JobKind } from '../jobs/kind';
+import { findShipment } from '../shipments/find';
+import { move } from '../shipments/move';
+import type { ShipmentRow } from '../shipments/tables';
+import { after, DAY, HOUR } from '../time';
+import { findLabel, updateLabel } from './find';
+import type { Tracking } from './provider';
+import type { LabelRow } from './tables';
+
+/** Takes a label's id. */
+export const TRACK_PARCEL: JobKind = { name: 'labels.track', title: 'Asking the carrier about a parcel' };
+
+const POLL_MS = 6 * HOUR;
+const GIVE_UP_MS = 120 * DAY;
+
+/** A parcel that no scanner has seen for this long has stopped moving. */
+export const STALLED_MS = 7 * DAY;
+
+/** How long each status may last before staff should look. A delivered box should have been received by then. */
+const PATIENCE_MS: Record<ParcelStatus, number> = {
+  waiting: STALLED_MS,
+  moving: STALLED_MS,
+  heldForPickup: 2 * DAY,
+  delivered: 4 * DAY,
+  bounced: 0,
+};
+
+export const startTracking = (change: Change, label: LabelRow): Promise<void> =>
+  enqueue(change, TRACK_PARCEL, label.id, after(change.now, POLL_MS));
+
+/** Takes news from a webhook or a poll. Old or repeated news changes nothing. */
+export async function recordTracking(change: Change, label: LabelRow, { status, ...news }: Tracking): Promise<void> {
+  if (status === 'waiting' || !label.trackingNumber) return;
+  const lastScanAt = news.lastScanAt ?? news.asOf;
+  const isOld = news.asOf < (label.trackedAt ?? '') || lastScanAt < (label.lastScanAt ?? '');
+  const isRepeat = status === label.parcelStatus && lastScanAt === label.lastScanAt;
+  if (isOld || isRepeat) return;
+
+  const isHome = label.direction === 'return' && status === 'delivered';
+  const troubleAt = isHome ? null : after(lastScanAt, PATIENCE_MS[status]);
+  await updateLabel(change.db, label.id, { parcelStatus: status, lastScanAt, trackedAt: news.asOf, troubleAt });
+  const shipment = await findShipment(change.db, label.shipmentId);
+  if (label.direction === 'inbound' && canMove(shipment.status, 'carrierScanned')) {
+    await move(change, shipment, 'carrierScanned');
+  }
+}
+
+const isAwaited = (label: LabelRow, shipment: ShipmentRow): boolean =>
+  label.direction === 'return'
+    ? label.parcelStatus !== 'delivered'
+    : label.state === 'voiding' || shipment.status === 'LabelReady' || shipment.status === 'InTransit';
+
+/** Stands behind the webhooks, which may never come. */
+export async function pollParcel(ctx: Context, labelId: string): Promise<Instant | undefined> {
+  const label = await findLabel(ctx.db, labelId);
+  const shipment = await findShipment(ctx.db, label.shipmentId);
+  const { providerRef, trackingNumber, createdAt } = label;
+  if (!providerRef || !trackingNumber || !isAwaited(label, shipment) || ctx.now() > after(createdAt, GIVE_UP_MS)) {
+    return undefined;
+  }
+  const tracking = await ctx.labels.track?.(providerRef);
+  await transact(ctx, async (change) => {
+    const { returnSentAt } = shipment;
+    const current = await findLabel(change.db, labelId);
+    if (current.direction === 'return' && returnSentAt && !current.trackedAt) {
+      // A return that the carrier never scans at all must reach staff too.
+      await updateLabel(change.db, labelId, { trackedAt: createdAt, troubleAt: after(returnSentAt, STALLED_MS) });
+    }
+    if (tracking) await recordTracking(change, await findLabel(change.db, labelId), tracking);
+  });
+  const next = after(ctx.now(), POLL_MS);
+  // One more look just before the ship-by date, so that a box posted on the last day is not cancelled.
+  const lastCall = after(shipment.shipBy, -HOUR / 4);
+  return ctx.now() < lastCall && lastCall < next ? lastCall : next;
+}
