@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { indexOf, item, skus } from './testing/items';
+import { typedWords } from './words';
 
 test('an edit replaces the words, the barcode and the price', () => {
   const index = indexOf([item('a', 'Moon Rover', { barcodes: ['012345678905'] })]);
@@ -45,7 +46,7 @@ test('thousands of items keep their own text as the storage grows', () => {
   expect(items.map((each) => index.byNumber(each.number))).toEqual(items.map((each) => [each]));
 });
 
-test('any text can be a name or a search, and its JSON is the same answer', () => {
+test('any text can be a name or a search, and a name finds itself', () => {
   const text = fc.oneof(
     fc.string({ unit: 'binary', maxLength: 60 }),
     fc.string({ unit: fc.constantFrom('a', 'b', '1', ' ', '-'), maxLength: 400, size: 'max' }),
@@ -53,9 +54,8 @@ test('any text can be a name or a search, and its JSON is the same answer', () =
   fc.assert(
     fc.property(text, text, (name, typed) => {
       const index = indexOf([item('a', name), item('b', `${name} ${typed}`)]);
-      for (const each of [name, typed]) {
-        expect(JSON.parse(index.searchAsJson(each, {}).json)).toEqual({ items: index.search(each) });
-      }
+      expect(() => index.search(typed)).not.toThrow();
+      if (typedWords(name).length > 0) expect(skus(index.search(name))).toContain('a');
     }),
     { seed: 1 },
   );

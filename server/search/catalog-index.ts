@@ -28,19 +28,21 @@ const isDescribedAlike = (a: CatalogItem, b: CatalogItem): boolean =>
 
 /** The whole catalog in memory, for finding. Every look-up is synchronous. */
 export class CatalogIndex {
-  private readonly items = new ItemStore();
+  private readonly items = new ItemStore((packed) => this.unpack(packed));
   private readonly shelf = new Shelf();
   private readonly words = new WordIndex();
   private readonly finder = new Finder(this.words, this.shelf);
   private readonly ids = new KeyedItems(this.items, (item) => [item.id]);
   private readonly gtins = new KeyedItems(this.items, (item) => item.barcodes.flatMap(gtinsOf));
-  private readonly spareSlots: number[] = [];
+  /** All that is worth keeping across a restart. */
+  protected readonly storage = [this.items, this.shelf, this.words, this.ids, this.gtins];
 
-  put(item: CatalogItem): void {
+  /** `packed` is the item as `unpack` reads it. */
+  put(item: CatalogItem, packed = JSON.stringify(item)): void {
     const [known] = this.ids.find(item.id);
-    const slot = known?.slot ?? this.spareSlots.pop() ?? this.shelf.size;
+    const slot = known?.slot ?? this.shelf.freeSlot();
     const before = known?.item;
-    this.items.put(slot, item);
+    this.items.put(slot, packed);
     this.shelf.put(slot, item);
     if (!before || !isDescribedAlike(before, item)) this.words.put(slot, item);
     if (!before) this.ids.change(slot, before, item);
@@ -51,7 +53,6 @@ export class CatalogIndex {
     for (const { slot, item } of this.ids.find(id)) {
       for (const keyed of [this.ids, this.gtins]) keyed.change(slot, item, undefined);
       for (const part of [this.items, this.shelf, this.words]) part.remove(slot);
-      this.spareSlots.push(slot);
     }
   }
 
@@ -67,12 +68,6 @@ export class CatalogIndex {
   /** What a person typed: words or a barcode. Best first. */
   search(text: string, options: SearchOptions = {}): CatalogItem[] {
     return this.open(this.searchSlots(text, options));
-  }
-
-  /** The same search as the API's answer, already serialised. */
-  searchAsJson(text: string, options: SearchOptions): { json: Buffer; count: number } {
-    const slots = this.searchSlots(text, options);
-    return { json: this.items.answer(slots), count: slots.length };
   }
 
   /** Candidates for a name from another catalog, best first. They may lack some of its words. */
@@ -91,6 +86,10 @@ export class CatalogIndex {
     const words = numberWords(number);
     const slots = this.words.numbered(words).filter((slot) => this.shelf.isAmong(slot, kinds));
     return this.open(slots).filter((item) => numberWords(item.number).join() === words.join());
+  }
+
+  protected unpack(packed: string): CatalogItem {
+    return JSON.parse(packed);
   }
 
   private open(slots: number[]): CatalogItem[] {

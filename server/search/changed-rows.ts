@@ -1,52 +1,58 @@
-import { sql } from 'kysely';
+import { type AliasedRawBuilder, sql } from 'kysely';
 import type { CatalogRow } from '../catalog/tables';
 import { isPostgres } from '../database/open';
 import type { Database } from '../database/tables';
 
-export type Position = Pick<CatalogRow, 'revision' | 'id'>;
+// Rows travel packed, each as one JSON array: the drivers take twice as long to hand over separate columns.
 
 /** What an item is made from, and where its row stands among the changes. */
-const COLUMNS = [
-  'id',
-  'sku',
-  'name',
-  'brand',
-  'category',
-  'series',
-  'number',
-  'year',
-  'barcodes',
-  'imageUrl',
-  'offerSealed',
-  'offerComplete',
-  'offerLoose',
-  'active',
-  'weightOz',
-  'updatedAt',
-  'removed',
-  'revision',
-] as const satisfies (keyof CatalogRow)[];
+const rowFrom = (values: unknown[]) =>
+  ({
+    id: values[0],
+    sku: values[1],
+    name: values[2],
+    brand: values[3],
+    category: values[4],
+    series: values[5],
+    number: values[6],
+    year: values[7],
+    barcodes: values[8],
+    imageUrl: values[9],
+    offerSealed: values[10],
+    offerComplete: values[11],
+    offerLoose: values[12],
+    active: values[13],
+    weightOz: values[14],
+    updatedAt: values[15],
+    removed: values[16],
+    revision: values[17],
+  }) as CatalogRow;
 
-const BLANK = Object.fromEntries(COLUMNS.map((column) => [column, null]));
+const COLUMNS = sql.raw(
+  Object.keys(rowFrom([]))
+    .map((column) => `"${column}"`)
+    .join(', '),
+);
 
-function toRow(values: unknown[]): CatalogRow {
-  const row: Record<string, unknown> = { ...BLANK };
-  COLUMNS.forEach((column, at) => {
-    row[column] = values[at];
-  });
-  return row as CatalogRow;
+const packed = (db: Database): AliasedRawBuilder<string, 'packed'> =>
+  sql<string>`cast(${sql.raw(isPostgres(db) ? 'json_build_array' : 'json_array')}(${COLUMNS}) as text)`.as('packed');
+
+export const unpackRow = (row: string): CatalogRow => rowFrom(JSON.parse(row));
+
+export async function packedRow(db: Database, id: string): Promise<string | undefined> {
+  return (await db.selectFrom('catalog').select(packed(db)).where('id', '=', id).executeTakeFirst())?.packed;
 }
 
-/** The next rows in the order of their changes. Each comes as one JSON text: drivers are slow by the column. */
-export async function changedRows(db: Database, after: Position, limit: number): Promise<CatalogRow[]> {
-  const toArray = sql.raw(isPostgres(db) ? 'json_build_array' : 'json_array');
+/** The rows that follow `lastRow` in the order of their changes. */
+export async function changedRows(db: Database, lastRow: string | undefined, limit: number): Promise<string[]> {
+  const { revision, id } = lastRow === undefined ? { revision: -1, id: '' } : unpackRow(lastRow);
   const rows = await db
     .selectFrom('catalog')
-    .select(sql<string>`cast(${toArray}(${sql.join(COLUMNS.map((column) => sql.ref(column)))}) as text)`.as('values'))
-    .where((eb) => eb(eb.refTuple('revision', 'id'), '>', eb.tuple(after.revision, after.id)))
+    .select(packed(db))
+    .where((eb) => eb(eb.refTuple('revision', 'id'), '>', eb.tuple(revision, id)))
     .orderBy('revision')
     .orderBy('id')
     .limit(limit)
     .execute();
-  return rows.map(({ values }) => toRow(JSON.parse(values)));
+  return rows.map((row) => row.packed);
 }

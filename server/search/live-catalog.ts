@@ -1,45 +1,80 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
+import type { CatalogItem } from '@toyback/core/catalog/item';
 import { toCatalogItem } from '../catalog/items';
+import type { Installation } from '../context';
 import { readFact } from '../database/facts';
-import type { Database } from '../database/tables';
 import { CatalogIndex } from './catalog-index';
-import { changedRows, type Position } from './changed-rows';
+import { changedRows, unpackRow } from './changed-rows';
 import { MissTally } from './miss-tally';
 import { NICKNAMES_EDITION, storedNicknames } from './nicknames';
+import { readSavedIndex, writeSavedIndex } from './saved-index';
+import { restoreState, stateOf } from './storage/state';
 
 /** A few milliseconds of work, after which waiting requests get their turn. */
 const SLICE = 500;
 
+/** Fewer rows than this are read from the database in no time. */
+export const ROWS_WORTH_SAVING = 5000;
+
 /** The index, kept in step with the database whichever process writes to it. */
 export class LiveCatalog extends CatalogIndex {
   readonly misses = new MissTally();
-  private position: Position = { revision: -1, id: '' };
+  private lastRow: string | undefined;
+  private unsavedRows = 0;
   private nicknamesEdition: string | undefined = 'unread';
-  private last: Promise<void> = Promise.resolve();
+  private queue: Promise<void> = Promise.resolve();
 
-  constructor(private readonly db: Database) {
+  constructor(private readonly installation: Installation) {
     super();
+  }
+
+  /** The first filling: from the copy on disk where there is one, then from the database. */
+  async load(): Promise<void> {
+    const saved = await readSavedIndex(this.installation);
+    if (saved) restoreState(this.storage, saved.state);
+    this.lastRow = saved?.lastRow;
+    await this.refresh();
   }
 
   /** Resolves once the index holds everything that was committed before the call. */
   refresh(): Promise<void> {
-    const catchUp = (): Promise<void> => this.catchUp();
-    this.last = this.last.then(catchUp, catchUp);
-    return this.last;
+    return this.inTurn(() => this.catchUp());
+  }
+
+  /** Renews the copy on disk, if much has changed. Searches go on meanwhile. */
+  save(): Promise<void> {
+    return this.inTurn(async () => {
+      if (this.lastRow === undefined || this.unsavedRows < ROWS_WORTH_SAVING) return;
+      this.unsavedRows = 0;
+      await writeSavedIndex(this.installation, { lastRow: this.lastRow, state: stateOf(this.storage) });
+    });
+  }
+
+  /** Rows are kept as the database sent them, which is smaller than an item's JSON and costs nothing to make. */
+  protected override unpack(packed: string): CatalogItem {
+    return toCatalogItem(unpackRow(packed));
+  }
+
+  private inTurn(task: () => Promise<void>): Promise<void> {
+    this.queue = this.queue.then(task, task);
+    return this.queue;
   }
 
   private async catchUp(): Promise<void> {
-    const edition = await readFact(this.db, NICKNAMES_EDITION);
-    if (edition !== this.nicknamesEdition) this.setNicknames(await storedNicknames(this.db));
+    const { db } = this.installation;
+    const edition = await readFact(db, NICKNAMES_EDITION);
+    if (edition !== this.nicknamesEdition) this.setNicknames(await storedNicknames(db));
     this.nicknamesEdition = edition;
 
     for (;;) {
-      const rows = await changedRows(this.db, this.position, SLICE);
-      for (const row of rows) {
+      const rows = await changedRows(db, this.lastRow, SLICE);
+      for (const packed of rows) {
+        const row = unpackRow(packed);
         if (row.removed) this.remove(row.id);
-        else this.put(toCatalogItem(row));
+        else this.put(toCatalogItem(row), packed);
       }
-      this.position = rows.at(-1) ?? this.position;
+      this.lastRow = rows.at(-1) ?? this.lastRow;
+      this.unsavedRows += rows.length;
       if (rows.length < SLICE) return;
       await letOthersRun();
     }

@@ -10,7 +10,7 @@ test('a nickname works as soon as it is added, changed or removed, on other serv
   const staff = await server.addStaff();
   await server.addItem({ sku: 'child', name: 'The Child' });
   await server.addItem({ sku: 'sage', name: 'Green Sage' });
-  const elsewhere = new LiveCatalog(server.ctx.db);
+  const elsewhere = new LiveCatalog(server.ctx);
   const found = async () => {
     await elsewhere.refresh();
     const here = skus((await server.guest.get('/api/catalog/search?q=tiny+wizard')).items);

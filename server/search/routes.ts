@@ -7,11 +7,12 @@ export function findingRoutes(api: Api): void {
   const { catalog } = api.ctx;
 
   api.handle(searchCatalog, ({ query: { q, category } }) => {
-    const { json, count } = catalog.searchAsJson(q, { category });
+    const items = catalog.search(q, { category });
     // What only a filter hid is no gap in the catalog.
-    if (count > 0 || (category && catalog.search(q, { limit: 1 }).length > 0)) catalog.misses.addHit(q, Date.now());
+    if (items.length > 0 || (category && catalog.search(q, { limit: 1 }).length > 0))
+      catalog.misses.addHit(q, Date.now());
     else catalog.misses.addSearch(q, Date.now());
-    return new RawJson(json);
+    return new RawJson(JSON.stringify({ items }));
   });
 
   function scan(code: string): CatalogItem[] {

@@ -7,6 +7,7 @@ import { findingRoutes } from './routes';
 import { staffSearchRoutes } from './staff-routes';
 
 const POLL_MS = 100;
+const SAVE_CHECK_MS = 500;
 
 /** Runs `task` again and again until `signal`. A spell of failures, such as a database restart, is logged once. */
 async function repeat(
@@ -35,16 +36,19 @@ export const search: Subject = {
   },
 
   async start(ctx) {
-    await ctx.catalog.refresh();
+    await ctx.catalog.load();
     const stopping = new AbortController();
     const loops = [
       repeat(ctx, stopping.signal, POLL_MS, 'could not follow the catalog', () => ctx.catalog.refresh()),
       repeat(ctx, stopping.signal, SETTLE_MS, 'could not save misses', () => saveMisses(ctx, SETTLE_MS)),
+      repeat(ctx, stopping.signal, SAVE_CHECK_MS, 'could not save the search index', () => ctx.catalog.save()),
     ];
     return async () => {
       stopping.abort();
       await Promise.all(loops);
-      await saveMisses(ctx, 0).catch((err: unknown) => ctx.log.warn({ err }, 'could not save misses'));
+      await Promise.all([saveMisses(ctx, 0), ctx.catalog.save()]).catch((err: unknown) =>
+        ctx.log.warn({ err }, 'could not save before stopping'),
+      );
     };
   },
 };

@@ -6,7 +6,7 @@ const WORD = /[\p{L}\p{N}]+/gu;
 /** Letters that Unicode does not take apart into a plain letter and an accent. */
 const PLAIN_LETTERS: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i' };
 
-/** Lower case, without accents or apostrophes. A trademark sign becomes a word of its own. */
+/** Lower case, without accents or apostrophes. A trademark sign becomes a word, and an emoji a space. */
 export function fold(text: string): string {
   if (!NEEDS_FOLDING.test(text)) return text.toLowerCase();
   return text
@@ -15,6 +15,7 @@ export function fold(text: string): string {
     .normalize('NFKD')
     .toLowerCase()
     .replace(/\p{M}/gu, '')
+    .replace(/[\u{10000}-\u{10ffff}]/gu, ' ')
     .replace(/[ßæœøłđı]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
 }
 

@@ -56,6 +56,9 @@ export const FIELD_COST = Int32Array.of(
   COST.category,
 );
 
+/** Among guesses, the commoner word is the likelier. */
+export const rarityCost = (uses: number): number => (uses >= 64 ? 0 : uses >= 8 ? 4 : 8);
+
 const LONG_NAME = 3 * COST.untypedName;
 
 /** Past a few words, more of them say little: a long name typed rightly must still beat a short one with a typo. */

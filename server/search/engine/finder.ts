@@ -21,19 +21,26 @@ const maskWhere = (words: QueryWord[], holds: (word: QueryWord) => boolean): num
 
 const countNeeded = (words: QueryWord[]): number => words.filter((word) => !word.isFiller).length;
 
+const countMistyped = (words: QueryWord[], readings: Reading[]): number =>
+  words.filter((_, at) => !readings.some(({ from, to, cost }) => from <= at && at < to && cost < COST.typo)).length;
+
 /** Finds slots by words, assuming as little as it can about what was meant. */
 export class Finder {
-  private readonly index: WordIndex;
   private readonly ranker: Ranker;
   private phrasebook = new Phrasebook([]);
+  private reader: Reader;
 
-  constructor(index: WordIndex, shelf: Shelf) {
-    this.index = index;
+  constructor(
+    private readonly index: WordIndex,
+    shelf: Shelf,
+  ) {
+    this.reader = new Reader(index.vocabulary, this.phrasebook);
     this.ranker = new Ranker(index, shelf);
   }
 
   setNicknames(nicknames: NewNickname[]): void {
     this.phrasebook = new Phrasebook(nicknames);
+    this.reader = new Reader(this.index.vocabulary, this.phrasebook);
   }
 
   meaningsOf(text: string): string[] {
@@ -44,11 +51,11 @@ export class Finder {
   /** Takes the words at face value; failing that, doubts each; failing that, lets one go. */
   search(text: string, kinds: number, limit: number): number[] {
     const words = queryWords(text, this.index.vocabulary, this.phrasebook);
-    const trusting = this.read(words, { doubtful: false, typing: true });
+    const trusting = this.reader.read(words, { doubtful: false, typing: true });
     const plainly = this.rank(words, trusting, kinds, limit);
-    if (plainly.bestCost < POOR_FIT) return plainly.slots;
+    if (plainly.bestCost < POOR_FIT + COST.typo * countMistyped(words, trusting)) return plainly.slots;
 
-    const repaired = this.rank(words, this.read(words, { doubtful: true, typing: true }), kinds, limit).slots;
+    const repaired = this.rank(words, this.reader.read(words, { doubtful: true, typing: true }), kinds, limit).slots;
     if (repaired.length > 0 || countNeeded(words) < FEWEST_WORDS_TO_SKIP_ONE) return repaired;
 
     // A number is never let go: it is what tells one item from the next.
@@ -60,12 +67,8 @@ export class Finder {
   similar(text: string, kinds: number, limit: number): number[] {
     const words = queryWords(text, this.index.vocabulary, this.phrasebook);
     const maxSkips = Math.min(countNeeded(words) >> 1, MAX_SKIPS_IN_SIMILAR);
-    const readings = this.read(words, { doubtful: false, typing: false });
+    const readings = this.reader.read(words, { doubtful: false, typing: false });
     return this.rank(words, readings, kinds, limit, { skippable: maskWhere(words, () => true), maxSkips }).slots;
-  }
-
-  private read(words: QueryWord[], manner: { doubtful: boolean; typing: boolean }): Reading[] {
-    return new Reader(this.index.vocabulary, this.phrasebook).read(words, manner);
   }
 
   private rank(

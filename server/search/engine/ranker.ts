@@ -5,7 +5,7 @@ import type { Reading } from './readings';
 import { Scorer } from './scorer';
 import type { Shelf } from './shelf';
 import { Shortlist } from './shortlist';
-import type { WordIndex } from './word-index';
+import { isInName, slotIn, type WordIndex } from './word-index';
 
 /** A search that may skip words follows its commoner ones only as far as this many items. */
 const SKIPPING_BUDGET = 2500;
@@ -29,16 +29,15 @@ interface Lead {
 
 /** Walks the postings of a search's rarest word, and keeps the items that fit the whole search best. */
 export class Ranker {
-  private readonly index: WordIndex;
-  private readonly shelf: Shelf;
   private readonly scorer: Scorer;
   /** By slot, the search that last looked at it. */
   private seenIn: Int32Array = new Int32Array(1024);
   private search = 0;
 
-  constructor(index: WordIndex, shelf: Shelf) {
-    this.index = index;
-    this.shelf = shelf;
+  constructor(
+    private readonly index: WordIndex,
+    private readonly shelf: Shelf,
+  ) {
     this.scorer = new Scorer(index);
   }
 
@@ -61,11 +60,13 @@ export class Ranker {
   private walk(term: number, leastCost: number, typedWeight: number, kinds: number, shortlist: Shortlist): void {
     const { seenIn, search, shelf } = this;
     const { postings, nameWeights } = this.index;
-    const slots = postings.values;
+    const { values } = postings;
     for (let at = postings.start(term), end = postings.end(term); at < end; at++) {
-      const slot = slots[at] ?? 0;
-      const untyped = Math.max(0, (nameWeights[slot] ?? 0) - typedWeight);
-      if (leastCost + untypedNameCost(untyped) > shortlist.ceiling) continue;
+      const posting = values[at] ?? 0;
+      const slot = slotIn(posting);
+      const untyped = (nameWeights[slot] ?? 0) - typedWeight + (isInName(posting) ? 0 : COST.untypedName);
+      const fieldCost = isInName(posting) ? 0 : COST.number;
+      if (leastCost + fieldCost + untypedNameCost(Math.max(0, untyped)) > shortlist.ceiling) continue;
       if (seenIn[slot] === search || !shelf.isAmong(slot, kinds)) continue;
       seenIn[slot] = search;
       const standing = shelf.standing(slot);

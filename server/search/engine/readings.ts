@@ -1,5 +1,6 @@
 import { isDigits, otherNumerals } from '../numerals';
-import { COST } from './costs';
+import { Completions } from './completions';
+import { COST, rarityCost } from './costs';
 import { LONGEST_NICKNAME, type Phrasebook } from './phrasebook';
 import type { QueryWord } from './query-words';
 import { splitsOf } from './splits';
@@ -25,15 +26,16 @@ const isLetter = (numeral: string): boolean => numeral.length === 1 && !isDigits
 
 /** Lists what each word of a search may mean. `doubtful` also questions the words that look right. */
 export class Reader {
-  private readonly vocabulary: Vocabulary;
-  private readonly phrasebook: Phrasebook;
+  private readonly completions: Completions;
   private readings: Reading[] = [];
   private from = 0;
   private to = 0;
 
-  constructor(vocabulary: Vocabulary, phrasebook: Phrasebook) {
-    this.vocabulary = vocabulary;
-    this.phrasebook = phrasebook;
+  constructor(
+    private readonly vocabulary: Vocabulary,
+    private readonly phrasebook: Phrasebook,
+  ) {
+    this.completions = new Completions(vocabulary);
   }
 
   read(words: QueryWord[], { doubtful, typing }: { doubtful: boolean; typing: boolean }): Reading[] {
@@ -65,14 +67,14 @@ export class Reader {
       const other = vocabulary.termOf(numeral);
       if (vocabulary.usesOf(other) > 0) this.add([other], [], cost, word.startsWith('0') && !numeral.startsWith('0'));
     }
-    if (isOpen) this.addCompletions(word, COST.unfinished, uses);
+    if (isOpen) this.addCompletions(word, COST.unfinished);
     if (isDigits(word)) return;
 
     const isUnknown = this.readings.length === before && this.phrasebook.meaningsOf(word).length === 0;
     const thorough = doubtful || isUnknown;
     if (word.length > 2)
       this.addTerm(vocabulary.termOf(word.endsWith('s') ? word.slice(0, -1) : `${word}s`), COST.plural);
-    if (!isOpen && thorough && word.length > 2) this.addCompletions(word, COST.unfinishedMidway, uses);
+    if (!isOpen && thorough && word.length > 2) this.addCompletions(word, COST.unfinishedMidway);
     const splitting = thorough
       ? { maxParts: 4, shortestPart: 1, unfinished: isOpen }
       : { maxParts: 2, shortestPart: uses > RARE ? 3 : 1, unfinished: false };
@@ -80,17 +82,19 @@ export class Reader {
       const isWhole = split.reduce((letters, part) => letters + vocabulary.wordOf(part).length, 0) === word.length;
       this.addPhrase(split, COST.joinedOrSplit + (isWhole ? 0 : COST.typo));
     }
-    if (thorough || uses <= RARE) {
-      for (const [repair, cost] of repairsOf(vocabulary, word, { thorough, unfinished: isOpen })) {
-        this.addTerm(repair, cost + this.rarityCost(repair));
-      }
-    }
+    if (!thorough && uses > RARE) return;
+    const nearest = repairsOf(vocabulary, word, { thorough: doubtful, unfinished: isOpen });
+    const repairs =
+      nearest.size === 0 && isUnknown && !doubtful
+        ? repairsOf(vocabulary, word, { thorough, unfinished: isOpen })
+        : nearest;
+    for (const [repair, cost] of repairs) this.addTerm(repair, cost + rarityCost(vocabulary.usesOf(repair)));
   }
 
   private readJoined(joined: string, isOpen: boolean, doubtful: boolean): void {
     this.addTerm(this.vocabulary.termOf(joined), COST.joinedOrSplit);
     if (this.to - this.from > 2) return;
-    if (isOpen) this.addCompletions(joined, COST.joinedOrSplit + COST.unfinished, 0);
+    if (isOpen) this.addCompletions(joined, COST.joinedOrSplit + COST.unfinished);
     if (!doubtful) return;
     for (const [repair, cost] of repairsOf(this.vocabulary, joined, { thorough: false, unfinished: false })) {
       this.addTerm(repair, COST.joinedOrSplit + COST.unlikelyTypo + cost);
@@ -106,28 +110,18 @@ export class Reader {
   }
 
   /** Completions of one cost share a reading: a single letter has thousands. */
-  private addCompletions(prefix: string, baseCost: number, usesAsTyped: number): void {
+  private addCompletions(prefix: string, baseCost: number): void {
     const { vocabulary } = this;
-    const byCost: number[][] = [];
-    for (const term of vocabulary.trie.completions(prefix)) {
-      const lettersLeft = Math.min(vocabulary.wordOf(term).length - prefix.length, 4);
-      const isUnlikely = vocabulary.usesOf(term) * 8 < usesAsTyped;
-      const extra = (isUnlikely ? COST.unlikelyCompletion : 0) + 2 * lettersLeft + this.rarityCost(term);
-      byCost[extra] ??= [];
-      byCost[extra].push(term);
+    for (const [cost, terms] of this.completions.of(prefix)) {
+      this.add(terms, [], baseCost + cost);
       if (prefix.length < SHORTEST_COMPOUND_PREFIX) continue;
-      for (const parts of vocabulary.partsOf(term)) {
-        if (vocabulary.wordOf(parts[0] ?? 0).length < prefix.length)
-          this.addPhrase(parts, baseCost + COST.joinedOrSplit);
+      for (const term of terms) {
+        for (const parts of vocabulary.partsOf(term)) {
+          if (vocabulary.wordOf(parts[0] ?? 0).length < prefix.length)
+            this.addPhrase(parts, baseCost + COST.joinedOrSplit);
+        }
       }
     }
-    byCost.forEach((heads, extra) => void this.add(heads, [], baseCost + extra));
-  }
-
-  /** Among guesses, the commoner word is the likelier. */
-  private rarityCost(term: number): number {
-    const uses = this.vocabulary.usesOf(term);
-    return uses >= 64 ? 0 : uses >= 8 ? 4 : 8;
   }
 
   private addTerm(term: number, cost: number): void {

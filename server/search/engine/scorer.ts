@@ -19,7 +19,6 @@ function countBits(mask: number): number {
 
 /** Costs items against one search at a time. Most are turned away by a single pass over their tokens. */
 export class Scorer {
-  private readonly index: WordIndex;
   private readonly placement = new Placement();
   /** By term: the typed words that it can answer, and where its readings are in `readingLists`. */
   private masks: Int32Array = new Int32Array(1024);
@@ -29,9 +28,7 @@ export class Scorer {
   private required = 0;
   private maxSkips = 0;
 
-  constructor(index: WordIndex) {
-    this.index = index;
-  }
+  constructor(private readonly index: WordIndex) {}
 
   begin(readings: Reading[], wordCount: number, skipping: Skipping): void {
     for (const { heads, tail } of this.readings) {

@@ -35,6 +35,11 @@ export class Shelf {
   private kinds: Int32Array = new Int32Array(1024);
   private standings: Int32Array = new Int32Array(1024);
   private offers: Int32Array = new Int32Array(1024);
+  private readonly spareSlots: number[] = [];
+
+  freeSlot(): number {
+    return this.spareSlots.pop() ?? this.size;
+  }
 
   put(slot: number, item: CatalogItem): void {
     this.size = Math.max(this.size, slot + 1);
@@ -48,6 +53,7 @@ export class Shelf {
 
   remove(slot: number): void {
     this.kinds[slot] = 0;
+    this.spareSlots.push(slot);
   }
 
   isAmong(slot: number, kinds: number): boolean {

@@ -7,13 +7,11 @@ export class Shortlist {
   /** An item that costs more than this cannot get in. */
   ceiling = ANY_COST;
   private readonly costs: number[] = [];
-  private readonly limit: number;
-  private readonly tieOf: (slot: number) => number;
 
-  constructor(limit: number, tieOf: (slot: number) => number) {
-    this.limit = limit;
-    this.tieOf = tieOf;
-  }
+  constructor(
+    private readonly limit: number,
+    private readonly tieOf: (slot: number) => number,
+  ) {}
 
   get bestCost(): number {
     return this.costs[0] ?? ANY_COST;

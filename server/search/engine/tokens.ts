@@ -32,12 +32,10 @@ export type Described = Pick<CatalogItem, 'name' | 'number' | 'series' | 'brand'
 
 /** Turns items into tokens, teaching the vocabulary as it goes. */
 export class Tokenizer {
-  private readonly vocabulary: Vocabulary;
   /** Thousands of items share a series or a brand. */
   private readonly remembered = new Map<string, number[]>();
 
-  constructor(vocabulary: Vocabulary) {
-    this.vocabulary = vocabulary;
+  constructor(private readonly vocabulary: Vocabulary) {
     // Added first, so that the minor words are the lowest terms.
     for (const word of MINOR_WORDS) vocabulary.add(word);
   }
@@ -72,7 +70,7 @@ export class Tokenizer {
       if (at < folded.length && isInWord(folded.charCodeAt(at))) continue;
       const mark = at < folded.length ? folded[at] : ' ';
       if (at > wordStart) {
-        const term = this.vocabulary.add(folded.slice(wordStart, at));
+        const term = this.vocabulary.add(folded, wordStart, at);
         tokens.push(tokenOf(term, field === NAME && term <= MINOR_WORDS.size ? MINOR : role));
       }
       if (mark !== '-' && mark !== '.') {

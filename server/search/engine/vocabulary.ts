@@ -1,5 +1,6 @@
 import { Trie } from '../storage/trie';
 import { withRoom } from '../storage/with-room';
+import { WordTable } from '../storage/word-table';
 
 /** Terms that stand one after another in an item. */
 export type Phrase = number[];
@@ -8,21 +9,24 @@ const NO_PHRASES: Phrase[] = [];
 
 /** Every word in the catalog, each with a number: its term. */
 export class Vocabulary {
+  /** Changes whenever an item's words do. */
+  edition = 0;
   readonly trie = new Trie();
-  private readonly terms = new Map<string, number>();
-  private readonly words: string[] = [''];
+  private readonly table = new WordTable();
   private readonly compounds = new Map<number, Phrase[]>();
   private uses: Int32Array = new Int32Array(1024);
 
   get size(): number {
-    return this.words.length;
+    return this.table.words.length;
   }
 
-  add(word: string): number {
-    const known = this.terms.get(word);
-    if (known !== undefined) return known;
-    const term = this.words.push(word) - 1;
-    this.terms.set(word, term);
+  /** The term of a word, or of a stretch of text, which is learned if it is new. */
+  add(text: string, from = 0, to = text.length): number {
+    return this.table.find(text, from, to) || this.learn(text.slice(from, to));
+  }
+
+  private learn(word: string): number {
+    const term = this.table.add(word);
     this.trie.add(word, term);
     this.uses = withRoom(this.uses, term);
     return term;
@@ -38,11 +42,11 @@ export class Vocabulary {
 
   /** 0 for a word that the catalog never had. */
   termOf(word: string): number {
-    return this.terms.get(word) ?? 0;
+    return this.table.find(word, 0, word.length);
   }
 
   wordOf(term: number): string {
-    return this.words[term] ?? '';
+    return this.table.words[term] ?? '';
   }
 
   partsOf(term: number): Phrase[] {
@@ -54,6 +58,7 @@ export class Vocabulary {
   }
 
   countUse(term: number, change: 1 | -1): void {
+    this.edition = (this.edition + 1) & 0x3fff_ffff;
     this.uses[term] = this.usesOf(term) + change;
   }
 }

@@ -2,17 +2,22 @@ import { otherNumerals } from '../numerals';
 import { IntLists } from '../storage/int-lists';
 import { withRoom } from '../storage/with-room';
 import { UNTYPED_COST } from './costs';
-import { type Described, NUMBER, roleIn, Tokenizer, termIn, tokenOf } from './tokens';
+import { type Described, fieldIn, NAME, NUMBER, roleIn, Tokenizer, termIn, tokenOf } from './tokens';
 import { Vocabulary } from './vocabulary';
 
 /** Postings that no longer hold are swept once they outnumber the rest by this many. */
 const STALE_ALLOWANCE = 64;
 
+/** A posting is a slot, and whether the word is in the item's name. */
+const postingOf = (slot: number, token: number): number => slot * 2 + (fieldIn(token) === NAME ? 1 : 0);
+export const slotIn = (posting: number): number => posting >> 1;
+export const isInName = (posting: number): boolean => (posting & 1) === 1;
+
 /** Which words each item has, and which items have each word. An item is known by its slot. */
 export class WordIndex {
   readonly vocabulary = new Vocabulary();
   readonly tokens = new IntLists();
-  /** Slots by term. An edit leaves its old postings behind: they only nominate, and the tokens decide. */
+  /** By term. An edit leaves its old postings behind: they only nominate, and the tokens decide. */
   readonly postings = new IntLists();
   /** By slot, the cost of leaving the whole name untyped. */
   nameWeights: Int32Array = new Int32Array(1024);
@@ -25,7 +30,7 @@ export class WordIndex {
     let nameWeight = 0;
     for (const token of tokens) {
       nameWeight += UNTYPED_COST[roleIn(token)] ?? 0;
-      this.post(termIn(token), slot);
+      this.post(termIn(token), postingOf(slot, token));
     }
     this.nameWeights = withRoom(this.nameWeights, slot);
     this.nameWeights[slot] = nameWeight;
@@ -46,23 +51,26 @@ export class WordIndex {
     return [
       ...new Set(
         rarest.flatMap((term) =>
-          [...postings.view(term)].filter((slot) => this.tokens.view(slot).includes(tokenOf(term, NUMBER))),
+          [...postings.view(term)].map(slotIn).filter((slot) => this.tokens.view(slot).includes(tokenOf(term, NUMBER))),
         ),
       ),
     ];
   }
 
-  private post(term: number, slot: number): void {
+  private post(term: number, posting: number): void {
     const { postings, vocabulary } = this;
     vocabulary.countUse(term, 1);
     const size = postings.size(term);
-    if (size > 0 && postings.values[postings.end(term) - 1] === slot) return;
-    postings.push(term, slot);
+    if (size > 0 && postings.values[postings.end(term) - 1] === posting) return;
+    postings.push(term, posting);
     if (size > 2 * vocabulary.usesOf(term) + STALE_ALLOWANCE) this.sweep(term);
   }
 
   private sweep(term: number): void {
-    const stillHolds = (slot: number): boolean => this.tokens.view(slot).some((token) => termIn(token) === term);
+    const stillHolds = (posting: number): boolean =>
+      this.tokens
+        .view(slotIn(posting))
+        .some((token) => termIn(token) === term && postingOf(slotIn(posting), token) === posting);
     this.postings.replace(term, [...new Set(this.postings.view(term).filter(stillHolds))]);
   }
 }

@@ -4,14 +4,11 @@ import { withRoom } from './with-room';
 
 const BLOCK_BYTES = 16;
 const PAGE_BLOCKS = 1 << 16;
-const COMMA = 0x2c;
-const OPENING = Buffer.from('{"items":[');
-const CLOSING = Buffer.from(']}');
 
 const blocksFor = (bytes: number): number => Math.ceil(bytes / BLOCK_BYTES);
 const offsetOf = (address: number): number => (address % PAGE_BLOCKS) * BLOCK_BYTES;
 
-/** Each item as the JSON that the API sends, outside the JavaScript heap. An answer is a few copies of bytes. */
+/** Each item as one text, outside the JavaScript heap, so that the catalog's size costs the garbage collector nothing. */
 export class ItemStore {
   private readonly pages: Buffer[] = [];
   private readonly free = new FreeBlocks();
@@ -19,12 +16,13 @@ export class ItemStore {
   private lengths: Int32Array = new Int32Array(1024);
   private usedBlocks = 0;
 
-  put(slot: number, item: CatalogItem): void {
-    const json = JSON.stringify(item);
-    const length = Buffer.byteLength(json);
+  constructor(private readonly unpack: (packed: string) => CatalogItem) {}
+
+  put(slot: number, packed: string): void {
+    const length = Buffer.byteLength(packed);
     this.remove(slot);
     const address = this.free.take(blocksFor(length)) ?? this.extend(blocksFor(length));
-    this.pageOf(address).write(json, offsetOf(address));
+    this.pageOf(address).write(packed, offsetOf(address));
     this.addresses[slot] = address;
     this.lengths[slot] = length;
   }
@@ -39,22 +37,7 @@ export class ItemStore {
   get(slot: number): CatalogItem {
     const address = this.addresses[slot] ?? 0;
     const offset = offsetOf(address);
-    return JSON.parse(this.pageOf(address).toString('utf8', offset, offset + this.lengthOf(slot)));
-  }
-
-  /** `{ items }`, serialised. */
-  answer(slots: number[]): Buffer {
-    const size = slots.reduce((sum, slot) => sum + this.lengthOf(slot) + 1, OPENING.length + CLOSING.length);
-    const answer = Buffer.allocUnsafe(slots.length > 0 ? size - 1 : size);
-    let end = OPENING.copy(answer);
-    for (const slot of slots) {
-      if (end > OPENING.length) answer[end++] = COMMA;
-      const address = this.addresses[slot] ?? 0;
-      const offset = offsetOf(address);
-      end += this.pageOf(address).copy(answer, end, offset, offset + this.lengthOf(slot));
-    }
-    CLOSING.copy(answer, end);
-    return answer;
+    return this.unpack(this.pageOf(address).toString('utf8', offset, offset + this.lengthOf(slot)));
   }
 
   private lengthOf(slot: number): number {

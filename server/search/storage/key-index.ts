@@ -1,14 +1,8 @@
+import { hashOf } from './hash';
 import { withRoom } from './with-room';
 
 const [HASH, SLOT, NEXT, ENTRY_SIZE] = [0, 1, 2, 3];
 const NONE = 0;
-
-/** FNV-1a. */
-function hashOf(key: string): number {
-  let hash = 0x811c9dc5;
-  for (let at = 0; at < key.length; at++) hash = Math.imul(hash ^ key.charCodeAt(at), 0x01000193);
-  return hash ^ (hash >>> 15);
-}
 
 /**
  * From texts to the slots that carry them, in a tenth of a Map's memory: it keeps hashes, not texts.

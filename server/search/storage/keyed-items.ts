@@ -10,13 +10,11 @@ export interface KeyedItem {
 /** Finds stored items by one kind of key, such as their barcodes. */
 export class KeyedItems {
   private readonly index = new KeyIndex();
-  private readonly items: ItemStore;
-  private readonly keysOf: (item: CatalogItem) => string[];
 
-  constructor(items: ItemStore, keysOf: (item: CatalogItem) => string[]) {
-    this.items = items;
-    this.keysOf = keysOf;
-  }
+  constructor(
+    private readonly items: ItemStore,
+    private readonly keysOf: (item: CatalogItem) => string[],
+  ) {}
 
   change(slot: number, before: CatalogItem | undefined, after: CatalogItem | undefined): void {
     if (before) for (const key of this.keysOf(before)) this.index.remove(key, slot);
