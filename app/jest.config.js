@@ -5,7 +5,14 @@ const SCRIPTS = '\\.[jt]sx?$';
 function project(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const [packagesLeftAlone, ...otherIgnored] = preset.transformIgnorePatterns;
-  const babel = ['babel-jest', { ...preset.transform[SCRIPTS][1], presets: ['babel-preset-expo'] }];
+  const babel = [
+    'babel-jest',
+    {
+      ...preset.transform[SCRIPTS][1],
+      presets: ['babel-preset-expo'],
+      plugins: ['@babel/plugin-transform-dynamic-import'],
+    },
+  ];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
