@@ -1,13 +1,14 @@
 /* What shows before the script runs, and the focus ring. The colours are those of src/ui/theme.ts. */
 html {
   --focus: #1f4fd8;
-  background: #ffffff;
+  --ground: #ffffff;
+  background: var(--ground);
 }
 
 @media (prefers-color-scheme: dark) {
   html {
     --focus: #93b1ff;
-    background: #0d1326;
+    --ground: #0d1326;
   }
 }
 
@@ -26,7 +27,9 @@ body {
   display: flex;
 }
 
-:focus-visible {
+/* A text box's frame shows its focus. The inner ring sets the outer one off from an ink button. */
+:where(:focus-visible:not(input, textarea)) {
   outline: 2px solid var(--focus);
   outline-offset: -2px;
+  box-shadow: inset 0 0 0 4px var(--ground);
 }

@@ -7,15 +7,24 @@ import { queryClient } from './query-client';
 const KEY = 'toyback.cache';
 const FOREVER = Number.POSITIVE_INFINITY;
 
+/** Android can't read a stored value over 2 MB, and a browser's 5 MB must hold the cart too. */
+const MAX_CHARACTERS = 1_500_000;
+
 let stopSaving: (() => void) | undefined;
 
-/** A query whose last refresh failed is saved with the data that it still holds. */
-function withoutErrors({ clientState, ...rest }: PersistedClient): PersistedClient {
-  const queries = clientState.queries.map((query) => ({
-    ...query,
-    state: { ...query.state, status: 'success' as const, error: null, fetchFailureReason: null },
-  }));
-  return { ...rest, clientState: { mutations: [], queries } };
+/** Keeps the newest answers that fit. A query whose last refresh failed is saved with the data that it still holds. */
+function serialize({ clientState, ...rest }: PersistedClient): string {
+  let room = MAX_CHARACTERS;
+  const queries = clientState.queries
+    .map((query) => ({ ...query, state: { ...query.state, status: 'success', error: null, fetchFailureReason: null } }))
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .filter((query) => {
+      const size = JSON.stringify(query).length;
+      if (size > room) return false;
+      room -= size;
+      return true;
+    });
+  return JSON.stringify({ ...rest, clientState: { mutations: [], queries } });
 }
 
 /** Restores what was saved for this owner, drops what was saved for any other, and keeps saving. */
@@ -27,7 +36,7 @@ export async function openCache(owner: string): Promise<void> {
     maxAge: FOREVER,
     persister: createAsyncStoragePersister({
       key: KEY,
-      serialize: (client) => JSON.stringify(withoutErrors(client)),
+      serialize,
       storage: {
         getItem: (key) => AsyncStorage.getItem(key),
         removeItem: (key) => AsyncStorage.removeItem(key),

@@ -57,7 +57,8 @@ export function Gate({ screen, params = NO_PARAMS }: { screen: RegisteredScreen;
             <EmptyState title="This page is for staff" message="Your account can't open it." />
           </Screen>
         ) : (
-          <ErrorBoundary key={standalone ? undefined : user?.id}>
+          // A screen starts afresh for another account, or another id.
+          <ErrorBoundary key={standalone ? undefined : `${user?.id} ${'id' in params && params.id}`}>
             <LazyScreen screen={screen} params={params} />
           </ErrorBoundary>
         )}

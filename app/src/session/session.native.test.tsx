@@ -103,3 +103,14 @@ test('signing out with no signal erases the account from the device, though a li
   expect(await plainStorage()).not.toContain('ada');
   expect(queryClient.getQueryCache().getAll()).toEqual([]);
 });
+
+test('the saved cache keeps the newest answers that fit', async () => {
+  await startSession('token', ada);
+  for (const age of ['oldest', 'older', 'newest']) {
+    await cache([age], 'x'.repeat(600_000), true);
+    await jest.advanceTimersByTimeAsync(3_000);
+  }
+
+  const { clientState } = JSON.parse(await AsyncStorage.getItem('toyback.cache'));
+  expect(clientState.queries.map(({ queryKey }) => queryKey[0])).toEqual(['newest', 'older']);
+});

@@ -25,8 +25,8 @@ export const CATEGORY_ART: Record<Category, Art> = {
   actionFigure: {
     light: '#DAE8FC',
     dark: '#1D3259',
-    body: 'M24 6a4 4 0 1 0 .01 0Z M17 17h14l-3 11l4 13h-5l-3-9l-3 9h-5l4-13Z',
-    lines: 'M17 17l-6 6l6 4 M31 17l6-2l1-7 M20 28h8 M24 21v2',
+    body: 'M16 16h16l-4 12l4 13h-5.5L24 32l-2.5 9H16l4-13Z M16 16l-7 7l9 6l2-3l-5-3.5l2-2.5Z M32 16l7 7l-9 6l-2-3l5-3.5l-2-2.5Z M24 6a4.2 4.2 0 1 0 .01 0Z',
+    lines: 'M20 28h8 M22 19.5h4l-2 3.5Z M20 10h8',
   },
   videoGame: {
     light: '#D8F1E3',

@@ -114,6 +114,7 @@ export const useInputStyles = makeStyles((colors) => ({
     fontSize: TYPE.body.fontSize,
     color: colors.ink,
     // The box shows the focus.
+    outlineStyle: 'solid',
     outlineWidth: 0,
   },
   multiline: { minHeight: 96, textAlignVertical: 'top' },
