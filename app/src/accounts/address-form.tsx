@@ -1,6 +1,7 @@
 import { Address } from '@toyback/core/accounts/address';
 import { PersonName } from '@toyback/core/accounts/user';
-import type { ReactElement } from 'react';
+import type { AddressVerdict } from '@toyback/core/labels/routes';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import * as v from 'valibot';
 import { useLeaveGuard } from '../navigation/use-leave-guard';
@@ -9,6 +10,7 @@ import { Button } from '../ui/button';
 import { FormError, PasswordField, TextField } from '../ui/form/fields';
 import { useSchemaForm } from '../ui/form/use-form';
 import { Inline, Stack } from '../ui/layout';
+import { AddressDoubt, doubtAbout } from './address-doubt';
 import { type ProfileFormProps, useSaveProfile } from './save-profile';
 
 const Profile = v.object({ name: PersonName, address: Address, password: v.string() });
@@ -20,11 +22,28 @@ export function AddressForm({ submitLabel = 'Save', onSaved }: ProfileFormProps)
   const { saveProfile, needsPassword } = useSaveProfile();
   const stored = { name: user?.name ?? '', address: { ...BLANK, ...user?.address }, password: '' };
 
-  const { form, submit, busy } = useSchemaForm(Profile, stored, async (profile) => {
+  // The address that was last checked, as typed. Saving it again unchanged overrules the carrier's doubt.
+  const [checked, setChecked] = useState<{ typed: string; doubt?: AddressVerdict }>({
+    typed: JSON.stringify(stored.address),
+  });
+
+  const { form, submit, busy } = useSchemaForm(Profile, stored, async (profile): Promise<void> => {
+    const typed = JSON.stringify(form.getValues('address'));
+    if (typed !== checked.typed) {
+      const doubt = await doubtAbout(profile.address);
+      setChecked({ typed, doubt });
+      if (doubt) return;
+    }
     const saved = await saveProfile(profile);
     await onSaved?.(saved);
   });
+  const doubt = JSON.stringify(form.watch('address')) === checked.typed && checked.doubt;
   useLeaveGuard(form.formState.isDirty && !busy);
+
+  function take(suggestion: Address): void {
+    form.setValue('address', { ...BLANK, ...suggestion }, { shouldDirty: true });
+    setChecked({ typed: JSON.stringify(form.getValues('address')) });
+  }
 
   const field = { form, autoCapitalize: 'words', onSubmitEditing: submit } as const;
   return (
@@ -41,11 +60,12 @@ export function AddressForm({ submitLabel = 'Save', onSaved }: ProfileFormProps)
           <TextField {...field} name="address.zip" label="ZIP code" inputMode="numeric" autoComplete="postal-code" />
         </View>
       </Inline>
+      {doubt && <AddressDoubt verdict={doubt} onTake={take} />}
       {needsPassword && (
         <PasswordField form={form} name="password" label="Password" autoFocus onSubmitEditing={submit} />
       )}
       <FormError form={form} />
-      <Button kind="primary" label={submitLabel} busy={busy} onPress={submit} />
+      <Button kind="primary" label={doubt ? 'Save as typed' : submitLabel} busy={busy} onPress={submit} />
     </Stack>
   );
 }

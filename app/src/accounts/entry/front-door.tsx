@@ -5,11 +5,13 @@ import { Inline, Stack, useWide } from '../../ui/layout';
 import { Screen, ScreenFrame } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { GUTTER, makeStyles, space } from '../../ui/theme';
+import { useTextScale } from '../../ui/type-size';
 import { Wordmark } from '../../ui/wordmark';
 import { ShelfPicture } from './shelf-picture';
 
 const FORM_WIDTH = 400;
-const PICTURE_WIDTH = 440;
+/** In a shorter window, or with larger text, the pitch would push the form out of view. */
+const PITCH_FROM_HEIGHT = 720;
 
 function Pitch({ width, large }: { width: number; large?: boolean }): ReactElement {
   return (
@@ -36,13 +38,15 @@ export function FrontDoor({ pitch, children }: FrontDoorProps): ReactElement {
   const styles = useStyles();
   const { title, onBack } = useContext(ScreenFrame);
   const wide = useWide();
-  const width = Math.min(useWindowDimensions().width - 2 * GUTTER, FORM_WIDTH);
+  const room = useWindowDimensions();
+  const width = Math.min(room.width - 2 * GUTTER, FORM_WIDTH);
+  const tall = room.height / useTextScale() >= PITCH_FROM_HEIGHT;
 
   return (
     <View style={styles.door}>
       {wide && (
         <View style={styles.window}>
-          <Pitch large width={Math.min(PICTURE_WIDTH, width)} />
+          <Pitch large width={width} />
         </View>
       )}
       <Screen header={false} inset>
@@ -51,7 +55,7 @@ export function FrontDoor({ pitch, children }: FrontDoorProps): ReactElement {
             <Wordmark />
             {onBack && <Button compact kind="plain" label="Back" onPress={onBack} />}
           </Inline>
-          {pitch && !wide && <Pitch width={width} />}
+          {pitch && tall && !wide && <Pitch width={width} />}
           <Text level={1} variant="heading">
             {title}
           </Text>

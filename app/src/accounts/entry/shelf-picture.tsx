@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { ItemTile } from '../../ui/item-tile';
 import { Sticker } from '../../ui/sticker';
 import { makeStyles, radius, space } from '../../ui/theme';
-import { useTextScale } from '../../ui/type-size';
 
 const BOXES: { category: Category; price: number; share: number; tilt: `${number}deg` }[] = [
   { category: 'videoGame', price: 3200, share: 0.29, tilt: '-6deg' },
@@ -13,21 +12,16 @@ const BOXES: { category: Category; price: number; share: number; tilt: `${number
   { category: 'buildingSet', price: 9600, share: 0.29, tilt: '-3deg' },
 ];
 
-/** Three priced boxes on a shelf. It is decoration, and gives its room to large text. */
-export function ShelfPicture({ width }: { width: number }): ReactElement | null {
+/** Three priced boxes on a shelf. It is decoration: the prices are made up. */
+export function ShelfPicture({ width }: { width: number }): ReactElement {
   const styles = useStyles();
-  if (useTextScale() > 1.3) return null;
   return (
     <View aria-hidden style={{ width }}>
       <View style={styles.boxes}>
         {BOXES.map(({ category, price, share, tilt }) => (
           <View key={category}>
             <ItemTile item={{ category }} size={Math.round(width * share)} />
-            <Sticker
-              cents={cents(price)}
-              size={width > 400 ? 'medium' : 'small'}
-              style={[styles.sticker, { transform: [{ rotate: tilt }] }]}
-            />
+            <Sticker cents={cents(price)} size="small" style={[styles.sticker, { transform: [{ rotate: tilt }] }]} />
           </View>
         ))}
       </View>

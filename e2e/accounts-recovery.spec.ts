@@ -1,0 +1,56 @@
+import { button, fill, heading, signIn } from './support/account-screens';
+import { expectAccessible, screenshot } from './support/looks';
+import { expect, test } from './support/test';
+
+async function mailedLink(api, email, path) {
+  const staff = await api.staff();
+  const find = async () => {
+    const { mail } = await staff.get('/api/staff/mail');
+    const texts = mail.filter(({ to }) => to.includes(email)).map(({ text }) => text);
+    return new RegExp(`${path}\\?token=\\S+`).exec(texts.join('\n'))?.[0];
+  };
+  await expect.poll(find).toBeDefined();
+  return find();
+}
+
+test('a forgotten password is reset by a mailed link that works once', async ({ page, api }) => {
+  const seller = await api.seller();
+  await page.goto('/');
+  await button(page, 'Forgot password?').click();
+  await expect(heading(page, 'Reset your password')).toBeVisible();
+  await fill(page, { Email: seller.email });
+  await button(page, 'Send the link').click();
+  await expect(page.getByText('Check your email')).toBeVisible();
+  await expectAccessible(page);
+  await screenshot(page, 'forgot-password');
+
+  const link = await mailedLink(api, seller.email, '/reset-password');
+  await page.goto(link);
+  await fill(page, { 'New password': 'eleven tin robots' });
+  await expectAccessible(page);
+  await button(page, 'Save password').click();
+  await expect(heading(page, 'Sign in')).toBeVisible();
+  await signIn(page, { ...seller, password: 'eleven tin robots' });
+  await expect(page.getByRole('tab', { name: 'Account' })).toBeVisible();
+
+  await page.goto(link);
+  await fill(page, { 'New password': 'twelve tin robots' });
+  await button(page, 'Save password').click();
+  await expect(page.getByRole('alert')).toContainText('expired or was already used');
+});
+
+test('a live account is asked to confirm its email, and the mailed link does it', async ({ page, api, openAs }) => {
+  const seller = await api.seller();
+  const business = await api.guest.get('/api/business');
+  await page.route('**/api/business', (route) => route.fulfill({ json: { ...business, sandbox: false } }));
+  await openAs(seller, '/account');
+  await button(page, 'Send the link again').click();
+  await expect(page.getByText('Sandbox')).toHaveCount(0);
+
+  await page.goto('/confirm-email?token=mangled');
+  await expect(page.getByRole('alert')).toContainText('expired');
+  await page.goto(await mailedLink(api, seller.email, '/confirm-email'));
+  await expect(page.getByText('Your email is confirmed')).toBeVisible();
+  await expectAccessible(page);
+  expect((await seller.get('/api/me')).emailConfirmed).toBe(true);
+});
