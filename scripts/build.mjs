@@ -1,10 +1,9 @@
 // Builds what is stale: `node scripts/build.mjs [server] [web] [--out DIR]`.
-import { execFileSync } from 'node:child_process';
 import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
 import { join, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { expo } from './expo.mjs';
 import { digestOf, ROOT } from './sources.mjs';
 
 const { values, positionals } = parseArgs({ options: { out: { type: 'string' } }, allowPositionals: true });
@@ -32,13 +31,9 @@ async function buildServer() {
 
 function buildWeb() {
   const web = join(out, 'web');
-  const expo = createRequire(join(ROOT, 'app/')).resolve('expo/bin/cli');
   console.error('Building the web app…');
-  execFileSync(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', web], {
-    cwd: join(ROOT, 'app'),
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
+  // The web app talks to the server that serves it, whatever address a phone build was given.
+  expo(['export', '--platform', 'web', '--output-dir', web], { EXPO_PUBLIC_API_URL: '' });
   for (const name of readdirSync(web, { recursive: true }).filter((file) => /\.(m?js|wasm|ttf|css)$/.test(file))) {
     const file = join(web, name);
     const bytes = readFileSync(file);

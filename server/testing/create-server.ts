@@ -11,10 +11,11 @@ import { newId, randomText } from '../database/ids';
 import { transact } from '../database/transact';
 import { startServer } from '../server';
 import { createClient } from './client';
+import { ADDRESS, PASSWORD } from './people';
 import { createPlace } from './place';
 
-export const PASSWORD = 'shelf of mint boxes';
-export const ADDRESS = { line1: '12 Sample Street', city: 'Austin', state: 'TX', zip: '78701' };
+export { ADDRESS, PASSWORD };
+
 const passwordHash = hashPassword(PASSWORD);
 
 /** Port 9 on this machine, where nothing listens: a live test points the providers that it uses at its fakes. */

@@ -26,3 +26,16 @@ export async function createPlace(postgresUrl = process.env.TEST_DATABASE_URL) {
     },
   };
 }
+
+/** Settings for a new, empty bucket on the server that TEST_S3_URL names. Without one, no settings. */
+export async function createBucket(s3Url = process.env.TEST_S3_URL) {
+  if (!s3Url) return {};
+  const { origin, username, password } = new URL(s3Url);
+  const { CreateBucketCommand, S3Client } = await import('@aws-sdk/client-s3');
+  const credentials = { accessKeyId: username, secretAccessKey: password };
+  const Bucket = `test-${randomText(12)}`;
+  await new S3Client({ endpoint: origin, region: 'us-east-1', forcePathStyle: true, credentials }).send(
+    new CreateBucketCommand({ Bucket }),
+  );
+  return { S3_BUCKET: Bucket, S3_ENDPOINT: origin, S3_ACCESS_KEY_ID: username, S3_SECRET_ACCESS_KEY: password };
+}
