@@ -15,4 +15,17 @@ function describeError(error: unknown): object {
 
 /** One JSON object a line, on standard error. Log an error as `{ err }`. */
 export const createLog = (level: string, stream: DestinationStream = destination(2)): Logger =>
-  pino({ level, serializers: { err: describeError } }, stream);
+  pino(
+    {
+      level,
+      serializers: { err: describeError },
+      hooks: {
+        // Given no message, pino would use the error's own, unfiltered.
+        logMethod(args, write) {
+          const [details, message = ''] = typeof args[0] === 'string' ? [{}, args[0]] : args;
+          write.call(this, details, withoutEmails(message));
+        },
+      },
+    },
+    stream,
+  );

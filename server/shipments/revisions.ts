@@ -68,8 +68,11 @@ export async function answer(change: Change, shipment: ShipmentRow, lineId: stri
 }
 
 export async function acceptAll(change: Change, shipment: ShipmentRow): Promise<void> {
-  if (!shipment.answerBy) throw wrongStatus(shipment);
-  if (shipment.status !== 'Revised') return;
+  if (shipment.status !== 'Revised') {
+    const repeated = (await linesOf(change.db, shipment.id)).some((line) => line.lineState === 'accepted');
+    if (repeated) return;
+    throw wrongStatus(shipment);
+  }
   await change.db
     .updateTable('shipmentLines')
     .set({ lineState: 'accepted' })

@@ -34,13 +34,13 @@ export async function openShop(settings: Record<string, string>) {
   await importBuyList(BUY_LIST);
   const staff = await addSeller();
   await mustRun('staff', 'add', staff.email);
-  let item;
-  while (!item) [item] = (await client().get('/api/catalog/search?q=space+ranger')).items;
+  const found = [];
+  while (found.length === 0) found.push(...(await client().get('/api/catalog/search?q=space+ranger')).items);
 
   return {
     settings,
     staff,
-    item,
+    item: found[0],
     client,
     addSeller,
     mustRun,
