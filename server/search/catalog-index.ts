@@ -121,10 +121,10 @@ export class CatalogIndex {
   }
 
   private dearestSlots(kinds: number, limit: number): number[] {
-    const shortlist = new Shortlist(limit, (slot) => slot);
+    const shortlist = new Shortlist(limit);
     for (let slot = 0; slot < this.shelf.size; slot++) {
-      const cost = -this.shelf.topOffer(slot);
-      if (cost < shortlist.ceiling && this.shelf.isAmong(slot, kinds)) shortlist.offer(slot, cost);
+      const cost = 0 - this.shelf.topOffer(slot);
+      if (cost < shortlist.ceiling && this.shelf.isAmong(slot, kinds)) shortlist.offer(slot, cost, 0);
     }
     return shortlist.slots;
   }

@@ -1,11 +1,12 @@
 import { withRoom } from '../storage/with-room';
-import { COST, untypedNameCost } from './costs';
+import { COST, FIELD_COST, untypedNameCost } from './costs';
 import type { Skipping } from './placement';
 import type { Reading } from './readings';
 import { Scorer } from './scorer';
 import type { Shelf } from './shelf';
 import { Shortlist } from './shortlist';
-import { isInName, slotIn, type WordIndex } from './word-index';
+import { NAME } from './tokens';
+import { fieldPosted, slotIn, type WordIndex } from './word-index';
 
 /** A search that may skip words follows its commoner ones only as far as this many items. */
 const SKIPPING_BUDGET = 2500;
@@ -43,7 +44,7 @@ export class Ranker {
 
   rank(ranking: Ranking): Shortlist {
     const { readings, wordCount, skipping, limit } = ranking;
-    const shortlist = new Shortlist(limit, (slot) => this.shelf.topOffer(slot));
+    const shortlist = new Shortlist(limit);
     const leads = this.leadsOf(ranking);
     if (leads.length === 0) return shortlist;
     this.scorer.begin(readings, wordCount, skipping);
@@ -64,14 +65,16 @@ export class Ranker {
     for (let at = postings.start(term), end = postings.end(term); at < end; at++) {
       const posting = values[at] ?? 0;
       const slot = slotIn(posting);
-      const untyped = (nameWeights[slot] ?? 0) - typedWeight + (isInName(posting) ? 0 : COST.untypedName);
-      const fieldCost = isInName(posting) ? 0 : COST.number;
-      if (leastCost + fieldCost + untypedNameCost(Math.max(0, untyped)) > shortlist.ceiling) continue;
-      if (seenIn[slot] === search || !shelf.isAmong(slot, kinds)) continue;
-      seenIn[slot] = search;
+      const field = fieldPosted(posting);
+      const untyped = Math.max(0, (nameWeights[slot] ?? 0) - typedWeight + (field === NAME ? 0 : COST.untypedName));
+      const atLeast = leastCost + (field === NAME ? 0 : (FIELD_COST[field] ?? 0)) + untypedNameCost(untyped);
+      if (atLeast > shortlist.ceiling) continue;
       const standing = shelf.standing(slot);
-      const cost = standing + this.scorer.costOf(slot, leastCost, shortlist.ceiling - standing);
-      if (cost <= shortlist.ceiling) shortlist.offer(slot, cost);
+      const ceiling = shortlist.ceilingFor(shelf.topOffer(slot)) - standing;
+      if (atLeast > ceiling || seenIn[slot] === search || !shelf.isAmong(slot, kinds)) continue;
+      seenIn[slot] = search;
+      const cost = this.scorer.costOf(slot, leastCost, ceiling);
+      if (cost <= ceiling) shortlist.offer(slot, cost + standing, shelf.topOffer(slot));
     }
   }
 

@@ -1,5 +1,5 @@
 import { withRoom } from '../storage/with-room';
-import { COST, UNTYPED_COST, untypedNameCost } from './costs';
+import { COST, FIELD_COST, UNTYPED_COST, untypedNameCost } from './costs';
 import { Placement, type Skipping } from './placement';
 import { MAX_WORDS } from './query-words';
 import type { Reading } from './readings';
@@ -20,12 +20,15 @@ function countBits(mask: number): number {
 /** Costs items against one search at a time. Most are turned away by a single pass over their tokens. */
 export class Scorer {
   private readonly placement = new Placement();
-  /** By term: the typed words that it can answer, and where its readings are in `readingLists`. */
+  /** By term: the typed words that it can answer, its cheapest reading's cost, and where its readings are in `readingLists`. */
   private masks: Int32Array = new Int32Array(1024);
+  private leastCosts: Int32Array = new Int32Array(1024);
   private listNumbers: Int32Array = new Int32Array(1024);
   private readingLists: Reading[][] = [];
   private readings: Reading[] = [];
   private required = 0;
+  /** Its bit, unless it is a filler. Being unfinished, it has the most readings and the widest range of costs. */
+  private lastWord = 0;
   private maxSkips = 0;
 
   constructor(private readonly index: WordIndex) {}
@@ -36,52 +39,63 @@ export class Scorer {
       for (const term of tail) this.masks[term] = 0;
     }
     this.masks = withRoom(this.masks, this.index.vocabulary.size);
+    this.leastCosts = withRoom(this.leastCosts, this.index.vocabulary.size);
     this.listNumbers = withRoom(this.listNumbers, this.index.vocabulary.size);
     this.readingLists = [[]];
     this.readings = readings;
     for (const reading of readings) this.mark(reading);
     this.required = maskOf(0, wordCount) & ~skipping.fillers;
+    this.lastWord = this.required & (1 << (wordCount - 1));
     this.maxSkips = skipping.maxSkips;
     this.placement.beginSearch(this.index.tokens.values, wordCount, skipping);
   }
 
   /** More than `ceiling` where the item does not fit that well, or at all. Its readings cost at least `readingCost`. */
   costOf(slot: number, readingCost: number, ceiling: number): number {
-    const { masks, required } = this;
+    const { masks, required, lastWord } = this;
     const tokens = this.index.tokens.values;
     const start = this.index.tokens.start(slot);
     const end = this.index.tokens.end(slot);
-    let answered = 0;
     let answeredByName = 0;
     let untyped = 0;
+    let answeredElsewhere = 0;
     let hasNumber = false;
+    let fieldCost: number = COST.year;
+    let lastWordCost: number = COST.skippedWord;
     for (let at = start; at < end; at++) {
       const token = tokens[at] ?? 0;
       const mask = masks[termIn(token)] ?? 0;
       const role = roleIn(token);
-      answered |= mask;
-      if (mask === 0) untyped += UNTYPED_COST[role] ?? 0;
-      else if (role <= MINOR) answeredByName |= mask;
-      else if (role === NUMBER && roleIn(tokens[at - 1] ?? 0) !== NUMBER) hasNumber = true;
+      if (mask === 0) {
+        untyped += UNTYPED_COST[role] ?? 0;
+        continue;
+      }
+      if (mask & lastWord) lastWordCost = Math.min(lastWordCost, this.leastCosts[termIn(token)] ?? 0);
+      if (role <= MINOR) answeredByName |= mask;
+      else {
+        answeredElsewhere |= mask;
+        fieldCost = Math.min(fieldCost, FIELD_COST[role] ?? 0);
+      }
+      if (role === NUMBER && roleIn(tokens[at - 1] ?? 0) !== NUMBER) hasNumber = true;
     }
+    const answered = answeredByName | answeredElsewhere;
     const skips = countBits(required & ~answered);
     if (skips > this.maxSkips) return ceiling + 1;
-    const leavesName = (required & answered & ~answeredByName) !== 0;
-    const atLeast =
-      readingCost +
-      skips * COST.skippedWord +
-      (leavesName ? COST.number : 0) +
-      (hasNumber ? 0 : untypedNameCost(untyped));
+
+    let atLeast = skips * COST.skippedWord + Math.max(readingCost, answered & lastWord ? lastWordCost : 0);
+    if (required & answered & ~answeredByName) atLeast += fieldCost;
+    if (!hasNumber || answeredByName & required & ~answeredElsewhere) atLeast += untypedNameCost(untyped);
     return atLeast > ceiling ? atLeast : this.place(start, end, ceiling);
   }
 
   private mark(reading: Reading): void {
-    const { masks, listNumbers, readingLists } = this;
+    const { masks, leastCosts, listNumbers, readingLists } = this;
     const mask = maskOf(reading.from, reading.to);
     const alone = readingLists.push([reading]) - 1;
     for (const term of reading.heads) {
       masks[term] = (masks[term] ?? 0) | mask;
       const earlier = listNumbers[term] ?? 0;
+      leastCosts[term] = earlier === 0 ? reading.cost : Math.min(reading.cost, leastCosts[term] ?? 0);
       listNumbers[term] = earlier === 0 ? alone : readingLists.push([...(readingLists[earlier] ?? []), reading]) - 1;
     }
     for (const term of reading.tail) masks[term] = (masks[term] ?? 0) | IN_TAIL;

@@ -2,7 +2,8 @@ import { CATEGORIES, type Category } from '@toyback/core/catalog/categories';
 import type { CatalogItem } from '@toyback/core/catalog/item';
 import { withRoom } from '../storage/with-room';
 
-const MAX_STANDING = 7;
+const [KIND, STANDING, OFFER, FACTS] = [0, 1, 2, 3];
+const SECOND_CHOICE = 5;
 
 export interface Filter {
   category?: Category | undefined;
@@ -24,17 +25,14 @@ export function kindsIn({ category, inactive }: Filter): number {
 function standingOf({ series, number, barcodes, active }: CatalogItem): number {
   const isImport = /^(pal|jp|japan|asian?)\b/i.test(series);
   const isLaterVersion = /^\d+-(?!1$)\d+$/.test(number);
-  return (
-    (isImport || isLaterVersion || !active ? MAX_STANDING - 2 : 0) + (number ? 0 : 1) + (barcodes.length > 0 ? 0 : 1)
-  );
+  return (isImport || isLaterVersion || !active ? SECOND_CHOICE : 0) + (number ? 0 : 1) + (barcodes.length > 0 ? 0 : 1);
 }
 
 /** What filtering and ordering need to know of each slot, without opening its item. */
 export class Shelf {
   size = 0;
-  private kinds: Int32Array = new Int32Array(1024);
-  private standings: Int32Array = new Int32Array(1024);
-  private offers: Int32Array = new Int32Array(1024);
+  /** Side by side for each slot, since a search reads them together. */
+  private facts: Int32Array = new Int32Array(1024);
   private readonly spareSlots: number[] = [];
 
   freeSlot(): number {
@@ -43,29 +41,31 @@ export class Shelf {
 
   put(slot: number, item: CatalogItem): void {
     this.size = Math.max(this.size, slot + 1);
-    this.kinds = withRoom(this.kinds, slot);
-    this.standings = withRoom(this.standings, slot);
-    this.offers = withRoom(this.offers, slot);
-    this.kinds[slot] = kindOf(item.category, item.active);
-    this.standings[slot] = standingOf(item);
-    this.offers[slot] = Math.max(item.offers.sealed ?? 0, item.offers.complete ?? 0, item.offers.loose ?? 0);
+    this.facts = withRoom(this.facts, (slot + 1) * FACTS);
+    this.facts[slot * FACTS + KIND] = kindOf(item.category, item.active);
+    this.facts[slot * FACTS + STANDING] = standingOf(item);
+    this.facts[slot * FACTS + OFFER] = Math.max(
+      item.offers.sealed ?? 0,
+      item.offers.complete ?? 0,
+      item.offers.loose ?? 0,
+    );
   }
 
   remove(slot: number): void {
-    this.kinds[slot] = 0;
+    this.facts[slot * FACTS + KIND] = 0;
     this.spareSlots.push(slot);
   }
 
   isAmong(slot: number, kinds: number): boolean {
-    return ((this.kinds[slot] ?? 0) & kinds) !== 0;
+    return ((this.facts[slot * FACTS + KIND] ?? 0) & kinds) !== 0;
   }
 
   /** A small cost, below any that the words can cause. */
   standing(slot: number): number {
-    return this.standings[slot] ?? 0;
+    return this.facts[slot * FACTS + STANDING] ?? 0;
   }
 
   topOffer(slot: number): number {
-    return this.offers[slot] ?? 0;
+    return this.facts[slot * FACTS + OFFER] ?? 0;
   }
 }

@@ -1,33 +1,44 @@
 /** Above any cost that a search can reach, and still a small integer to the JavaScript engine. */
 const ANY_COST = 1 << 20;
 
-/** The best few slots seen so far, in order of cost and then of `tieOf`. */
+interface Entry {
+  slot: number;
+  cost: number;
+  /** Orders entries of equal cost. */
+  tie: number;
+}
+
+/** The cheapest few slots seen so far. */
 export class Shortlist {
-  readonly slots: number[] = [];
-  /** An item that costs more than this cannot get in. */
+  /** Nothing that costs more can get in. */
   ceiling = ANY_COST;
-  private readonly costs: number[] = [];
+  private lastTie = 0;
+  private readonly entries: Entry[] = [];
 
-  constructor(
-    private readonly limit: number,
-    private readonly tieOf: (slot: number) => number,
-  ) {}
+  constructor(private readonly limit: number) {}
 
-  get bestCost(): number {
-    return this.costs[0] ?? ANY_COST;
+  get slots(): number[] {
+    return this.entries.map((entry) => entry.slot);
   }
 
-  offer(slot: number, cost: number): void {
-    const { slots, costs } = this;
-    let at = slots.length;
-    while (at > 0 && (cost - (costs[at - 1] ?? 0) || this.tieOf(slot) - this.tieOf(slots[at - 1] ?? 0)) < 0) at--;
-    if (at === this.limit) return;
-    for (let moved = Math.min(slots.length, this.limit - 1); moved > at; moved--) {
-      slots[moved] = slots[moved - 1] ?? 0;
-      costs[moved] = costs[moved - 1] ?? 0;
+  get bestCost(): number {
+    return this.entries[0]?.cost ?? ANY_COST;
+  }
+
+  ceilingFor(tie: number): number {
+    return tie < this.lastTie ? this.ceiling : this.ceiling - 1;
+  }
+
+  offer(slot: number, cost: number, tie: number): void {
+    const { entries } = this;
+    let at = entries.length;
+    for (; at > 0; at--) {
+      const before = entries[at - 1] as Entry;
+      if ((before.cost - cost || before.tie - tie) <= 0) break;
+      entries[at] = before;
     }
-    slots[at] = slot;
-    costs[at] = cost;
-    if (slots.length === this.limit) this.ceiling = costs[this.limit - 1] ?? ANY_COST;
+    entries[at] = { slot, cost, tie };
+    if (entries.length > this.limit) entries.pop();
+    if (entries.length === this.limit) ({ cost: this.ceiling, tie: this.lastTie } = entries[this.limit - 1] as Entry);
   }
 }

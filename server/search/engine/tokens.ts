@@ -8,7 +8,7 @@ import type { Phrase, Vocabulary } from './vocabulary';
 export const [NAME, ASIDE, MINOR, NUMBER, SERIES, BRAND, YEAR, CATEGORY] = [0, 1, 2, 3, 4, 5, 6, 7];
 
 /** A token is a term and its role in one integer. */
-export const tokenOf = (term: number, role: number): number => (term << 3) | role;
+const tokenOf = (term: number, role: number): number => (term << 3) | role;
 export const termIn = (token: number): number => token >> 3;
 export const roleIn = (token: number): number => token & 7;
 export const fieldIn = (token: number): number => (roleIn(token) <= MINOR ? NAME : roleIn(token));

@@ -2,16 +2,16 @@ import { otherNumerals } from '../numerals';
 import { IntLists } from '../storage/int-lists';
 import { withRoom } from '../storage/with-room';
 import { UNTYPED_COST } from './costs';
-import { type Described, fieldIn, NAME, NUMBER, roleIn, Tokenizer, termIn, tokenOf } from './tokens';
+import { type Described, fieldIn, NUMBER, roleIn, Tokenizer, termIn } from './tokens';
 import { Vocabulary } from './vocabulary';
 
 /** Postings that no longer hold are swept once they outnumber the rest by this many. */
 const STALE_ALLOWANCE = 64;
 
-/** A posting is a slot, and whether the word is in the item's name. */
-const postingOf = (slot: number, token: number): number => slot * 2 + (fieldIn(token) === NAME ? 1 : 0);
-export const slotIn = (posting: number): number => posting >> 1;
-export const isInName = (posting: number): boolean => (posting & 1) === 1;
+/** A posting is a slot, and the field in which its item has the word. */
+const postingOf = (slot: number, token: number): number => (slot << 3) | fieldIn(token);
+export const slotIn = (posting: number): number => posting >> 3;
+export const fieldPosted = (posting: number): number => posting & 7;
 
 /** Which words each item has, and which items have each word. An item is known by its slot. */
 export class WordIndex {
@@ -42,19 +42,16 @@ export class WordIndex {
     this.tokens.replace(slot, []);
   }
 
-  /** The slots whose number has the rarest of these words, however it is padded. */
+  /** The slots whose number may have the rarest of these words, however it is padded. */
   numbered(words: string[]): number[] {
     const { postings, vocabulary } = this;
     const spellings = words.map((word) => [word, ...otherNumerals(word)].map((form) => vocabulary.termOf(form)));
     const sizeOf = (terms: number[]): number => terms.reduce((sum, term) => sum + postings.size(term), 0);
     const [rarest = []] = spellings.sort((a, b) => sizeOf(a) - sizeOf(b));
-    return [
-      ...new Set(
-        rarest.flatMap((term) =>
-          [...postings.view(term)].map(slotIn).filter((slot) => this.tokens.view(slot).includes(tokenOf(term, NUMBER))),
-        ),
-      ),
-    ];
+    const numberPostings = rarest.flatMap((term) => [
+      ...postings.view(term).filter((posting) => fieldPosted(posting) === NUMBER),
+    ]);
+    return [...new Set(numberPostings.map(slotIn))];
   }
 
   private post(term: number, posting: number): void {
