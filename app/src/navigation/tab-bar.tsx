@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUser } from '../session/session';
 import { CountBadge } from '../ui/badge';
@@ -21,6 +21,9 @@ interface TabProps {
   open: boolean;
 }
 
+/** On a narrower phone, each tab takes the room that its label needs. */
+const EQUAL_TABS_FROM = 360;
+
 const useNoBadge = (): boolean => false;
 
 function Tab({ name, screen, selected, rail, open }: TabProps): ReactElement {
@@ -28,6 +31,7 @@ function Tab({ name, screen, selected, rail, open }: TabProps): ReactElement {
   const useBadge = (open && screen.useBadge) || useNoBadge;
   const badge = useBadge();
   const { label, icon } = TABS[name];
+  const roomy = useWindowDimensions().width >= EQUAL_TABS_FROM;
   const tone = selected ? 'ink' : 'quiet';
 
   function select(): void {
@@ -41,14 +45,19 @@ function Tab({ name, screen, selected, rail, open }: TabProps): ReactElement {
       aria-selected={selected}
       aria-label={badge ? `${label}, ${badge === true ? 'needs you' : `${badge} waiting`}` : label}
       onPress={select}
-      style={rail ? [styles.railTab, selected && styles.railTabSelected] : styles.barTab}
+      style={rail ? [styles.railTab, selected && styles.railTabSelected] : [styles.barTab, roomy && styles.equalShare]}
     >
       {!rail && selected && <View style={styles.marker} />}
       <View>
         <Icon glyph={icon} tone={tone} size={24} />
         {!!badge && <CountBadge count={badge} style={styles.badge} />}
       </View>
-      <Text variant={rail ? 'smallLabel' : 'tag'} tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+      <Text
+        variant={rail ? 'smallLabel' : 'tag'}
+        tone={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={rail ? 1.15 : 1.05}
+      >
         {rail ? label : label.split(' ')[0]}
       </Text>
     </Tappable>
@@ -80,7 +89,8 @@ export function TabBar({ current, rail = false }: { current?: string; rail?: boo
 const useStyles = makeStyles((colors) => ({
   bar: { borderTopWidth: 1, borderColor: colors.hairline, backgroundColor: colors.ground },
   barTabs: { flexDirection: 'row' },
-  barTab: { flexGrow: 1, flexBasis: 'auto', minHeight: 56, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  barTab: { flexGrow: 1, minWidth: TARGET, minHeight: 56, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  equalShare: { flexBasis: 0 },
   marker: { position: 'absolute', top: -1, width: space[8], height: 3, backgroundColor: colors.ink },
   rail: { width: 224, padding: space[3], borderRightWidth: 1, borderColor: colors.hairline },
   wordmark: { marginHorizontal: space[3], marginTop: space[2], marginBottom: space[6] },

@@ -59,5 +59,5 @@ const useStyles = makeStyles((colors) => ({
   },
   label: { flexShrink: 1 },
   selected: { backgroundColor: colors.ink },
-  row: { gap: space[2], paddingHorizontal: GUTTER },
+  row: { gap: space[2], paddingHorizontal: GUTTER, paddingVertical: space[1] },
 }));

@@ -146,7 +146,13 @@ export function Switch({ label, detail, checked, onChange, disabled }: CheckboxP
 }
 
 const useStyles = makeStyles((colors) => ({
-  segments: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.control, backgroundColor: colors.panel },
+  segments: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radius.control,
+    backgroundColor: colors.panel,
+  },
   segment: {
     flexGrow: 1,
     minHeight: TARGET,

@@ -80,6 +80,6 @@ export function ItemRow({
 const useStyles = makeStyles((colors) => ({
   row: { paddingHorizontal: GUTTER, paddingVertical: space[3], borderBottomWidth: 1, borderColor: colors.hairline },
   highlighted: { backgroundColor: colors.needsYouTint },
-  identity: { flexGrow: 1, flexShrink: 1, flexBasis: 170, flexDirection: 'row', alignItems: 'center', gap: space[3] },
+  identity: { flexGrow: 1, flexShrink: 1, flexBasis: 160, flexDirection: 'row', alignItems: 'center', gap: space[3] },
   faded: { opacity: 0.4 },
 }));

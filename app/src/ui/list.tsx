@@ -11,13 +11,13 @@ type ListProps<Item> = LegendListProps<Item> & { ref?: Ref<LegendListRef> };
  * A long list, for a `Screen` with `scroll={false}`. Rows redraw when their item or `extraData` changes.
  * In a hidden screen LegendList would draw every row, so it is unmounted there and returns to its place.
  */
-export function List<Item>({ onScroll, ...rest }: ListProps<Item>): ReactElement {
+export function List<Item>({ onFirstVisibleItemChanged, ...rest }: ListProps<Item>): ReactElement {
   const focused = useIsFocused();
-  const offset = useRef(0);
+  const firstVisible = useRef(0);
   const resumeAt = useRef(0);
 
   if (HIDES_UNFOCUSED_SCREENS && !focused) {
-    resumeAt.current = offset.current;
+    resumeAt.current = firstVisible.current;
     return <View style={{ flex: 1 }} />;
   }
   return (
@@ -26,10 +26,10 @@ export function List<Item>({ onScroll, ...rest }: ListProps<Item>): ReactElement
       estimatedItemSize={88}
       recycleItems={false}
       keyboardShouldPersistTaps="handled"
-      initialScrollOffset={resumeAt.current || undefined}
-      onScroll={(event) => {
-        offset.current = event.nativeEvent.contentOffset.y;
-        onScroll?.(event);
+      initialScrollIndex={(resumeAt.current < (rest.data?.length ?? 0) && resumeAt.current) || undefined}
+      onFirstVisibleItemChanged={(first) => {
+        firstVisible.current = first.index;
+        onFirstVisibleItemChanged?.(first);
       }}
       {...rest}
     />

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { KeyboardRoom } from './keyboard-room';
 import { Inline, Stack, useWide } from './layout';
-import { OverlayOutlet } from './overlays';
+import { OverlayOutlet, useSheetCovered } from './overlays';
 import { Scroller } from './scroller';
 import { Text } from './text';
 import { FLOATING, GUTTER, makeStyles, radius, space } from './theme';
@@ -26,8 +26,11 @@ interface SheetProps {
 }
 
 /** Rises from the bottom of a phone, and is a dialog in the middle of a wide window. */
-export function Sheet({
-  open = true,
+export function Sheet({ open = true, ...props }: SheetProps): ReactElement | null {
+  return open ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet({
   title,
   onClose,
   footer,
@@ -35,14 +38,21 @@ export function Sheet({
   scroll = true,
   maxWidth = 520,
   children,
-}: SheetProps): ReactElement | null {
+}: SheetProps): ReactElement {
   const styles = useStyles();
   const wide = useWide();
   const { top, bottom } = useSafeAreaInsets();
-  if (!open) return null;
+  const covered = useSheetCovered();
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      aria-hidden={covered}
+      onRequestClose={onClose}
+    >
       <KeyboardRoom style={styles.scrim}>
         <View style={[styles.stage, wide && styles.wideStage, { paddingTop: top + space[6] }]}>
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />

@@ -18,22 +18,29 @@ interface StepperProps {
 export function Stepper({ label, value, onChange, min = 1, max }: StepperProps): ReactElement {
   const styles = useStyles();
   return (
-    <Inline role="group" aria-label={label} gap={0} style={styles.stepper}>
-      <IconButton
-        icon={Minus}
-        label={`Decrease ${label}`}
-        disabled={value <= min}
-        onPress={() => onChange(value - 1)}
-      />
-      <Text variant="label" tabular align="center" aria-live="polite" style={styles.value}>
-        {value}
-      </Text>
-      <IconButton icon={Plus} label={`Increase ${label}`} disabled={value >= max} onPress={() => onChange(value + 1)} />
+    <Inline>
+      <Inline role="group" aria-label={label} gap={0} style={styles.stepper}>
+        <IconButton
+          icon={Minus}
+          label={`Decrease ${label}`}
+          disabled={value <= min}
+          onPress={() => onChange(value - 1)}
+        />
+        <Text variant="label" tabular align="center" aria-live="polite" style={styles.value}>
+          {value}
+        </Text>
+        <IconButton
+          icon={Plus}
+          label={`Increase ${label}`}
+          disabled={value >= max}
+          onPress={() => onChange(value + 1)}
+        />
+      </Inline>
     </Inline>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
-  stepper: { alignSelf: 'flex-start', borderRadius: radius.control, backgroundColor: colors.panel },
+  stepper: { borderRadius: radius.control, backgroundColor: colors.panel },
   value: { minWidth: space[6] },
 }));
