@@ -51,6 +51,8 @@ export interface Delivery {
 
 export interface Api {
   readonly ctx: Context;
+  /** Every route that is handled. It is complete once the server listens. */
+  readonly declared: readonly Route[];
   /** Checks access and input as `route` declares them, and lets only the declared fields out. */
   handle<R extends Route>(
     route: R,

@@ -61,6 +61,7 @@ export function createApi(fastify: FastifyInstance, ctx: Context, declared: Rout
   fastify.decorateRequest('caller');
   return {
     ctx,
+    declared,
     fastify,
     handle(route, handler, options) {
       declared.push(route);

@@ -1,16 +1,16 @@
 import type { Instant } from '@toyback/core/api/fields';
-import type { Cents } from '@toyback/core/money/cents';
+import type { EntryKind } from '@toyback/core/ledger/accounts';
+import type { Movement } from '@toyback/core/ledger/balances';
+
+export interface LedgerRow extends Movement {
+  id: string;
+  at: Instant;
+  shipmentId: string;
+  kind: EntryKind;
+  actorId: string | null;
+}
 
 export interface LedgerTables {
-  /** Each row moves an amount between two accounts. Rows are never changed. */
-  ledger: {
-    id: string;
-    at: Instant;
-    shipmentId: string;
-    kind: string;
-    debit: string;
-    credit: string;
-    amountCents: Cents;
-    actorId: string | null;
-  };
+  /** Each row moves an amount between two accounts. The database refuses to change or delete one. */
+  ledger: LedgerRow;
 }

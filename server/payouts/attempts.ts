@@ -1,9 +1,10 @@
 import { isLive } from '@toyback/core/payouts/attempt';
 import type { WaitingFor } from '@toyback/core/payouts/payout';
+import type { PayoutQueue } from '@toyback/core/payouts/staff-routes';
 import { sql } from 'kysely';
 import type { Database } from '../database/tables';
 import type { Change } from '../database/transact';
-import type { AttemptRow, PayoutQueue } from './tables';
+import type { AttemptRow } from './tables';
 
 export const attemptsOf = (db: Database, shipmentId: string): Promise<AttemptRow[]> =>
   db.selectFrom('payoutAttempts').selectAll().where('shipmentId', '=', shipmentId).orderBy('number').execute();

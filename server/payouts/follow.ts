@@ -1,10 +1,13 @@
 import type { Instant } from '@toyback/core/api/fields';
+import { notFound } from '@toyback/core/api/refusal';
 import type { Context } from '../context';
 import { transact } from '../database/transact';
+import type { Delivery } from '../http/api';
 import { after, DAY, HOUR, SECOND } from '../time';
 import { findAttempt, updateAttempt } from './attempts';
 import type { PayoutProvider } from './provider';
 import { applyReport } from './reports';
+import { recordTaken } from './send';
 import type { AttemptRow } from './tables';
 
 /** Money can come back long after it was paid, and the webhook that says so may never come. */
@@ -35,6 +38,17 @@ const abandon = (ctx: Context, id: string): Promise<undefined> =>
     const problem = 'PayPal was switched off while it had this payment. Record whether it was paid.';
     await updateAttempt(change, attempt, { state: 'undecided', problem, reported: null });
   });
+
+/** Repeats and late arrivals are harmless: they only ask for another look. */
+export async function takeWebhook({ ctx, ...webhook }: Delivery): Promise<void> {
+  if (!ctx.payoutProvider?.readWebhook) throw notFound('address');
+  const prompt = await ctx.payoutProvider.readWebhook(webhook);
+  if (!prompt) return;
+  await transact(ctx, async (change) => {
+    const attempt = await findAttempt(change.db, prompt.key);
+    if (attempt?.method === 'paypal') await recordTaken(change, attempt, prompt.batchRef);
+  });
+}
 
 /** Reads an attempt's state from the provider. A webhook only makes this happen sooner. */
 export async function followPayout(ctx: Context, attemptId: string): Promise<Instant | undefined> {

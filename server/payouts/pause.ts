@@ -1,15 +1,25 @@
-import type { Instant } from '@toyback/core/api/fields';
+import { conflict } from '@toyback/core/api/refusal';
+import type { Pause } from '@toyback/core/payouts/staff-routes';
 import { type Fact, readFact, writeFact } from '../database/facts';
 import type { Database } from '../database/tables';
 import type { Change } from '../database/transact';
 import { hasten } from '../jobs/enqueue';
 import { SEND_PAYOUT } from './jobs';
 
-const PAUSED_AT: Fact<Instant | null> = 'payoutsPausedAt';
+const PAUSE: Fact<Pause | null> = 'payoutPause';
 
-export const pausedAt = async (db: Database): Promise<Instant | null> => (await readFact(db, PAUSED_AT)) ?? null;
+export const currentPause = async (db: Database): Promise<Pause | null> => (await readFact(db, PAUSE)) ?? null;
 
-export async function setPaused(change: Change, paused: boolean): Promise<void> {
-  await writeFact(change.db, PAUSED_AT, paused ? ((await pausedAt(change.db)) ?? change.now) : null);
-  if (!paused) await hasten(change, SEND_PAYOUT);
+export async function checkNotPaused(db: Database): Promise<void> {
+  if (await currentPause(db)) throw conflict('payouts_paused', 'Payouts are paused. Resume them first.');
+}
+
+/** Nothing more leaves. What PayPal has already is still followed. */
+export const pausePayouts = ({ db, now }: Pick<Change, 'db' | 'now'>, reason: string): Promise<void> =>
+  writeFact(db, PAUSE, { since: now, reason });
+
+/** Also tries again at once whatever waits for funds. */
+export async function resumePayouts(change: Change): Promise<void> {
+  await writeFact(change.db, PAUSE, null);
+  await hasten(change, SEND_PAYOUT);
 }

@@ -1,3 +1,4 @@
+import type { IncomingHttpHeaders } from 'node:http';
 import type { Cents } from '@toyback/core/money/cents';
 
 export interface PayoutOrder {
@@ -33,10 +34,23 @@ export interface PayoutReport {
   order?: Partial<PayoutOrder>;
 }
 
+export interface Webhook {
+  rawBody: Buffer;
+  headers: IncomingHttpHeaders;
+}
+
+/** A provider's word that a payment has news. What the news is, only `status` says. */
+export interface Prompt {
+  key: string;
+  batchRef: string;
+}
+
 /** A call that throws has an unknown outcome, and is made again unchanged. */
 export interface PayoutProvider {
   send(order: PayoutOrder): Promise<SendResult>;
   status(batchRef: string): Promise<PayoutReport>;
   /** Asks for an unclaimed payment back. Only `status` says whether it came. */
   cancel(providerRef: string): Promise<void>;
+  /** Refuses a call that the provider did not sign. Gives nothing for an event about something else. */
+  readWebhook?(webhook: Webhook): Promise<Prompt | undefined>;
 }

@@ -1,4 +1,5 @@
 import type { Instant } from '@toyback/core/api/fields';
+import { UNSENT } from '@toyback/core/payouts/attempt';
 import type { Context } from '../context';
 import { fromJson } from '../database/columns';
 import { type Change, transact } from '../database/transact';
@@ -8,7 +9,7 @@ import { after, DAY, HOUR } from '../time';
 import { findAttempt, liveAttemptOf, updateAttempt } from './attempts';
 import { FOLLOW_PAYOUT } from './jobs';
 import { recordUnpaid } from './outcomes';
-import { pausedAt } from './pause';
+import { currentPause } from './pause';
 import type { Fault, PayoutOrder } from './provider';
 import type { AttemptRow } from './tables';
 import { buyerProblem, FAILURES } from './wording';
@@ -43,7 +44,7 @@ async function begin(
       ? handToStaff(change, attempt, 'PayPal was switched off before it answered.')
       : recordUnpaid(change, attempt, { failure: FAILURES.checksOnly, note: 'PayPal is not set up.' });
   }
-  if (await pausedAt(change.db)) return 'paused';
+  if (await currentPause(change.db)) return 'paused';
   const sentAt = attempt.sentAt ?? change.now;
   await updateAttempt(change, attempt, { state: 'unanswered', sends: attempt.sends + 1, sentAt });
   const { code } = await findShipment(change.db, shipmentId);
@@ -53,7 +54,7 @@ async function begin(
 /** The provider has the attempt. From here on it is only asked about, and never sent again. */
 export async function recordTaken(change: Change, attempt: AttemptRow, batchRef: string): Promise<void> {
   if (!attempt.batchRef) {
-    const waiting = attempt.state === 'ready' || attempt.state === 'unanswered';
+    const waiting = attempt.state === 'unanswered' || UNSENT.includes(attempt.state);
     const sentAt = attempt.sentAt ?? change.now;
     await updateAttempt(change, attempt, { batchRef, sentAt, ...(waiting && { state: 'pending', problem: null }) });
   }

@@ -5,18 +5,17 @@ import type { Attempt } from '@toyback/core/payouts/attempt';
 import type { Destination } from '@toyback/core/payouts/destination';
 import type { HoldReason } from '@toyback/core/payouts/holds';
 import type { Payout } from '@toyback/core/payouts/payout';
+import type { PayoutQueue } from '@toyback/core/payouts/staff-routes';
 import type { Generated, Selectable } from 'kysely';
 import type { Json } from '../database/columns';
 import type { ReportedState } from './provider';
-
-/** Where staff find a payout that waits for somebody. */
-export type PayoutQueue = 'checks' | 'held' | 'unclaimed' | 'failed' | 'staff';
 
 export interface PayoutTables {
   /** One for each shipment that is owed something. All but its amount is a summary of its attempts. */
   payouts: Omit<Payout, 'destination' | 'redirecting'> & {
     /** The live attempt, or else the last. */
     attemptId: string | null;
+    /** Where staff find it, while it waits for somebody. */
     queue: PayoutQueue | null;
     queuedSince: Instant | null;
     createdAt: Instant;

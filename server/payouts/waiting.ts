@@ -1,5 +1,5 @@
+import type { PayoutQueue } from '@toyback/core/payouts/staff-routes';
 import type { Database } from '../database/tables';
-import type { PayoutQueue } from './tables';
 
 /** Payouts that wait for somebody, oldest first. */
 export const waitingPayouts = (db: Database, queue: PayoutQueue) =>

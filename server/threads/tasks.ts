@@ -6,6 +6,7 @@ export type Task = (input: never, report: Report) => Promise<unknown>;
 
 /** Over in a moment, like drawing a label. Each is loaded on first use, so the main thread never holds its libraries. */
 export const QUICK_TASKS = {
+  drawChecks: async () => (await import('../payouts/checks/draw')).drawChecks,
   drawLabel: async () => (await import('../labels/local/draw')).drawLabel,
   drawLabelQrCode: async () => (await import('../labels/local/draw')).drawLabelQrCode,
   placeOnLetter: async () => (await import('../labels/letter')).placeOnLetter,

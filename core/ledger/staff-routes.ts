@@ -1,0 +1,92 @@
+import * as v from 'valibot';
+import { Instant, NextPage, Nothing, PageQuery, text } from '../api/fields';
+import { route } from '../api/route';
+import { Cents } from '../money/cents';
+import { ACCOUNTS, type Account, ENTRIES, type EntryKind } from './accounts';
+
+const AccountName = v.picklist(Object.keys(ACCOUNTS) as Account[]);
+const Balances = v.array(v.object({ account: AccountName, balanceCents: Cents }));
+const ForShipment = v.object({ ...PageQuery.entries, code: v.optional(text('The shipment code', 40)) });
+
+/** Null where the server acted by itself, or a command did. */
+const ActorName = v.nullable(v.string());
+
+export const getBalances = route({
+  method: 'GET',
+  path: '/api/staff/books',
+  access: 'staff',
+  summary: "Read each account's balance",
+  answer: v.object({ balances: Balances }),
+});
+
+export const LedgerEntry = v.object({
+  id: v.string(),
+  at: Instant,
+  shipmentId: v.string(),
+  shipmentCode: v.string(),
+  kind: v.picklist(Object.keys(ENTRIES) as EntryKind[]),
+  debit: AccountName,
+  credit: AccountName,
+  amountCents: Cents,
+  actorName: ActorName,
+});
+export type LedgerEntry = v.InferOutput<typeof LedgerEntry>;
+
+export const listEntries = route({
+  method: 'GET',
+  path: '/api/staff/books/entries',
+  access: 'staff',
+  summary: "List the ledger's entries, newest first, 50 a page",
+  query: ForShipment,
+  answer: v.object({ entries: v.array(LedgerEntry), next: NextPage }),
+});
+
+export const exportEntries = route({
+  method: 'GET',
+  path: '/api/staff/books/entries.csv',
+  access: 'staff',
+  summary: 'Download the whole ledger',
+  download: 'text/csv',
+});
+
+export const TrailEntry = v.object({
+  id: v.string(),
+  at: Instant,
+  actorName: ActorName,
+  /** In words. */
+  action: v.string(),
+  subjectId: v.nullable(v.string()),
+  /** Where the subject is a shipment. */
+  shipmentCode: v.nullable(v.string()),
+});
+export type TrailEntry = v.InferOutput<typeof TrailEntry>;
+
+export const listTrail = route({
+  method: 'GET',
+  path: '/api/staff/books/trail',
+  access: 'staff',
+  summary: 'List what staff and commands have done, newest first, 50 a page',
+  query: ForShipment,
+  answer: v.object({ entries: v.array(TrailEntry), next: NextPage }),
+});
+
+export const AuditResult = v.object({
+  shipments: v.number(),
+  entries: v.number(),
+  balances: Balances,
+  faultCount: v.number(),
+  /** The first thousand. A fault in the ledger as a whole names no shipment. */
+  faults: v.array(
+    v.object({ shipment: v.nullable(v.object({ id: v.string(), code: v.string() })), fault: v.string() }),
+  ),
+});
+export type AuditResult = v.InferOutput<typeof AuditResult>;
+
+export const runAudit = route({
+  method: 'POST',
+  path: '/api/staff/books/audit',
+  access: 'staff',
+  summary: 'Check the books against every shipment, as `toyback audit` does',
+  body: Nothing,
+  answer: AuditResult,
+});

@@ -1,0 +1,65 @@
+import * as v from 'valibot';
+import { Id, wholeNumber } from '../api/fields';
+import { route } from '../api/route';
+
+export const MAX_CHECK_RUN = 100;
+
+const CheckNumber = wholeNumber('The check number', 1, 999_999_999);
+
+export const TypedCheckNumber = v.pipe(
+  v.string(),
+  v.trim(),
+  v.digits('Enter the number that is printed on the check.'),
+  v.transform(Number),
+  CheckNumber,
+);
+
+const AttemptIds = v.pipe(
+  v.array(Id),
+  v.nonEmpty('Choose at least one check.'),
+  v.maxLength(MAX_CHECK_RUN, `A run holds at most ${MAX_CHECK_RUN} checks.`),
+  v.check((ids) => new Set(ids).size === ids.length, 'A check is listed twice.'),
+);
+
+export const numberChecks = route({
+  method: 'POST',
+  path: '/api/staff/checks/numbers',
+  access: 'staff',
+  summary: 'Give queued checks their numbers, counting up from the first sheet of stock',
+  body: v.object({ attemptIds: AttemptIds, firstNumber: CheckNumber }),
+});
+
+const checkFile = {
+  method: 'GET',
+  access: 'staff',
+  /** The ids are joined by commas. */
+  query: v.object({
+    attemptIds: v.pipe(
+      v.string(),
+      v.transform((ids) => ids.split(',')),
+      AttemptIds,
+    ),
+  }),
+} as const;
+
+export const printChecks = route({
+  ...checkFile,
+  path: '/api/staff/checks/pdf',
+  summary: 'Draw numbered checks for check-on-top voucher stock',
+  download: 'application/pdf',
+});
+
+export const exportChecks = route({
+  ...checkFile,
+  path: '/api/staff/checks/csv',
+  summary: "List numbered checks for a bank's check printing or positive pay",
+  download: 'text/csv',
+});
+
+export const mailChecks = route({
+  method: 'POST',
+  path: '/api/staff/checks/mailed',
+  access: 'staff',
+  summary: 'Record that numbered checks were mailed, which pays their shipments',
+  body: v.object({ attemptIds: AttemptIds }),
+});

@@ -1,0 +1,132 @@
+import * as v from 'valibot';
+import { Id, Instant, NextPage, Nothing, PageQuery, requiredLine, requiredText } from '../api/fields';
+import { route } from '../api/route';
+import { Attempt } from './attempt';
+import { Payee } from './destination';
+
+export const StaffPayout = v.object({
+  shipmentId: v.string(),
+  shipmentCode: v.string(),
+  /** Oldest first. Empty where nothing is owed yet. */
+  attempts: v.array(Attempt),
+  /** Why the caller may not release this payout, if they may not. */
+  releaseRefusal: v.nullable(v.string()),
+  /** A stopped check is reissued to the profile. Where the account is gone, staff name the payee. */
+  reissue: v.nullable(v.picklist(['toProfile', 'toNamedPayee'])),
+  ownShipment: v.boolean(),
+});
+export type StaffPayout = v.InferOutput<typeof StaffPayout>;
+
+export const getStaffPayout = route({
+  method: 'GET',
+  path: '/api/staff/shipments/:id/payout',
+  access: 'staff',
+  summary: "Read every attempt at a shipment's payout",
+  answer: StaffPayout,
+});
+
+/** Each action names the attempt that the caller saw, so that a stale screen can't act on a newer one. */
+const onAttempt = { method: 'POST', access: 'staff', answer: StaffPayout } as const;
+
+export const releasePayout = route({
+  ...onAttempt,
+  path: '/api/staff/shipments/:id/payout/release',
+  summary: 'Release a held payout, as a second member of staff',
+  body: v.object({ attemptId: Id }),
+});
+
+export const declinePayout = route({
+  ...onAttempt,
+  path: '/api/staff/shipments/:id/payout/decline',
+  summary: 'Send a held payout back to the seller, to check their details',
+  body: v.object({ attemptId: Id, note: requiredText('The reason', 500) }),
+});
+
+export const decidePayout = route({
+  ...onAttempt,
+  path: '/api/staff/shipments/:id/payout/decide',
+  summary: 'Record whether the seller has the money, where the provider does not say',
+  body: v.object({
+    attemptId: Id,
+    outcome: v.picklist(['paid', 'unpaid'], 'Choose whether the seller has the money.'),
+    note: requiredText('What you found', 500),
+  }),
+});
+
+export const spoilCheck = route({
+  ...onAttempt,
+  path: '/api/staff/shipments/:id/payout/spoil',
+  summary: 'Void a printed check that was never mailed, and queue another',
+  body: v.object({ attemptId: Id }),
+});
+
+export const stopCheck = route({
+  ...onAttempt,
+  path: '/api/staff/shipments/:id/payout/stop-payment',
+  summary: "Record the bank's stop-payment on a mailed check",
+  body: v.object({ attemptId: Id, note: requiredText("The bank's confirmation", 500) }),
+});
+
+export const reissueCheck = route({
+  ...onAttempt,
+  path: '/api/staff/shipments/:id/payout/reissue',
+  summary: 'Queue a check after a stop-payment, or for money owed to a deleted account',
+  body: v.object({ payee: v.optional(Payee) }),
+});
+
+export const PAYOUT_QUEUES = ['staff', 'held', 'unclaimed', 'failed', 'checks'] as const;
+export type PayoutQueue = (typeof PAYOUT_QUEUES)[number];
+const PayoutQueue = v.picklist(PAYOUT_QUEUES);
+
+export const WaitingPayout = v.object({
+  shipmentCode: v.string(),
+  since: Instant,
+  ownShipment: v.boolean(),
+  attempt: Attempt,
+});
+export type WaitingPayout = v.InferOutput<typeof WaitingPayout>;
+
+export const listWaitingPayouts = route({
+  method: 'GET',
+  path: '/api/staff/payouts',
+  access: 'staff',
+  summary: 'List the payouts in one queue, oldest first, 100 a page',
+  query: v.object({ ...PageQuery.entries, queue: PayoutQueue }),
+  answer: v.object({ payouts: v.array(WaitingPayout), next: NextPage }),
+});
+
+export const Pause = v.object({ since: Instant, reason: v.string() });
+export type Pause = v.InferOutput<typeof Pause>;
+
+const PayoutOverview = v.object({
+  pause: v.nullable(Pause),
+  counts: v.record(PayoutQueue, v.number()),
+  /** One past the highest that was used. */
+  nextCheckNumber: v.nullable(v.number()),
+});
+
+export const getPayoutOverview = route({
+  method: 'GET',
+  path: '/api/staff/payouts/overview',
+  access: 'staff',
+  summary: 'Read whether payouts are paused, and how many wait in each queue',
+  answer: PayoutOverview,
+});
+
+export const pauseAllPayouts = route({
+  method: 'POST',
+  path: '/api/staff/payouts/pause',
+  access: 'staff',
+  summary: 'Pause all payouts',
+  body: v.object({ reason: requiredLine('The reason', 200) }),
+  answer: PayoutOverview,
+});
+
+export const resumeAllPayouts = route({
+  method: 'POST',
+  path: '/api/staff/payouts/resume',
+  access: 'staff',
+  summary: 'Resume payouts. Those that wait for funds are tried again at once',
+  body: Nothing,
+  answer: PayoutOverview,
+});

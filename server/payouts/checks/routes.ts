@@ -1,0 +1,64 @@
+import { cents } from '@toyback/core/money/cents';
+import { settlementOf } from '@toyback/core/money/totals';
+import { exportChecks, mailChecks, numberChecks, printChecks } from '@toyback/core/payouts/check-routes';
+import type { Payee } from '@toyback/core/payouts/destination';
+import { businessSettings } from '../../business/settings';
+import type { Context } from '../../context';
+import { transact } from '../../database/transact';
+import type { Api } from '../../http/api';
+import { csvLines } from '../../sheets/write-csv';
+import { feesOf, linesOf } from '../../shipments/find';
+import { presentAttempt } from '../present';
+import type { CheckFace } from './draw';
+import { checksOf, mail, number } from './run';
+
+const BANK_HEADER = 'check_number date amount payee address_1 address_2 city state zip memo'.split(' ');
+
+/** It is read in a transaction, so that the audit trail shows who fetched checks. */
+const facesOf = (ctx: Context, attemptIds: string[]): Promise<CheckFace[]> =>
+  transact(ctx, async (change) => {
+    const { timeZone } = await businessSettings(change.db);
+    const day = new Intl.DateTimeFormat('en-US', { timeZone, month: '2-digit', day: '2-digit', year: 'numeric' });
+    const faces: CheckFace[] = [];
+    for (const { attempt, shipment } of await checksOf(change, attemptIds, 'printed')) {
+      const { keptCents, returnFeeCents } = settlementOf(await linesOf(change.db, shipment.id), feesOf(shipment));
+      const breakdown: CheckFace['breakdown'] = [
+        ['Items bought', keptCents],
+        ['Shipping', cents(-shipment.shippingFeeCents)],
+        ['Return shipping', cents(-returnFeeCents)],
+      ];
+      faces.push({
+        number: attempt.checkNumber as number,
+        date: day.format(new Date(attempt.sentAt as string)),
+        payee: presentAttempt(attempt).destination as Payee,
+        amountCents: attempt.amountCents,
+        shipmentCode: shipment.code,
+        breakdown: breakdown.filter(([, amount]) => amount !== 0),
+      });
+    }
+    return faces.sort((a, b) => a.number - b.number);
+  });
+
+export function checkRoutes(api: Api): void {
+  api.handle(numberChecks, ({ ctx, body }) =>
+    transact(ctx, (change) => number(change, body.attemptIds, body.firstNumber)),
+  );
+  api.handle(mailChecks, ({ ctx, body }) => transact(ctx, (change) => mail(change, body.attemptIds)));
+
+  api.handle(printChecks, async ({ ctx, query }) => {
+    const checks = await facesOf(ctx, query.attemptIds);
+    const { name: businessName } = await businessSettings(ctx.db);
+    const content = await ctx.threads.run('drawChecks', { businessName, sandbox: ctx.sandbox, checks });
+    return { content, filename: `checks-${checks[0]?.number}.pdf` };
+  });
+
+  api.handle(exportChecks, async ({ ctx, query }) => {
+    const checks = await facesOf(ctx, query.attemptIds);
+    const rows = checks.map(({ number, date, amountCents, payee, shipmentCode }) => {
+      const { line1, line2 = '', city, state, zip } = payee.address;
+      const memo = `${ctx.sandbox ? 'VOID, sandbox: ' : ''}Shipment ${shipmentCode}`;
+      return [number, date, { cents: amountCents }, payee.name, line1, line2, city, state, zip, memo];
+    });
+    return { content: csvLines([BANK_HEADER, ...rows]), filename: `checks-${checks[0]?.number}.csv` };
+  });
+}

@@ -1,0 +1,78 @@
+import { conflict, invalidField, notFound } from '@toyback/core/api/refusal';
+import type { Database } from '../../database/tables';
+import type { Change } from '../../database/transact';
+import { findShipmentToHandle } from '../../shipments/find';
+import type { ShipmentRow } from '../../shipments/tables';
+import { closeAttempt, findAttempt, updateAttempt } from '../attempts';
+import { recordPaid, recordUnpaid } from '../outcomes';
+import { checkNotPaused } from '../pause';
+import { eraseRecipients } from '../person';
+import { openAttempt, sellerOf } from '../queue';
+import { expectState } from '../staff-actions';
+import type { AttemptRow } from '../tables';
+import { FAILURES } from '../wording';
+
+export interface Check {
+  attempt: AttemptRow;
+  shipment: ShipmentRow;
+}
+
+/** A run is refused whole if it holds the caller's own check, or one that has moved on. */
+export async function checksOf(change: Change, attemptIds: string[], state: 'ready' | 'printed'): Promise<Check[]> {
+  await checkNotPaused(change.db);
+  const checks = [];
+  for (const id of attemptIds) {
+    const attempt = await findAttempt(change.db, id);
+    if (attempt?.method !== 'check') throw notFound('check');
+    const shipment = await findShipmentToHandle(change, attempt.shipmentId);
+    if (attempt.state !== state) {
+      throw conflict('attempt_changed', `The check for ${shipment.code} has changed. Look at the list again.`);
+    }
+    checks.push({ attempt, shipment });
+  }
+  return checks;
+}
+
+export async function nextCheckNumber(db: Database): Promise<number | null> {
+  const { highest } = await db
+    .selectFrom('payoutAttempts')
+    .select((eb) => eb.fn.max<number | null>('checkNumber').as('highest'))
+    .executeTakeFirstOrThrow();
+  return highest && highest + 1;
+}
+
+/** From here on a check may exist on paper, so its number is spent and its payee stays. */
+export async function number(change: Change, attemptIds: string[], firstNumber: number): Promise<void> {
+  const checks = await checksOf(change, attemptIds, 'ready');
+  const taken = await change.db
+    .selectFrom('payoutAttempts')
+    .select('checkNumber')
+    .where((eb) => eb.between('checkNumber', firstNumber, firstNumber + checks.length - 1))
+    .executeTakeFirst();
+  if (taken) throw invalidField('firstNumber', `Check ${taken.checkNumber} has been used already.`, 'number_used');
+  for (const [offset, { attempt }] of checks.entries()) {
+    const checkNumber = firstNumber + offset;
+    const printed = { state: 'printed', checkNumber, providerRef: String(checkNumber), sentAt: change.now } as const;
+    await updateAttempt(change, attempt, printed);
+  }
+}
+
+export async function mail(change: Change, attemptIds: string[]): Promise<void> {
+  for (const { attempt, shipment } of await checksOf(change, attemptIds, 'printed')) {
+    await recordPaid(change, attempt);
+    if ((await sellerOf(change.db, shipment)).deletedAt) await eraseRecipients(change.db, [shipment.id]);
+  }
+}
+
+export async function spoil(change: Change, attempt: AttemptRow, shipment: ShipmentRow): Promise<void> {
+  expectState(attempt, 'printed');
+  await closeAttempt(change, attempt, { note: 'Spoiled, and never mailed.' });
+  const { deletedAt } = await sellerOf(change.db, shipment);
+  await openAttempt(change, shipment, { method: 'check', destination: deletedAt ? attempt.destination : null });
+}
+
+export async function stopPayment(change: Change, attempt: AttemptRow, confirmation: string): Promise<void> {
+  if (attempt.method !== 'check') throw notFound('check');
+  expectState(attempt, 'paid');
+  await recordUnpaid(change, attempt, { failure: FAILURES.stopped, note: `Stopped at the bank: ${confirmation}` });
+}

@@ -1,0 +1,62 @@
+import { conflict, forbidden, invalidField } from '@toyback/core/api/refusal';
+import { ATTEMPT_STATE_NAMES, type AttemptState } from '@toyback/core/payouts/attempt';
+import type { Payee } from '@toyback/core/payouts/destination';
+import type { StaffPayout } from '@toyback/core/payouts/staff-routes';
+import { toJson } from '../database/columns';
+import type { Database } from '../database/tables';
+import type { Change } from '../database/transact';
+import { enqueue } from '../jobs/enqueue';
+import { book } from '../ledger/book';
+import type { ShipmentRow } from '../shipments/tables';
+import { attemptsOf, closeAttempt, updateAttempt } from './attempts';
+import { SEND_PAYOUT } from './jobs';
+import { recordPaid, recordUnpaid, tryAgain } from './outcomes';
+import { sellerOf } from './queue';
+import { releasersOf, SECOND_PERSON_NEEDED } from './releasers';
+import { recoverSurplus } from './reports';
+import type { AttemptRow } from './tables';
+import { FAILURES } from './wording';
+
+export function expectState(attempt: AttemptRow, ...states: AttemptState[]): void {
+  if (states.includes(attempt.state)) return;
+  const now = ATTEMPT_STATE_NAMES[attempt.state].toLowerCase();
+  throw conflict('attempt_changed', `That can't be done now: this payment is "${now}". Look at it again.`);
+}
+
+export async function release(change: Change, shipment: ShipmentRow, attempt: AttemptRow): Promise<void> {
+  expectState(attempt, 'held');
+  const releasedBy = (await releasersOf(change.db, shipment)).find((id) => id === change.actorId);
+  if (!releasedBy) throw forbidden('second_person_needed', SECOND_PERSON_NEEDED);
+  await updateAttempt(change, attempt, { state: 'ready', releasedBy });
+  if (attempt.method === 'paypal') await enqueue(change, SEND_PAYOUT, shipment.id);
+}
+
+export async function decline(change: Change, attempt: AttemptRow, note: string): Promise<void> {
+  expectState(attempt, 'held');
+  await recordUnpaid(change, attempt, { failure: FAILURES.declined, note });
+}
+
+export async function decide(change: Change, attempt: AttemptRow, sellerHasIt: boolean, note: string): Promise<void> {
+  expectState(attempt, 'undecided', 'surplus');
+  if (attempt.state === 'undecided') {
+    const failure = attempt.paidAt ? FAILURES.cameBack : FAILURES.notDelivered;
+    return sellerHasIt ? recordPaid(change, attempt, note) : recordUnpaid(change, attempt, { failure, note });
+  }
+  if (!sellerHasIt) return recoverSurplus(change, attempt, note);
+  await closeAttempt(change, attempt, { note });
+  await book(change, attempt.shipmentId, { overpaymentLost: attempt.amountCents });
+}
+
+export async function reissueOf(db: Database, shipment: ShipmentRow): Promise<StaffPayout['reissue']> {
+  if (shipment.status !== 'PayoutFailed') return null;
+  if ((await sellerOf(db, shipment)).deletedAt) return 'toNamedPayee';
+  return (await attemptsOf(db, shipment.id)).at(-1)?.checkNumber ? 'toProfile' : null;
+}
+
+export async function reissue(change: Change, shipment: ShipmentRow, payee: Payee | undefined): Promise<void> {
+  const how = await reissueOf(change.db, shipment);
+  if (!how) throw conflict('not_reissuable', "A check is reissued only after the bank's stop-payment is recorded.");
+  if (how === 'toProfile' && payee) throw invalidField('payee', 'Only the seller can change where their money goes.');
+  if (how === 'toNamedPayee' && !payee) throw invalidField('payee', 'The account is gone, so name the payee.');
+  await tryAgain(change, shipment, { method: 'check', destination: payee && toJson(payee) });
+}
