@@ -3,10 +3,13 @@ import { Id } from '../api/fields';
 import { route } from '../api/route';
 import { Condition } from '../catalog/categories';
 import { staffAction } from '../shipments/routes';
+import { Box } from './box';
 import { Issue, Mark, Units } from './mark';
 
+export const boxAction = { ...staffAction, answer: Box } as const;
+
 export const markLine = route({
-  ...staffAction,
+  ...boxAction,
   method: 'PUT',
   path: '/api/staff/shipments/:id/lines/:lineId',
   summary: 'Mark a line OK, or record an issue with some or all of it. The first mark claims the box',
@@ -14,13 +17,13 @@ export const markLine = route({
 });
 
 export const unmarkLine = route({
-  ...staffAction,
+  ...boxAction,
   path: '/api/staff/shipments/:id/lines/:lineId/undo',
   summary: "Undo a line's mark and ticks, or remove an item that was added",
 });
 
 export const tickLine = route({
-  ...staffAction,
+  ...boxAction,
   method: 'PUT',
   path: '/api/staff/shipments/:id/lines/:lineId/ticks',
   summary: 'Record how many units of a line have been scanned in all. With the last, the line is OK',
@@ -28,7 +31,7 @@ export const tickLine = route({
 });
 
 export const addUnlistedItem = route({
-  ...staffAction,
+  ...boxAction,
   path: '/api/staff/shipments/:id/lines',
   summary: 'Add an item that was in the box but not on the list. The same `Idempotency-Key` adds it once',
   idempotent: true,
@@ -36,19 +39,19 @@ export const addUnlistedItem = route({
 });
 
 export const markRestOk = route({
-  ...staffAction,
+  ...boxAction,
   path: '/api/staff/shipments/:id/rest-ok',
   summary: 'Mark every unmarked line OK',
 });
 
 export const completeBox = route({
-  ...staffAction,
+  ...boxAction,
   path: '/api/staff/shipments/:id/complete',
   summary: 'Complete the review: the shipment is approved, or its revised offers go to the seller',
 });
 
 export const takeOverBox = route({
-  ...staffAction,
+  ...boxAction,
   path: '/api/staff/shipments/:id/take-over',
   summary: 'Take a box over from its reviewer, with their marks',
 });

@@ -18,7 +18,10 @@ export async function findOwnShipment(db: Database, id: string, sellerId: string
 }
 
 /** For a member of staff who is about to act on it. */
-export async function findShipmentToHandle({ db, actorId }: Change, id: string): Promise<ShipmentRow> {
+export async function findShipmentToHandle(
+  { db, actorId }: Pick<Change, 'db' | 'actorId'>,
+  id: string,
+): Promise<ShipmentRow> {
   const shipment = await findShipment(db, id);
   if (shipment.sellerId === actorId) {
     throw forbidden('own_shipment', 'This is your own shipment, so another member of staff must handle it.');

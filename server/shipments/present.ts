@@ -29,7 +29,7 @@ export function asDeclared(lines: LineRow[]): LineRow[] {
   return [...declared.values()];
 }
 
-const presentLine = (line: LineRow): ShipmentLine => ({
+export const presentLine = (line: LineRow): ShipmentLine => ({
   ...line,
   issuePhotoUrls: fromJson(line.photoIds).map((id) => `/api/photos/${id}`),
 });

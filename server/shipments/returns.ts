@@ -1,8 +1,9 @@
 import { conflict } from '@toyback/core/api/refusal';
-import { goesBack } from '@toyback/core/money/totals';
+import { goesBack, isKept } from '@toyback/core/money/totals';
 import type { Change } from '../database/transact';
 import { hasReturnLabel, requestLabel } from '../labels/requests';
 import { notifySeller } from '../notices/notify';
+import { openDispute } from '../review/disputes';
 import { addToTimeline, updateShipment } from './move';
 import type { LineRow, ShipmentRow } from './tables';
 
@@ -15,9 +16,10 @@ async function markReturned({ db }: Change, shipmentId: string): Promise<void> {
     .execute();
 }
 
-/** The first line to go back asks for the shipment's one return label. Later ones share it. */
+/** The first line to go back asks for the shipment's one return label. Later ones share it. A missing item goes to staff. */
 export async function startReturn(change: Change, shipmentId: string, answered: LineRow): Promise<void> {
-  if (!goesBack(answered)) return;
+  if (isKept(answered)) return;
+  if (!goesBack(answered)) return openDispute(change, shipmentId);
   if (await hasReturnLabel(change.db, shipmentId)) await markReturned(change, shipmentId);
   else await requestLabel(change, shipmentId, 'return');
 }

@@ -57,7 +57,7 @@ export const createShipments = (db: Database): Promise<void> =>
       "photoIds" text not null default '[]'
     )`,
     `create index "linesByShipment" on "shipmentLines" ("shipmentId")`,
-    `create index "linesByItem" on "shipmentLines" ("catalogItemId")`,
+    `create index "linesByItem" on "shipmentLines" ("catalogItemId", "shipmentId")`,
     `create table "shipmentEvents" (
       "shipmentId" text not null references shipments (id),
       position integer not null,

@@ -20,6 +20,7 @@ export const createPayouts = (db: Database): Promise<void> =>
       "issuedAt" text
     )`,
     `create index "payoutsByQueue" on payouts (queue, "queuedSince", "shipmentId") where queue is not null`,
+    `create index "payoutsUnderWay" on payouts ("createdAt", "shipmentId") where state = 'queued' and queue is null`,
     `create table "payoutAttempts" (
       id text primary key,
       "shipmentId" text not null references payouts ("shipmentId"),

@@ -1,0 +1,30 @@
+import * as v from 'valibot';
+import { Instant } from '../api/fields';
+import { Offers } from '../catalog/item';
+import { ShipmentLine } from '../shipments/line';
+import { Shipment } from '../shipments/shipment';
+
+export const BoxLine = v.object({
+  ...ShipmentLine.entries,
+  /** Shared by the parts of a split line. Null for an item that was not on the list. */
+  declaredLineId: v.nullable(v.string()),
+  ticks: v.number(),
+  photoIds: v.array(v.string()),
+  /** These three are the catalog's, as of now. */
+  barcodes: v.array(v.string()),
+  imageUrl: v.string(),
+  offers: Offers,
+});
+export type BoxLine = v.InferOutput<typeof BoxLine>;
+
+/** A shipment with what its reviewer needs. */
+export const Box = v.object({
+  ...Shipment.entries,
+  lines: v.array(BoxLine),
+  holder: v.nullable(v.object({ id: v.string(), name: v.string(), since: Instant })),
+  /** Where its revised items wait for the seller's answers. */
+  bin: v.nullable(v.string()),
+  /** Paid for although it never arrived. */
+  lostInTransit: v.boolean(),
+});
+export type Box = v.InferOutput<typeof Box>;

@@ -1,0 +1,51 @@
+import * as v from 'valibot';
+import { Id, Instant, requiredText } from '../api/fields';
+import { route } from '../api/route';
+import { PhotoIds } from './mark';
+
+export const NewStray = v.object({ description: requiredText('A description', 500), photoIds: PhotoIds });
+
+export const Stray = v.object({
+  id: v.string(),
+  description: v.string(),
+  photoIds: v.array(v.string()),
+  loggedBy: v.string(),
+  loggedAt: Instant,
+  /** Set once it is attached. */
+  shipmentId: v.nullable(v.string()),
+});
+export type Stray = v.InferOutput<typeof Stray>;
+
+export const logStray = route({
+  method: 'POST',
+  path: '/api/staff/strays',
+  access: 'staff',
+  summary: 'Log a parcel that matches no shipment. The same `Idempotency-Key` logs it once',
+  idempotent: true,
+  body: NewStray,
+  answer: Stray,
+});
+
+export const getStray = route({
+  method: 'GET',
+  path: '/api/staff/strays/:id',
+  access: 'staff',
+  summary: 'Read a stray parcel',
+  answer: Stray,
+});
+
+export const attachStray = route({
+  method: 'POST',
+  path: '/api/staff/strays/:id/attach',
+  access: 'staff',
+  summary: 'Attach a stray parcel to its shipment, and receive that if it is still to arrive',
+  body: v.object({ shipmentId: Id }),
+  answer: Stray,
+});
+
+export const removeStray = route({
+  method: 'DELETE',
+  path: '/api/staff/strays/:id',
+  access: 'staff',
+  summary: 'Forget a stray parcel that has left the building, with its photos',
+});
