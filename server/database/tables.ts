@@ -6,6 +6,7 @@ import type { CollectionTables } from '../collection/tables';
 import type { JobTables } from '../jobs/tables';
 import type { LabelTables } from '../labels/tables';
 import type { LedgerTables } from '../ledger/tables';
+import type { MessageTables } from '../messages/tables';
 import type { NoticeTables } from '../notices/tables';
 import type { PayoutTables } from '../payouts/tables';
 import type { ReviewTables } from '../review/tables';
@@ -29,6 +30,7 @@ export interface Tables
     JobTables,
     LabelTables,
     LedgerTables,
+    MessageTables,
     NoticeTables,
     PayoutTables,
     ReviewTables,

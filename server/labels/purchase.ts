@@ -1,4 +1,5 @@
 import type { Instant } from '@toyback/core/api/fields';
+import { type Cents, cents } from '@toyback/core/money/cents';
 import type { Change } from '../database/transact';
 import { book } from '../ledger/book';
 import { after, HOUR } from '../time';
@@ -19,4 +20,17 @@ export async function recordPurchase(change: Change, label: LabelRow, purchase: 
   const { costCents: postageCents, weightOz } = purchase;
   await book(change, label.shipmentId, { postage: postageCents });
   return updateLabel(change.db, label.id, { boughtAt: change.now, postageCents, weightOz });
+}
+
+/** The carrier's latest word on how much more or less than the postage a parcel cost. `asOf` is its own time. */
+export async function recordAdjustment(
+  change: Change,
+  label: LabelRow,
+  adjustedCents: Cents,
+  asOf: Instant,
+): Promise<void> {
+  if (asOf <= (label.adjustedAt ?? '')) return;
+  const rise = adjustedCents - label.adjustedCents;
+  await book(change, label.shipmentId, rise > 0 ? { postage: cents(rise) } : { postageRefund: cents(-rise) });
+  await updateLabel(change.db, label.id, { adjustedCents, adjustedAt: asOf });
 }

@@ -2,6 +2,8 @@ import { discardFile } from '../files/discard';
 import { shipmentIdsOf } from '../shipments/find';
 import type { Subject } from '../subject';
 import { buyLabel } from './buy';
+import { diagnoseEasyPost } from './easypost/diagnose';
+import { receiveEvent, WEBHOOK_PATH } from './easypost/webhook';
 import { fileKeyOf } from './find';
 import { BUY_LABEL, NO_FAILURE, VOID_LABEL } from './requests';
 import { sellerRoutes, staffRoutes } from './routes';
@@ -12,6 +14,7 @@ export const labels: Subject = {
   routes(api) {
     sellerRoutes(api);
     staffRoutes(api);
+    api.webhook(WEBHOOK_PATH, receiveEvent);
   },
 
   jobs: [
@@ -20,6 +23,8 @@ export const labels: Subject = {
     { kind: VOID_LABEL, run: refundLabel },
     { kind: TRACK_PARCEL, run: pollParcel },
   ],
+
+  diagnose: diagnoseEasyPost,
 
   /** The provider's reference and the amounts stay, and with them a refund that is under way. */
   async erasePerson(change, userId) {

@@ -26,6 +26,7 @@ export interface LabelTables {
     refundedCents: Generated<Cents>;
     /** What the carrier billed or gave back later, after weighing the box itself. */
     adjustedCents: Generated<Cents>;
+    adjustedAt: Instant | null;
     trackingNumber: string | null;
     /** For the seller. */
     failure: string | null;

@@ -1,5 +1,4 @@
 import type { Instant } from '@toyback/core/api/fields';
-import type { ParcelStatus } from '@toyback/core/labels/label';
 import { canMove } from '@toyback/core/shipments/status';
 import type { Context } from '../context';
 import { type Change, transact } from '../database/transact';
@@ -12,24 +11,13 @@ import { after, DAY, HOUR } from '../time';
 import { findLabel, updateLabel } from './find';
 import type { Tracking } from './provider';
 import type { LabelRow } from './tables';
+import { troubleAfter } from './trouble';
 
 /** Takes a label's id. */
 export const TRACK_PARCEL: JobKind = { name: 'labels.track', title: 'Asking the carrier about a parcel' };
 
 const POLL_MS = 6 * HOUR;
 const GIVE_UP_MS = 120 * DAY;
-
-/** A parcel that no scanner has seen for this long has stopped moving. */
-export const STALLED_MS = 7 * DAY;
-
-/** How long each status may last before staff should look. A delivered box should have been received by then. */
-const PATIENCE_MS: Record<ParcelStatus, number> = {
-  waiting: STALLED_MS,
-  moving: STALLED_MS,
-  heldForPickup: 2 * DAY,
-  delivered: 4 * DAY,
-  bounced: 0,
-};
 
 export const startTracking = (change: Change, label: LabelRow): Promise<void> =>
   enqueue(change, TRACK_PARCEL, label.id, after(change.now, POLL_MS));
@@ -42,13 +30,12 @@ export async function recordTracking(change: Change, label: LabelRow, { status, 
   const isRepeat = status === label.parcelStatus && lastScanAt === label.lastScanAt;
   if (isOld || isRepeat) return;
 
-  const isHome = label.direction === 'return' && status === 'delivered';
-  const troubleAt = isHome ? null : after(lastScanAt, PATIENCE_MS[status]);
+  const inbound = label.direction === 'inbound';
+  let shipment = await findShipment(change.db, label.shipmentId);
+  if (inbound && canMove(shipment.status, 'carrierScanned')) shipment = await move(change, shipment, 'carrierScanned');
+  const isUnderWay = inbound ? shipment.status === 'InTransit' : status !== 'delivered';
+  const troubleAt = isUnderWay ? troubleAfter(status, lastScanAt) : null;
   await updateLabel(change.db, label.id, { parcelStatus: status, lastScanAt, trackedAt: news.asOf, troubleAt });
-  const shipment = await findShipment(change.db, label.shipmentId);
-  if (label.direction === 'inbound' && canMove(shipment.status, 'carrierScanned')) {
-    await move(change, shipment, 'carrierScanned');
-  }
 }
 
 const isAwaited = (label: LabelRow, shipment: ShipmentRow): boolean =>
@@ -70,7 +57,7 @@ export async function pollParcel(ctx: Context, labelId: string): Promise<Instant
     const current = await findLabel(change.db, labelId);
     if (current.direction === 'return' && returnSentAt && !current.trackedAt) {
       // A return that the carrier never scans at all must reach staff too.
-      await updateLabel(change.db, labelId, { trackedAt: createdAt, troubleAt: after(returnSentAt, STALLED_MS) });
+      await updateLabel(change.db, labelId, { trackedAt: createdAt, troubleAt: troubleAfter('waiting', returnSentAt) });
     }
     if (tracking) await recordTracking(change, await findLabel(change.db, labelId), tracking);
   });

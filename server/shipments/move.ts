@@ -2,6 +2,7 @@ import { conflict, type Refusal } from '@toyback/core/api/refusal';
 import type { Milestone } from '@toyback/core/shipments/shipment';
 import { canMove, MOVES, type Move, STATUS_NAMES } from '@toyback/core/shipments/status';
 import type { Change } from '../database/transact';
+import { watchWhileInTransit } from '../labels/trouble';
 import type { ShipmentRow } from './tables';
 
 type Fields = Partial<Omit<ShipmentRow, 'id' | 'status' | 'statusSince'>>;
@@ -45,6 +46,7 @@ export async function move(
       .returningAll()
       .executeTakeFirst());
   if (!moved) throw wrongStatus(shipment);
+  if ([shipment.status, moved.status].includes('InTransit')) await watchWhileInTransit(change, moved);
   await addToTimeline(change, moved, name, note);
   return moved;
 }

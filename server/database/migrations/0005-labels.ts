@@ -18,6 +18,7 @@ export const createLabels = (db: Database): Promise<void> =>
       "postageCents" integer not null default 0,
       "refundedCents" integer not null default 0,
       "adjustedCents" integer not null default 0,
+      "adjustedAt" text,
       "trackingNumber" text,
       failure text,
       "failureDetail" text,
@@ -35,12 +36,13 @@ export const createLabels = (db: Database): Promise<void> =>
     `create table messages (
       id text primary key,
       "shipmentId" text not null references shipments (id),
+      position integer not null,
       "authorId" text not null references users (id),
       side text not null,
       text text not null,
       "idempotencyKey" text not null,
       "createdAt" text not null,
-      unique ("shipmentId", "authorId", "idempotencyKey")
+      unique ("shipmentId", position)
     )`,
     `create table "waitingThreads" (
       "shipmentId" text primary key references shipments (id),

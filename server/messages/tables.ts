@@ -1,0 +1,18 @@
+import type { Instant } from '@toyback/core/api/fields';
+import type { Side } from '@toyback/core/messages/routes';
+
+export interface MessageTables {
+  messages: {
+    id: string;
+    shipmentId: string;
+    /** Its place in the thread, from 0. */
+    position: number;
+    authorId: string;
+    side: Side;
+    text: string;
+    idempotencyKey: string;
+    createdAt: Instant;
+  };
+  /** One row for each thread in which the seller has had the last word. */
+  waitingThreads: { shipmentId: string; since: Instant; lastMessageId: string };
+}
