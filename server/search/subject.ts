@@ -5,6 +5,7 @@ import { SETTLE_MS } from './miss-tally';
 import { saveMisses } from './misses';
 import { findingRoutes } from './routes';
 import { staffSearchRoutes } from './staff-routes';
+import { warmUp } from './warm-up';
 
 const POLL_MS = 100;
 const SAVE_CHECK_MS = 500;
@@ -39,6 +40,7 @@ export const search: Subject = {
     await ctx.catalog.load();
     const stopping = new AbortController();
     const loops = [
+      warmUp(ctx.catalog, stopping.signal),
       repeat(ctx, stopping.signal, POLL_MS, 'could not follow the catalog', () => ctx.catalog.refresh()),
       repeat(ctx, stopping.signal, SETTLE_MS, 'could not save misses', () => saveMisses(ctx, SETTLE_MS)),
       repeat(ctx, stopping.signal, SAVE_CHECK_MS, 'could not save the search index', () => ctx.catalog.save()),

@@ -82,12 +82,10 @@ export class Reader {
       const isWhole = split.reduce((letters, part) => letters + vocabulary.wordOf(part).length, 0) === word.length;
       this.addPhrase(split, COST.joinedOrSplit + (isWhole ? 0 : COST.typo));
     }
-    if (!thorough && uses > RARE) return;
-    const nearest = repairsOf(vocabulary, word, { thorough: doubtful, unfinished: isOpen });
-    const repairs =
-      nearest.size === 0 && isUnknown && !doubtful
-        ? repairsOf(vocabulary, word, { thorough, unfinished: isOpen })
-        : nearest;
+    const manner = { thorough: doubtful, isRare: uses <= RARE, unfinished: isOpen };
+    if (!thorough && !manner.isRare) return;
+    let repairs = repairsOf(vocabulary, word, manner);
+    if (repairs.size === 0 && isUnknown && !doubtful) repairs = repairsOf(vocabulary, word, { ...manner, thorough });
     for (const [repair, cost] of repairs) this.addTerm(repair, cost + rarityCost(vocabulary.usesOf(repair)));
   }
 
@@ -96,7 +94,11 @@ export class Reader {
     if (this.to - this.from > 2) return;
     if (isOpen) this.addCompletions(joined, COST.joinedOrSplit + COST.unfinished);
     if (!doubtful) return;
-    for (const [repair, cost] of repairsOf(this.vocabulary, joined, { thorough: false, unfinished: false })) {
+    for (const [repair, cost] of repairsOf(this.vocabulary, joined, {
+      thorough: false,
+      isRare: false,
+      unfinished: false,
+    })) {
       this.addTerm(repair, COST.joinedOrSplit + COST.unlikelyTypo + cost);
     }
   }

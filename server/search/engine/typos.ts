@@ -25,12 +25,18 @@ function isLikelySlip(typed: string, meant: string): boolean {
 export interface Repair {
   /** Looks further, at several times the work: the first letter may be wrong. */
   thorough: boolean;
+  /** With `thorough`, looks furthest: it is no common word, so it may be two edits from the right one. */
+  isRare: boolean;
   /** The word may also be unfinished. */
   unfinished: boolean;
 }
 
 /** The terms that a mistyped word may have meant, with their costs. Numbers are never repaired. */
-export function repairsOf(vocabulary: Vocabulary, word: string, { thorough, unfinished }: Repair): Map<number, number> {
+export function repairsOf(
+  vocabulary: Vocabulary,
+  word: string,
+  { thorough, isRare, unfinished }: Repair,
+): Map<number, number> {
   const costs = new Map<number, number>();
   if (word.length < SHORTEST_REPAIRED || /\d/.test(word)) return costs;
   const offer = (term: number, cost: number): void => void costs.set(term, Math.min(cost, costs.get(term) ?? cost));
@@ -46,12 +52,13 @@ export function repairsOf(vocabulary: Vocabulary, word: string, { thorough, unfi
     if (isLikelySlip(word, vocabulary.wordOf(term))) offer(term, COST.typo);
     else if (!isShortest) offer(term, COST.typo + COST.unlikelyTypo);
   }
-  if (thorough && word.length >= SHORTEST_WITH_TWO_TYPOS) {
+  if (!thorough || !isRare) return costs;
+  if (word.length >= SHORTEST_WITH_TWO_TYPOS) {
     for (const [term, edits] of trie.near(word, { maxEdits: 2, sameFirstLetter: true, unfinished: false })) {
       if (edits === 2) offer(term, 2 * COST.typo);
     }
   }
-  if (thorough && unfinished && word.length >= SHORTEST_UNFINISHED) {
+  if (unfinished && word.length >= SHORTEST_UNFINISHED) {
     for (const [term, edits] of trie.near(word, { maxEdits: 1, sameFirstLetter: true, unfinished: true })) {
       if (edits === 1) offer(term, COST.typo + COST.unlikelyCompletion);
     }
