@@ -42,6 +42,8 @@ export interface Context extends Installation {
   payoutProvider: PayoutProvider | undefined;
   /** The catalog in memory, for finding. Await its `refresh` after changing an item. */
   catalog: LiveCatalog;
+  /** Where this very server listens. */
+  ownUrl(): string;
   /** The address for links that leave the server, with no final slash. */
   publicUrl(): string;
 }

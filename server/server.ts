@@ -42,6 +42,7 @@ export async function startServer(config: Config, options: ServerOptions): Promi
     payoutProvider: openPayoutProvider(installation),
     catalog: new LiveCatalog(installation),
     onCommit: () => worker.wake(),
+    ownUrl: () => url,
     publicUrl: () => config.PUBLIC_URL ?? url,
   };
 

@@ -20,9 +20,12 @@ export interface Download {
   immutable?: boolean;
 }
 
-/** An answer that is JSON already. Only for hot paths: a test must hold it to the declaration. */
+/**
+ * An answer that is JSON already. Only for hot paths and, as a stream that is sent compressed, for huge answers.
+ * A test must hold it to the declaration.
+ */
 export class RawJson {
-  constructor(readonly text: string | Buffer) {}
+  constructor(readonly text: string | Buffer | Readable) {}
 }
 
 export type Call<R extends Route> = {

@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { notFound } from '@toyback/core/api/refusal';
 import type { Route } from '@toyback/core/api/route';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
@@ -26,6 +27,10 @@ function sendFile(reply: FastifyReply, file: Download, declaredType: string): Fa
 }
 
 function send(reply: FastifyReply, route: Route, result: unknown): FastifyReply {
+  if (result instanceof RawJson && result.text instanceof Readable) {
+    reply.type(JSON_TYPE).compress(result.text);
+    return reply;
+  }
   if (result instanceof RawJson) return reply.type(JSON_TYPE).send(result.text);
   if (route.download) return sendFile(reply, result as Download, route.download);
   return route.answer ? reply.send(v.parse(route.answer, result)) : reply.code(204).send();

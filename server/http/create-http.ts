@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import multipart from '@fastify/multipart';
 import type { Route } from '@toyback/core/api/route';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
@@ -41,6 +42,7 @@ export async function createHttp(ctx: Context): Promise<FastifyInstance> {
   fastify.setErrorHandler(answerError);
   acceptEmptyJson(fastify);
   await fastify.register(multipart);
+  await fastify.register(compress, { global: false, encodings: ['gzip'] });
 
   const declared: Route[] = [];
   const api = createApi(fastify, ctx, declared);

@@ -14,4 +14,6 @@ export const QUICK_TASKS = {
 } satisfies Record<string, () => Promise<Task>>;
 
 /** May take seconds, like reading a large file. These have threads of their own, so that labels never wait for them. */
-export const LONG_TASKS = {} satisfies Record<string, () => Promise<Task>>;
+export const LONG_TASKS = {
+  readCollectionFile: async () => (await import('../collection/files/read-file')).readCollectionFile,
+} satisfies Record<string, () => Promise<Task>>;

@@ -1,0 +1,92 @@
+import * as v from 'valibot';
+import { Instant } from '../api/fields';
+import { Condition } from '../catalog/categories';
+import { CatalogItem } from '../catalog/item';
+import { Column } from './columns';
+
+export const MAX_IMPORT_ROWS = 100_000;
+export const MAX_IMPORT_BYTES = 50 * 2 ** 20;
+export const ROWS_PER_PAGE = 1000;
+
+export const SERVICE_NAMES = { hobbydb: 'hobbyDB', brickset: 'Brickset' } as const;
+export type Service = keyof typeof SERVICE_NAMES;
+export const Service = v.pipe(
+  v.string('Name a service.'),
+  v.toLowerCase(),
+  v.picklist(Object.keys(SERVICE_NAMES) as Service[], 'The service is "hobbydb" or "brickset".'),
+);
+
+export const UNREACHABLE = "Couldn't reach your collection service; try again.";
+
+export const ImportedItem = v.object({
+  /** Counts the file's non-empty data rows from 1. A row that lists both new and used copies gives an item for each. */
+  record: v.number(),
+  /** Stays the same when the collection is imported again. */
+  key: v.string(),
+  externalId: v.optional(v.string()),
+  name: v.string(),
+  /** What else the row says: its platform, number, variant and region. */
+  detail: v.string(),
+  barcode: v.optional(v.string()),
+  qty: v.number(),
+  condition: v.optional(Condition),
+  /** Something in the row that we could not use. */
+  warning: v.optional(v.string()),
+  /** `exact` is one candidate that is safe to sell unseen. With `choose` the seller picks, and the best is first. */
+  match: v.picklist(['exact', 'choose', 'none']),
+  candidates: v.array(CatalogItem),
+  /** What the seller picked, from the candidates or by search. */
+  chosen: v.optional(CatalogItem),
+  matchedCatalogItemId: v.optional(v.string()),
+});
+export type ImportedItem = v.InferOutput<typeof ImportedItem>;
+
+export const SKIP_REASONS = {
+  wishlist: 'On a wishlist or watchlist',
+  not_owned: 'Not owned, or quantity 0',
+  only_in_sets: 'Minifigures that belong to a set',
+  digital: 'Digital copies',
+  proxy: 'Proxies and reproductions',
+  packaging_only: 'Only a box or a manual',
+  bad_quantity: "A quantity that isn't a whole number up to 9,999",
+  no_name: 'No name, number or barcode',
+} as const;
+export type SkipReason = keyof typeof SKIP_REASONS;
+
+export const SkippedRow = v.object({
+  record: v.number(),
+  name: v.string(),
+  reason: v.picklist(Object.keys(SKIP_REASONS) as SkipReason[]),
+});
+export type SkippedRow = v.InferOutput<typeof SkippedRow>;
+
+export const ImportSummary = v.object({
+  id: v.string(),
+  importedAt: Instant,
+  /** Null for a file. */
+  service: v.nullable(Service),
+  /** The service or the kind of file, as people call it. */
+  source: v.string(),
+  filename: v.nullable(v.string()),
+  /** How a file was read. */
+  columns: v.array(Column),
+  /** True where no format was recognised, so that the columns deserve a look. */
+  guessed: v.boolean(),
+  pages: v.number(),
+});
+export type ImportSummary = v.InferOutput<typeof ImportSummary>;
+
+export const Collection = v.object({
+  import: v.nullable(ImportSummary),
+  items: v.array(ImportedItem),
+  skipped: v.array(SkippedRow),
+});
+export type Collection = v.InferOutput<typeof Collection>;
+
+export const ImportProgress = v.object({
+  stage: v.picklist(['reading', 'fetching', 'matching']),
+  done: v.number(),
+  /** Zero while it is not known. */
+  total: v.number(),
+});
+export type ImportProgress = v.InferOutput<typeof ImportProgress>;

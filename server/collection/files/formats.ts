@@ -1,0 +1,89 @@
+import type { Category, Condition } from '@toyback/core/catalog/categories';
+import type { Field } from '@toyback/core/collection/columns';
+import type { SkipReason } from '@toyback/core/collection/import';
+import { guessFields, headerKey } from './headers';
+
+/** What a source's rows mean without saying it. */
+export interface Customs {
+  category?: Category;
+  namesVariants?: boolean;
+  usByDefault?: boolean;
+  /** Its own words for a condition, in lower case. */
+  conditions?: Record<string, Condition>;
+  /** Why a row that is not owned is there at all. */
+  unowned?: SkipReason;
+}
+
+export interface Format extends Customs {
+  name: string;
+  /** A file with all of these headers is in this format. */
+  signature: string[];
+  /** Only where a header means something else than usual. Null leaves a column unread. */
+  columns?: Record<string, Field | null>;
+  /** Why we can do nothing with such a file. */
+  refusal?: string;
+}
+
+const CARDS = { category: 'tradingCard', namesVariants: true, usByDefault: true } as const;
+export const SETS = { category: 'buildingSet', conditions: { used: 'complete' } } as const;
+
+const FORMATS: Format[] = [
+  { name: 'hobbyDB', signature: ['HDBID', 'Name'], namesVariants: true, columns: { Description: null } },
+  { name: 'BrickEconomy', signature: ['Number', 'Theme', 'Subtheme', 'Paid', 'Value'], ...SETS },
+  {
+    name: 'Brickset sets',
+    signature: ['Number', 'Theme', 'Subtheme', 'Set name'],
+    ...SETS,
+    columns: { Variant: 'numberSuffix' },
+  },
+  {
+    name: 'Brickset minifigures',
+    signature: ['MinifigNumber', 'OwnedLoose'],
+    category: 'buildingSet',
+    columns: { OwnedLoose: 'owned' },
+    unowned: 'only_in_sets',
+  },
+  {
+    name: 'PriceCharting',
+    signature: ['product-name', 'console-name'],
+    namesVariants: true,
+    usByDefault: true,
+    columns: { 'include-string': 'condition' },
+  },
+  {
+    name: 'GameEye',
+    signature: ['Platform', 'Title', 'Ownership', 'PriceCIB'],
+    columns: { UserRecordType: 'status', ReleaseType: 'status', ItemCondition: null },
+    conditions: { boxed: 'loose' },
+  },
+  { name: 'VGCollect', signature: ['VGC id', 'Name', 'Platform'] },
+  { name: 'Collectr', signature: ['Portfolio Name', 'Product Name', 'Variance'], ...CARDS },
+  { name: 'TCGplayer', signature: ['Simple Name', 'Printing'], ...CARDS },
+  { name: 'TCGplayer', signature: ['TCGplayer Id', 'Product Line', 'Product Name'], ...CARDS },
+  { name: 'ManaBox', signature: ['ManaBox ID', 'Name'], ...CARDS },
+  { name: 'Dragon Shield', signature: ['Folder Name', 'Trade Quantity', 'Card Name'], ...CARDS },
+  {
+    name: 'Moxfield or Deckbox',
+    signature: ['Tradelist Count', 'Name', 'Edition'],
+    ...CARDS,
+    columns: { Edition: 'series' },
+  },
+  {
+    name: 'Rebrickable parts',
+    signature: ['Part', 'Color', 'Quantity'],
+    refusal: 'This is a list of loose bricks, and we buy only sets and minifigures. Export your list of sets instead.',
+  },
+];
+
+export function recognise(headers: string[]): Format | undefined {
+  const keys = new Set(headers.map(headerKey));
+  return FORMATS.find(({ signature }) => signature.every((header) => keys.has(headerKey(header))));
+}
+
+export function fieldsIn(headers: string[], format: Format | undefined): (Field | null)[] {
+  const own = new Map(Object.entries(format?.columns ?? {}).map(([header, field]) => [headerKey(header), field]));
+  return guessFields(
+    headers,
+    headers.map((header) => own.get(headerKey(header))),
+  );
+}

@@ -1,0 +1,137 @@
+import { gtinsOf } from '@toyback/core/catalog/barcodes';
+import type { Condition } from '@toyback/core/catalog/categories';
+import type { Field } from '@toyback/core/collection/columns';
+import type { SkipReason } from '@toyback/core/collection/import';
+import type { Customs } from './files/formats';
+import type { Holding, Rows } from './holding';
+import {
+  CATEGORIES,
+  CONDITIONS,
+  DIGITAL_PLATFORM,
+  GRADED,
+  meaningOf,
+  NO,
+  ORDINARY,
+  parseQuantity,
+  plainWords,
+  SKIPS,
+  UNGRADED,
+  YES,
+} from './vocabulary';
+
+/** A row's values by field. A field is missing where the source has no such column, and empty where it is blank. */
+export type Cells = Partial<Record<Field | 'id', string[]>>;
+
+export const MAX_CELL_LENGTH = 400;
+
+const stated = (cells: string[] = []): string[] => cells.filter((cell) => !NO.test(cell));
+
+function countIn(cell: string): number | undefined {
+  if (NO.test(cell)) return 0;
+  return YES.test(cell) ? 1 : parseQuantity(cell);
+}
+
+function quantityOf({ quantity, owned }: Cells): number | undefined {
+  const owns = owned && countIn(owned[0] ?? '0');
+  if (owns === 0) return 0;
+  if (quantity?.[0]) return countIn(quantity[0]);
+  return owned ? owns : 1;
+}
+
+function skipReason(cells: Cells, qty: number | undefined, customs: Customs): SkipReason | undefined {
+  const notes = cells.name?.[0]?.match(/(?<=[[(])(digital|proxy|repro(duction)?|(box|manual) only)(?=[\])])/gi) ?? [];
+  const reasons = stated([...(cells.status ?? []), ...(cells.condition ?? []), ...notes]).map((cell) =>
+    meaningOf(SKIPS, plainWords(cell)),
+  );
+  // People go on wanting a second copy of what they own.
+  const reason = reasons.find((each) => each && !(each === 'wishlist' && cells.owned && qty));
+  if (reason) return reason;
+  if (DIGITAL_PLATFORM.test(plainWords(cells.series?.[0] ?? ''))) return 'digital';
+  if (qty === undefined) return 'bad_quantity';
+  return qty === 0 ? (customs.unowned ?? 'not_owned') : undefined;
+}
+
+const LACKS = /^(n|no|false|0|loose|missing|no (box|packaging)|out of box)$/i;
+
+function conditionOf(cells: Cells, customs: Customs): Condition | undefined {
+  const words = stated(cells.condition).map(plainWords);
+  const own = words.map((each) => Object.entries(customs.conditions ?? {}).find(([word]) => word === each)?.[1]);
+  const said = own.find(Boolean) ?? meaningOf(CONDITIONS, words.join(' / '));
+  const parts = [...(cells.packaging ?? []), ...(cells.manual ?? [])];
+  if (said) return said;
+  if (parts.some((part) => LACKS.test(part))) return 'loose';
+  return cells.packaging?.length ? 'complete' : undefined;
+}
+
+function variantOf(cells: Cells): string {
+  const conditions = stated(cells.condition);
+  const grades = stated(cells.grade).filter((cell) => !UNGRADED.test(plainWords(cell)));
+  const graded = [...grades, ...conditions.filter((cell) => GRADED.test(plainWords(cell)))].join(' ');
+  const variants = stated(cells.variant).flatMap((cell) => cell.split(/\s*[,;|]\s*/));
+  // A card shop's list has no column for the finish: "Near Mint Reverse Holofoil".
+  const finishes = conditions.flatMap((cell) => /\b(1st edition|reverse|holo|foil).*/i.exec(cell)?.[0] ?? []);
+  return [
+    ...variants
+      .filter((variant) => !ORDINARY.test(plainWords(variant)))
+      .map((variant) => variant.replace(/ exclusive$/i, '')),
+    ...finishes,
+    ...(graded ? [/graded/i.test(graded) ? graded : `Graded ${graded}`] : []),
+  ].join(', ');
+}
+
+/** A code that a spreadsheet rounded is never guessed at. */
+function barcodesOf(cells: string[] = []): Pick<Holding, 'barcodes' | 'warning'> {
+  const isRounded = (cell: string): boolean => /\de[+-]?\d/i.test(cell);
+  const codes = cells.flatMap((cell) =>
+    isRounded(cell) ? [cell] : cell.replace(/^[='"]+|"$|[.,]0+$/g, '').split(/\s*[,;|/]\s*/),
+  );
+  const barcodes = codes.filter((code) => gtinsOf(code).length > 0);
+  const [damaged] = barcodes.length > 0 ? [] : stated(codes);
+  if (!damaged) return { barcodes };
+  const fault = isRounded(damaged) ? 'was damaged by a spreadsheet' : 'is not a valid UPC or EAN';
+  return { barcodes, warning: `The barcode ${damaged} ${fault}, so we didn't use it.` };
+}
+
+/** Brickset counts new and used copies apart. */
+function lotsOf(cells: Cells, qty: number, condition: Condition | undefined): Pick<Holding, 'qty' | 'condition'>[] {
+  const fresh = Math.min(qty, countIn(cells.ownedNew?.[0] ?? '0') ?? 0);
+  const used = Math.min(qty - fresh, countIn(cells.ownedUsed?.[0] ?? '0') ?? 0);
+  const lots = [
+    { qty: fresh, condition: 'sealed' as const },
+    { qty: used, condition: 'complete' as const },
+    { qty: qty - fresh - used, condition },
+  ];
+  return lots.filter((lot) => lot.qty > 0);
+}
+
+/** Turns a row of any file or service into holdings, or says why it has none. */
+export function readRow(record: number, cells: Cells, customs: Customs): Rows<Holding> {
+  const [given = '', suffix] = [cells.number?.[0]?.replace(/^#\s*|(?<=^\d+)\.0+$/g, ''), cells.numberSuffix?.[0]];
+  const number = given && suffix && !given.includes('-') ? `${given}-${suffix}` : given;
+  const name = cells.name?.[0] ?? '';
+  const qty = quantityOf(cells);
+  const label = name || number || cells.barcode?.[0] || '';
+  const reason = label ? skipReason(cells, qty, customs) : 'no_name';
+  if (reason) return { items: [], skipped: [{ record, name: label, reason }] };
+
+  const series = cells.series?.[0] ?? '';
+  const category = meaningOf(CATEGORIES, plainWords(cells.kind?.join(' ') ?? '')) ?? customs.category;
+  const holding = {
+    record,
+    externalId: cells.id?.[0],
+    name,
+    ...barcodesOf(cells.barcode),
+    number,
+    series,
+    category,
+    variant: variantOf(cells),
+    namesVariants: customs.namesVariants ?? Boolean(cells.variant?.length),
+    region: cells.region?.join(' ') ?? '',
+    usByDefault: customs.usByDefault ?? false,
+    year: Number(/\b(19|20)\d\d\b/.exec(cells.year?.[0] ?? '')?.[0]) || undefined,
+  };
+  // "Near Mint" and its like describe a single card out of its pack.
+  const isSingleCard = category === 'tradingCard' && number !== '';
+  const condition = conditionOf(cells, customs) ?? (isSingleCard ? 'loose' : undefined);
+  return { items: lotsOf(cells, qty ?? 0, condition).map((lot) => ({ ...holding, ...lot })), skipped: [] };
+}

@@ -1,0 +1,98 @@
+import { Id } from '@toyback/core/api/fields';
+import {
+  chooseMatch,
+  forgetImport,
+  getCollection,
+  getCollectionStatus,
+  getImportProgress,
+  importFile,
+  refreshCollection,
+} from '@toyback/core/collection/routes';
+import { ABANDONED } from '@toyback/core/shipments/status';
+import type { Context } from '../context';
+import type { Database } from '../database/tables';
+import { transact } from '../database/transact';
+import type { Api, RawJson } from '../http/api';
+import { checked } from '../http/input';
+import { saveChoice } from './choices';
+import { importCollection } from './import';
+import { progressOf } from './import-run';
+import { importLinked } from './links/refresh';
+import { servicesOf } from './links/services';
+import { linksOf } from './links/stored-links';
+import { presentCollection } from './present';
+import { deleteImport, readImport, type StoredImport, summaryOf } from './stored-import';
+
+const IMPORTS = { limit: { max: 200, minutes: 60 } };
+
+async function unitsSold(db: Database, sellerId: string): Promise<Record<string, number>> {
+  const lines = await db
+    .selectFrom('shipments')
+    .innerJoin('shipmentLines as line', 'line.shipmentId', 'shipments.id')
+    .select((eb) => ['line.catalogItemId', eb.fn.sum('line.qty').as('units')])
+    .where('sellerId', '=', sellerId)
+    .where('status', 'not in', ABANDONED)
+    .where('line.declaredLineId', 'is not', null)
+    .where('line.lineState', 'not in', ['rejected', 'returned'])
+    .groupBy('line.catalogItemId')
+    .execute();
+  return Object.fromEntries(lines.map(({ catalogItemId, units }) => [catalogItemId, Number(units)]));
+}
+
+function presentFresh(ctx: Context, userId: string, { summary, pages }: StoredImport, page?: number): RawJson {
+  return presentCollection(ctx.db, userId, { summary, pages: pages.filter((_, at) => (page ?? at + 1) === at + 1) });
+}
+
+export async function forgetRows(db: Database, userId: string): Promise<void> {
+  await deleteImport(db, userId);
+  for (const table of ['importRuns', 'importChoices'] as const)
+    await db.deleteFrom(table).where('userId', '=', userId).execute();
+}
+
+export function collectionRoutes(api: Api): void {
+  api.handle(getCollection, async ({ ctx, user, query }) =>
+    presentCollection(ctx.db, user.id, await readImport(ctx.db, user.id, query.page)),
+  );
+
+  api.handle(getCollectionStatus, async ({ ctx, user }) => {
+    const links = await linksOf(ctx.db, user.id);
+    const services = servicesOf(ctx).map((service) => {
+      const link = links.find((each) => each.service === service);
+      return { service, linkedAt: link?.linkedAt ?? null, lastImportAt: link?.lastImportAt ?? null };
+    });
+    return { services, import: await summaryOf(ctx.db, user.id), sold: await unitsSold(ctx.db, user.id) };
+  });
+
+  api.handle(getImportProgress, async ({ ctx, user }) => ({ progress: await progressOf(ctx, user.id) }));
+
+  api.handle(
+    importFile,
+    async ({ ctx, user, file, query: { page, ...corrections } }) => {
+      const stored = await importCollection(ctx, user.id, 'reading', async (run) => {
+        const { format, ...read } = await ctx.threads.run(
+          'readCollectionFile',
+          { bytes: file.bytes, ...corrections },
+          // The thread can't be stopped. A run that was replaced meanwhile finds out at its next step.
+          ({ done, total }) => void run.report({ stage: 'reading', done, total }).catch(() => {}),
+        );
+        const guessed = !format && !corrections.columns;
+        return { ...read, service: null, source: format ?? 'Your sheet', filename: file.filename, guessed };
+      });
+      return presentFresh(ctx, user.id, stored, page);
+    },
+    IMPORTS,
+  );
+
+  api.handle(
+    refreshCollection,
+    async ({ ctx, user, body, query }) =>
+      presentFresh(ctx, user.id, await importLinked(ctx, user.id, body.service), query.page),
+    IMPORTS,
+  );
+
+  api.handle(chooseMatch, ({ ctx, user, params, body }) =>
+    transact(ctx, (change) => saveChoice(change, user.id, checked(Id, params.key), body.catalogItemId)),
+  );
+
+  api.handle(forgetImport, ({ ctx, user }) => transact(ctx, ({ db }) => forgetRows(db, user.id)));
+}

@@ -1,0 +1,72 @@
+import type { Category, Condition } from '@toyback/core/catalog/categories';
+import type { SkipReason } from '@toyback/core/collection/import';
+import { typedWords } from '../search/words';
+
+/** Patterns for a cell's plain words. The first that fits decides. */
+type Vocabulary<Meaning> = [RegExp, Meaning][];
+
+/** "UsedComplete", "used_complete" and "Used, complete" all give "used complete". */
+export const plainWords = (cell: string): string => typedWords(cell.replace(/(?<=\p{Ll})(?=\p{Lu})/gu, ' ')).join(' ');
+
+export const meaningOf = <Meaning>(vocabulary: Vocabulary<Meaning>, words: string): Meaning | undefined =>
+  vocabulary.find(([pattern]) => pattern.test(words))?.[1];
+
+export const YES = /^(y|yes|true|x|1|[✓✔☑✅]\ufe0f?)$/iu;
+export const NO = /^(n|no|false|0|0[.,]0+)$/i;
+
+/** What services write for a value that they don't have. */
+export const BLANK = /^([-–—?]|n\/a|none|null|\(null\)|unknown|missing field)?$/i;
+
+export const SKIPS: Vocabulary<SkipReason> = [
+  [/\b(wish ?list(ed)?|want ?list|watch ?list|wanted|wants?|watching|to buy|iso)\b/, 'wishlist'],
+  [
+    /^(sold|traded|gifted|borrowed|rented|ordered|on order|pre ?order(ed)?|missing|(not|formerly|previously) owned|not in collection)$/,
+    'not_owned',
+  ],
+  [/^(?!.*\b(physical|pop)\b).*\b(digital|download|e ?shop|steam|psn|game pass)\b/, 'digital'],
+  [/\b(prox(y|ies)|repro|reproduction|bootleg|counterfeit|fake)\b/, 'proxy'],
+  [
+    /^(graded )?(box|case|manual|(box|case) (and )?manual) only$|^(empty )?(box|manual|box (and )?manual)$/,
+    'packaging_only',
+  ],
+];
+
+/** Platforms on which nothing is physical. */
+export const DIGITAL_PLATFORM =
+  /^(steam|gog|epic games)\b|\b(e ?shop|psn|station network|live arcade|virtual console|wii ?ware|dsi ?ware)\b/;
+
+/** From worst to best, so that a cell which says two things gets the lower offer. */
+export const CONDITIONS: Vocabulary<Condition> = [
+  [/\b(loose|only|incomplete|unboxed|oob|(out of|no|without|missing) (box|case|manual))\b/, 'loose'],
+  [/\b(opened|open box|unsealed|not sealed|like new|built)\b/, 'complete'],
+  [/\b(sealed|new|unopened|nib|bnib|misb|nisb|nrfb|moc|mosc)\b/, 'sealed'],
+  [/\b(cib|complete|box (and )?manual|in box|boxed|mib)\b/, 'complete'],
+];
+
+/** A grade or a condition that tells of a slab. */
+export const GRADED = /\b(graded|slab(bed)?|(psa|bgs|cgc|sgc|wata|vga|afa|cas)\d*)\b/;
+export const UNGRADED = /^(raw|ungraded|not graded|(near )?mint|nm|(\w+ )?played|lp|mp|hp|excellent|good)$/;
+
+/** Words for the ordinary release, in a column of variants. */
+export const ORDINARY =
+  /^(standard( edition)?|common|regular|normal|base|unlimited|non ?(foil|holo)|(set )?exclusive)$/;
+
+export const CATEGORIES: Vocabulary<Category> = [
+  [/\b(video ?games?)\b/, 'videoGame'],
+  [/\b(funko|vinyl|pop)\b/, 'vinylFigure'],
+  [/\b(lego|building sets?|minifig(ure)?s?)\b/, 'buildingSet'],
+  [/\b(cards?|tcg|yu ?gi ?oh|magic the gathering|topps|panini)\b/, 'tradingCard'],
+  [/\b(hot wheels|matchbox|die ?cast)\b/, 'dieCast'],
+  [/\b(model kits?|gunpla)\b/, 'modelKit'],
+  [/\baction figures?\b/, 'actionFigure'],
+  [/\bdolls?\b/, 'doll'],
+];
+
+const MAX_QUANTITY = 9999;
+
+/** Reads "2", "2.0", "x2" and "1,200". Anything else, "1.200" too, gives nothing. */
+export function parseQuantity(cell: string): number | undefined {
+  const digits = /^x?\s*(\d[, ']\d{3}|\d+)(?:[.,](?:0{1,2}|0{4,}))?\s*(?:x|pcs?)?$/i.exec(cell)?.[1];
+  const quantity = Number(digits?.replace(/\D/, ''));
+  return quantity <= MAX_QUANTITY ? quantity : undefined;
+}
