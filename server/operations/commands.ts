@@ -1,6 +1,8 @@
 import { plural } from '@toyback/core/text/plural';
 import type { Cli } from '../cli/cli';
 import { readConfig } from '../config/config';
+import { transact } from '../database/transact';
+import { pausePayouts } from '../payouts/pause';
 import type { Subject } from '../subject';
 import { diagnose } from './doctor';
 
@@ -36,6 +38,13 @@ export function operationsCommands(cli: Cli, subjects: Subject[]): void {
       const config = readConfig(process.env);
       await (await import('./restore')).restore(config, file);
       console.log(`Restored to ${config.DATA_DIR}.`);
+      await cli.withInstallation(async (installation) => {
+        if (installation.sandbox) return;
+        await transact(installation, (change) =>
+          pausePayouts(change, 'A backup was restored. Compare recent payouts with PayPal and the bank.'),
+        );
+        console.log('Payouts are paused. Check what was paid after this backup was made, then resume them.');
+      });
     });
 
   cli
