@@ -10,6 +10,8 @@ import type { Config } from '../config/config';
 import type { FileStore } from './store';
 
 export function bucketStore(settings: NonNullable<Config['s3']>): FileStore {
+  // The SDK's notice about its future Node versions would be a stray line among the JSON logs.
+  process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = 'true';
   const Bucket = settings.S3_BUCKET;
   const client = new S3Client({
     region: settings.S3_REGION,

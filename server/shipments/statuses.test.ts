@@ -1,14 +1,10 @@
 import { STATUSES } from '@toyback/core/shipments/status';
-import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
 import { createTestServer } from '../testing/create-server';
 import { answerLine, reread, reviewBox, submitBox } from '../testing/shipments';
 
-let server;
-let staff;
-beforeAll(async () => {
-  server = await createTestServer();
-  staff = await server.addStaff();
-});
+const server = await createTestServer();
+const staff = await server.addStaff();
 afterAll(() => server.close());
 
 const byStaff = (action, body?) => (_, shipment) => staff.post(`/api/staff/shipments/${shipment.id}/${action}`, body);
