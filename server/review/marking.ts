@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { conflict, invalidField, notFound } from '@toyback/core/api/refusal';
 import type { Received } from '@toyback/core/api/route';
 import { conditionsOf } from '@toyback/core/catalog/categories';
@@ -19,6 +18,7 @@ import { feesOf, linesOf } from '../shipments/find';
 import { startReview } from '../shipments/revisions';
 import type { LineRow, ShipmentRow } from '../shipments/tables';
 import { claimBox } from './claims';
+import { repeatableId } from './repeatable-id';
 
 /** Gives the box's lines as they should be. */
 type Revision = (lines: LineRow[]) => LineRow[] | Promise<LineRow[]>;
@@ -105,7 +105,7 @@ export function addUnlisted(
   idempotencyKey: string,
   { catalogItemId, condition, qty = 1, note, revisedCents, photoIds }: Received<typeof addUnlistedItem, 'body'>,
 ): Promise<void> {
-  const id = `lin_${createHash('sha256').update(`${shipment.id} ${idempotencyKey}`).digest('hex').slice(0, 23)}`;
+  const id = repeatableId('lin', shipment.id, idempotencyKey);
   return revise(change, shipment, async (lines) => {
     const item = (await catalogRowsById(change.db, [catalogItemId])).get(catalogItemId);
     if (!item) throw notFound('item');

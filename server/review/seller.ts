@@ -1,11 +1,7 @@
 import { conflict } from '@toyback/core/api/refusal';
-import type { UserRow } from '../accounts/tables';
 import type { Database } from '../database/tables';
+import { sellerOf } from '../payouts/queue';
 import type { ShipmentRow } from '../shipments/tables';
-
-/** The account may have been deleted. */
-export const sellerOf = (db: Database, { sellerId }: ShipmentRow): Promise<UserRow> =>
-  db.selectFrom('users').selectAll().where('id', '=', sellerId).executeTakeFirstOrThrow();
 
 /** What was written about a person after their deletion would never be erased. */
 export async function checkRecordIsOpen(db: Database, shipment: ShipmentRow): Promise<void> {

@@ -1,0 +1,64 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { unitsIn } from '../shipments/line';
+import { hasFinding, markIssue, markOk, tick, unitsOpenTo, unmark } from './parts';
+
+const unmarked = { lineState: 'pending', revisedCents: null, issueReason: null, issueNote: null, photoIds: [] };
+const line = (qty, fields = {}) => ({ id: 'a', qty, ticks: 0, ...unmarked, ...fields });
+const issue = (qty, reason = 'damaged') => ({ reason, note: 'Dented', revisedCents: 500, photoIds: ['p'], qty });
+const shapeOf = (parts) => parts.map(({ id, qty, lineState, ticks }) => `${id}: ${qty} ${lineState}, ${ticks} seen`);
+
+test('damaged units may be among those scanned, and missing ones may not', () => {
+  const scanned = line(5, { ticks: 3 });
+  expect(shapeOf(markIssue(scanned, [], issue(2), 'b'))).toEqual(['a: 2 revised, 0 seen', 'b: 3 pending, 1 seen']);
+  expect(shapeOf(markIssue(scanned, [], issue(2, 'missing'), 'b'))).toEqual([
+    'a: 2 revised, 0 seen',
+    'b: 3 ok, 3 seen',
+  ]);
+});
+
+test('a widened issue takes uninspected units first, and a narrowed one gives them back', () => {
+  const others = [line(2, { id: 'b', lineState: 'ok', ticks: 2 }), line(2, { id: 'c' })];
+  const [marked] = markIssue(line(1), [], issue(1), 'x');
+  const [wide, ...rest] = markIssue(marked, others, issue(4), 'x');
+  expect(shapeOf([wide, ...rest])).toEqual(['a: 4 revised, 0 seen', 'b: 1 ok, 1 seen']);
+  expect(shapeOf(markIssue(wide, rest, issue(1), 'd'))).toEqual([
+    'a: 1 revised, 0 seen',
+    'b: 1 ok, 1 seen',
+    'd: 3 pending, 0 seen',
+  ]);
+});
+
+test('an expired price stays on the rest of a split line, and returns when the issue is undone', () => {
+  const expired = line(3, { lineState: 'revised', issueReason: 'priceExpired', revisedCents: 900 });
+  const [marked, rest] = markIssue(expired, [], issue(1), 'b');
+  expect(rest).toMatchObject({ qty: 2, issueReason: 'priceExpired', revisedCents: 900 });
+  expect(unmark(marked, [rest])).toEqual([expired]);
+  expect(tick(expired, [], 3)).toEqual([{ ...expired, ticks: 3 }]);
+});
+
+test('any run of marks conserves units, keeps the marked id, and repeats without effect', () => {
+  const step = fc.record({ kind: fc.nat(4), at: fc.nat(), amount: fc.nat() });
+  const property = fc.property(fc.integer({ min: 1, max: 10 }), fc.array(step, { maxLength: 25 }), (qty, steps) => {
+    let parts = [line(qty)];
+    for (const [number, { kind, at, amount }] of steps.entries()) {
+      const { id } = parts[at % parts.length];
+      const split = (all) => [all.find((part) => part.id === id), all.filter((part) => part.id !== id)];
+      const units = 1 + (amount % unitsOpenTo(...split(parts)));
+      const act = [
+        markOk,
+        unmark,
+        (part, others) => tick(part, others, Math.min(units, qty)),
+        (part, others) => markIssue(part, others, issue(units), `s${number}`),
+        (part, others) => markIssue(part, others, issue(units, 'missing'), `s${number}`),
+      ][kind];
+      parts = act(...split(parts));
+      expect(unitsIn(parts)).toBe(qty);
+      expect(new Set(parts.map((part) => part.id)).size).toBe(parts.length);
+      expect(parts.every((part) => part.qty > 0 && part.ticks <= part.qty)).toBe(true);
+      expect(parts.filter((part) => !hasFinding(part)).length).toBeLessThanOrEqual(2);
+      if (act !== unmark) expect(new Set(act(...split(parts)))).toEqual(new Set(parts));
+    }
+  });
+  fc.assert(property, { seed: 1, numRuns: 500 });
+});

@@ -1,0 +1,47 @@
+import { conflict } from '@toyback/core/api/refusal';
+import type { Database } from '../database/tables';
+import type { Change } from '../database/transact';
+import { linesOf } from '../shipments/find';
+import type { ShipmentRow } from '../shipments/tables';
+
+/** Bins whose items wait for an answer, or to be packed. */
+const binsInUse = (db: Database) =>
+  db
+    .selectFrom('shipments')
+    .innerJoin('bins', 'bins.shipmentId', 'shipments.id')
+    .select(['bin', 'code'])
+    .where((eb) => eb.or([eb('status', '=', 'Revised'), eb('returnDueSince', '>', '')]));
+
+export const binOf = async (db: Database, shipmentId: string): Promise<string | null> =>
+  (await binsInUse(db).where('shipments.id', '=', shipmentId).executeTakeFirst())?.bin ?? null;
+
+async function store({ db }: Change, { id: shipmentId }: ShipmentRow, bin: string): Promise<void> {
+  await db
+    .insertInto('bins')
+    .values({ shipmentId, bin })
+    .onConflict((existing) => existing.column('shipmentId').doUpdateSet({ bin }))
+    .execute();
+}
+
+/** Gives the lowest free number to a box with items that may go back. */
+export async function assignBin(change: Change, shipment: ShipmentRow): Promise<void> {
+  const lines = await linesOf(change.db, shipment.id);
+  if (!lines.some((line) => line.lineState === 'revised' && line.issueReason !== 'missing')) return;
+  const taken = new Set((await binsInUse(change.db).execute()).map(({ bin }) => bin));
+  let number = 1;
+  while (taken.has(`${number}`)) number++;
+  await store(change, shipment, `${number}`);
+}
+
+export async function moveBin(change: Change, shipment: ShipmentRow, bin: string): Promise<void> {
+  if (!(await binOf(change.db, shipment.id))) throw conflict('nothing_to_keep', 'Nothing of this box waits in a bin.');
+  const other = await binsInUse(change.db)
+    .where('bin', '=', bin)
+    .where('shipments.id', '!=', shipment.id)
+    .executeTakeFirst();
+  if (other) {
+    const message = `Bin ${bin} holds ${other.code}. Choose another.`;
+    throw conflict('bin_in_use', message, { fields: { bin: message } });
+  }
+  await store(change, shipment, bin);
+}

@@ -1,0 +1,53 @@
+import type { Box } from '@toyback/core/review/box';
+import { catalogRowsById, toCatalogItem } from '../catalog/items';
+import type { Context } from '../context';
+import { fromJson } from '../database/columns';
+import type { Database } from '../database/tables';
+import { type Change, transact } from '../database/transact';
+import { findShipmentToHandle, linesOf } from '../shipments/find';
+import { presentLine, presentShipments } from '../shipments/present';
+import type { ShipmentRow } from '../shipments/tables';
+import { binOf } from './bins';
+import { holdersOf } from './claims';
+
+export interface BoxCall {
+  ctx: Context;
+  params: { id: string };
+}
+
+/** Staff who sell to us see their own shipments as sellers only: without drafts, and without notes about them. */
+export const findBox = ({ ctx, params }: BoxCall): Promise<ShipmentRow> =>
+  findShipmentToHandle({ db: ctx.db, actorId: ctx.actor?.id ?? null }, params.id);
+
+async function boxLines(db: Database, shipmentId: string): Promise<Box['lines']> {
+  const lines = await linesOf(db, shipmentId);
+  const catalog = await catalogRowsById(
+    db,
+    lines.map((line) => line.catalogItemId),
+  );
+  return lines.map((line) => {
+    const row = catalog.get(line.catalogItemId);
+    const { barcodes = [], imageUrl = '', offers = {} } = row ? toCatalogItem(row) : {};
+    return { ...line, ...presentLine(line), photoIds: fromJson(line.photoIds), barcodes, imageUrl, offers };
+  });
+}
+
+export async function presentBox(call: BoxCall): Promise<Box> {
+  const { db } = call.ctx;
+  const row = await findBox(call);
+  const [[shipment], lines, [holder = null], bin] = await Promise.all([
+    presentShipments(db, [row], 'staff'),
+    boxLines(db, row.id),
+    holdersOf(db, row.id),
+    binOf(db, row.id),
+  ]);
+  return { ...shipment, lines, holder, bin, lostInTransit: row.lostInTransit === 1 } as Box;
+}
+
+export async function actOnBox(
+  call: BoxCall,
+  action: (change: Change, box: ShipmentRow) => Promise<unknown>,
+): Promise<Box> {
+  await transact(call.ctx, async (change) => action(change, await findShipmentToHandle(change, call.params.id)));
+  return presentBox(call);
+}

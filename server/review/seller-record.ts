@@ -1,0 +1,34 @@
+import type { SellerRecord } from '@toyback/core/review/box-routes';
+import { fromJson } from '../database/columns';
+import type { Database } from '../database/tables';
+import { sellerOf } from '../payouts/queue';
+import { summariesOf } from '../queues/summaries';
+import type { ShipmentRow } from '../shipments/tables';
+import { notesOn } from './notes';
+
+const SHIPMENTS_SHOWN = 10;
+
+export async function sellerRecordOf(db: Database, shipment: ShipmentRow): Promise<SellerRecord> {
+  const { id, sellerId } = shipment;
+  const others = db.selectFrom('shipments').where('sellerId', '=', sellerId).where('id', '!=', id);
+  const [seller, tally, latest, notes] = await Promise.all([
+    sellerOf(db, shipment),
+    // Only a revised shipment has a date to answer by.
+    others
+      .select(({ fn }) => [fn.count<number>('reviewedAt').as('reviewed'), fn.count<number>('answerBy').as('revised')])
+      .executeTakeFirstOrThrow(),
+    others.select('id').orderBy('id', 'desc').limit(SHIPMENTS_SHOWN).execute(),
+    notesOn(db, sellerId),
+  ]);
+  const summaries = await summariesOf(
+    db,
+    latest.map((other) => other.id),
+  );
+  return {
+    ...seller,
+    ...tally,
+    address: seller.address ? fromJson(seller.address) : null,
+    shipments: summaries.map((summary) => ({ ...summary, revised: summary.answerBy !== null })),
+    notes,
+  };
+}
