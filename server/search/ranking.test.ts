@@ -140,6 +140,13 @@ test('the best 30 are the first 30 of all that match', () => {
   }
 });
 
+test('a search that repeats itself over thousands of like items still answers', () => {
+  const many = indexOf(
+    Array.from({ length: 5000 }, (_, n) => item(`s${n}`, `Pop Vinyl Pop ${n}`, { series: 'Pop Vinyl' })),
+  );
+  expect(many.search('pop vinyl '.repeat(40))).toHaveLength(30);
+});
+
 describe('candidates for an imported row', () => {
   test('may lack some of its words', () => {
     expect(skus(index.similar('Millennium Falcon Ultimate Collector 75192'))[0]).toBe('falcon');

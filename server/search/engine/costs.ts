@@ -28,6 +28,7 @@ export const COST = {
   brand: 45,
   year: 75,
   category: 60,
+  lateStart: 15,
   outOfOrder: 30,
   wordUsedTwice: 130,
 

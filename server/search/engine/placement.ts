@@ -4,6 +4,8 @@ import { fieldIn, MAX_TOKENS, NAME, NUMBER, roleIn, SERIES } from './tokens';
 
 /** Words that repeat in both the search and the name can be paired in very many ways. The first few will do. */
 const MAX_STEPS = 150;
+/** About ten milliseconds. Past it, a search answers with the best that it has seen. */
+const MAX_WORK = 1_000_000;
 const MAX_UNTYPED_SERIES = 5;
 
 /** How forgiving a search is about typed words that an item lacks. */
@@ -30,12 +32,18 @@ export class Placement {
   private end = 0;
   private best = 0;
   private steps = 0;
+  private work = 0;
   private wordCount = 0;
   private skipping: Skipping = { fillers: 0, minors: 0, skippable: 0, maxSkips: 0, needsWholeName: false };
+
+  get isExhausted(): boolean {
+    return this.work > MAX_WORK;
+  }
 
   beginSearch(tokens: Int32Array, wordCount: number, skipping: Skipping): void {
     this.tokens = tokens;
     this.wordCount = wordCount;
+    this.work = 0;
     this.skipping = skipping;
   }
 
@@ -55,6 +63,7 @@ export class Placement {
     this.best = ceiling + 1;
     this.steps = 0;
     this.place(0, 0, this.start, 0);
+    this.work += this.steps * (this.hitCount + 1);
     return this.best;
   }
 
@@ -91,6 +100,7 @@ export class Placement {
     const continuesField = this.fieldAt(at - 1) === field;
     if (at === next && continuesField) return 0;
     if (field === NUMBER && continuesField) return COST.restOfNumber;
+    if (field === NAME && next === this.start) return COST.lateStart;
     const returnsToName = field === NAME && this.fieldAt(next - 1) !== NAME;
     return returnsToName && at === this.start ? 0 : (FIELD_COST[field] ?? 0);
   }

@@ -7,7 +7,7 @@ export const MAX_WORDS = 30;
 
 /** What sellers say about their copy, not about which item it is. */
 const SELLING_WORDS = new Set(
-  'new used sealed unopened complete loose boxed box mint cib nib nisb mib moc vintage original rare toy toys number no'.split(
+  'new used sealed unopened complete loose boxed box mint cib nib nisb mib moc vintage original rare toy toys number no version edition'.split(
     ' ',
   ),
 );

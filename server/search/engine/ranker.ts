@@ -11,6 +11,8 @@ import { fieldPosted, slotIn, type WordIndex } from './word-index';
 /** A search that may skip words follows its commoner ones only as far as this many items. */
 const SKIPPING_BUDGET = 2500;
 
+const ANY_NAME = 1 << 20;
+
 export interface Ranking {
   readings: Reading[];
   wordCount: number;
@@ -50,14 +52,17 @@ export class Ranker {
     this.scorer.begin(readings, wordCount, skipping);
     this.seenIn = withRoom(this.seenIn, this.shelf.size);
     this.search = (this.search + 1) | 0;
-    const typedWeight = ranking.hasDigits ? 1 << 20 : mostNameWords(readings, wordCount) * COST.untypedName;
+    const typedWeight = ranking.hasDigits ? ANY_NAME : mostNameWords(readings, wordCount) * COST.untypedName;
     for (const { terms, cost } of leads.flatMap((lead) => lead.sources).sort((a, b) => a.cost - b.cost)) {
-      for (const term of terms)
-        if (cost <= shortlist.ceiling) this.walk(term, cost, typedWeight, ranking.kinds, shortlist);
+      for (const term of terms) {
+        if (cost > shortlist.ceiling || this.scorer.isExhausted) return shortlist;
+        this.walk(term, cost, typedWeight, ranking.kinds, shortlist);
+      }
     }
     return shortlist;
   }
 
+  /** `typedWeight` is the most of a name's weight that the search could account for. */
   private walk(term: number, leastCost: number, typedWeight: number, kinds: number, shortlist: Shortlist): void {
     const { seenIn, search, shelf } = this;
     const { postings, nameWeights } = this.index;
@@ -74,6 +79,7 @@ export class Ranker {
       if (atLeast > ceiling || seenIn[slot] === search || !shelf.isAmong(slot, kinds)) continue;
       seenIn[slot] = search;
       const cost = this.scorer.costOf(slot, leastCost, ceiling);
+      if (this.scorer.isExhausted) return;
       if (cost <= ceiling) shortlist.offer(slot, cost + standing, shelf.topOffer(slot));
     }
   }

@@ -3,8 +3,8 @@ import { Completions } from './completions';
 import { COST, rarityCost } from './costs';
 import { LONGEST_NICKNAME, type Phrasebook } from './phrasebook';
 import type { QueryWord } from './query-words';
-import { splitsOf } from './splits';
-import { repairsOf } from './typos';
+import { type Splitting, splitsOf } from './splits';
+import { type Repair, repairsOf } from './typos';
 import type { Phrase, Vocabulary } from './vocabulary';
 
 /** One way to understand the typed words from `from` up to `to`: as any of `heads`, followed by all of `tail`. */
@@ -20,7 +20,8 @@ export interface Reading {
 
 /** A word with no more uses than this may be a misspelling that the catalog happens to share. */
 const RARE = 3;
-const SHORTEST_COMPOUND_PREFIX = 3;
+/** Fewer letters than this say too little to build a guess on. */
+const SHORTEST_STEM = 3;
 
 const isLetter = (numeral: string): boolean => numeral.length === 1 && !isDigits(numeral);
 
@@ -57,58 +58,63 @@ export class Reader {
   }
 
   private readWord(word: string, isOpen: boolean, doubtful: boolean): void {
-    const { vocabulary } = this;
-    const term = vocabulary.termOf(word);
-    const uses = vocabulary.usesOf(term);
     const before = this.readings.length;
-    this.addTerm(term, 0);
-    for (const numeral of otherNumerals(word)) {
-      const cost = isLetter(word) || isLetter(numeral) ? COST.doubtfulNumeral : COST.otherNumeral;
-      const other = vocabulary.termOf(numeral);
-      if (vocabulary.usesOf(other) > 0) this.add([other], [], cost, word.startsWith('0') && !numeral.startsWith('0'));
-    }
+    this.addTerm(this.vocabulary.termOf(word), 0);
+    this.addNumerals(word);
     if (isOpen) this.addCompletions(word, COST.unfinished);
     if (isDigits(word)) return;
 
     const isUnknown = this.readings.length === before && this.phrasebook.meaningsOf(word).length === 0;
     const thorough = doubtful || isUnknown;
-    if (word.length > 2)
-      this.addTerm(vocabulary.termOf(word.endsWith('s') ? word.slice(0, -1) : `${word}s`), COST.plural);
-    if (!isOpen && thorough && word.length > 2) this.addCompletions(word, COST.unfinishedMidway);
-    const splitting = thorough
-      ? { maxParts: 4, shortestPart: 1, unfinished: isOpen }
-      : { maxParts: 2, shortestPart: uses > RARE ? 3 : 1, unfinished: false };
-    for (const split of splitsOf(vocabulary, word, splitting)) {
-      const isWhole = split.reduce((letters, part) => letters + vocabulary.wordOf(part).length, 0) === word.length;
-      this.addPhrase(split, COST.joinedOrSplit + (isWhole ? 0 : COST.typo));
+    const isRare = this.vocabulary.usesOf(this.vocabulary.termOf(word)) <= RARE;
+    if (word.length >= SHORTEST_STEM) {
+      this.addTerm(this.vocabulary.termOf(word.endsWith('s') ? word.slice(0, -1) : `${word}s`), COST.plural);
+      if (thorough && !isOpen) this.addCompletions(word, COST.unfinishedMidway);
     }
-    const manner = { thorough: doubtful, isRare: uses <= RARE, unfinished: isOpen };
-    if (!thorough && !manner.isRare) return;
-    let repairs = repairsOf(vocabulary, word, manner);
-    if (repairs.size === 0 && isUnknown && !doubtful) repairs = repairsOf(vocabulary, word, { ...manner, thorough });
-    for (const [repair, cost] of repairs) this.addTerm(repair, cost + rarityCost(vocabulary.usesOf(repair)));
+    this.addSplits(word, {
+      maxParts: thorough ? 4 : 2,
+      shortestPart: thorough || isRare ? 1 : SHORTEST_STEM,
+      unfinished: thorough && isOpen,
+    });
+    if (!doubtful && !isRare) return;
+    const repaired = this.addRepairs(word, { thorough: doubtful, isRare, unfinished: isOpen }, 0);
+    if (!repaired && isUnknown && !doubtful) this.addRepairs(word, { thorough, isRare, unfinished: isOpen }, 0);
   }
 
   private readJoined(joined: string, isOpen: boolean, doubtful: boolean): void {
     this.addTerm(this.vocabulary.termOf(joined), COST.joinedOrSplit);
     if (this.to - this.from > 2) return;
     if (isOpen) this.addCompletions(joined, COST.joinedOrSplit + COST.unfinished);
-    if (!doubtful) return;
-    for (const [repair, cost] of repairsOf(this.vocabulary, joined, {
-      thorough: false,
-      isRare: false,
-      unfinished: false,
-    })) {
-      this.addTerm(repair, COST.joinedOrSplit + COST.unlikelyTypo + cost);
-    }
+    if (doubtful) this.addRepairs(joined, {}, COST.joinedOrSplit + COST.unlikelyTypo);
   }
 
   private readMeanings(meanings: string[][], cost: number): void {
-    for (const words of meanings)
-      this.addPhrase(
-        words.map((word) => this.vocabulary.termOf(word)),
-        cost,
-      );
+    const termOf = (word: string): number => this.vocabulary.termOf(word);
+    for (const words of meanings) this.addPhrase(words.map(termOf), cost);
+  }
+
+  private addNumerals(word: string): void {
+    for (const numeral of otherNumerals(word)) {
+      const cost = isLetter(word) || isLetter(numeral) ? COST.doubtfulNumeral : COST.otherNumeral;
+      const term = this.vocabulary.termOf(numeral);
+      if (this.vocabulary.usesOf(term) > 0)
+        this.add([term], [], cost, word.startsWith('0') && !numeral.startsWith('0'));
+    }
+  }
+
+  /** A split whose last part had to be completed is as wild a guess as a typo. */
+  private addSplits(word: string, splitting: Splitting): void {
+    for (const split of splitsOf(this.vocabulary, word, splitting)) {
+      const letters = split.reduce((sum, part) => sum + this.vocabulary.wordOf(part).length, 0);
+      this.addPhrase(split, COST.joinedOrSplit + (letters === word.length ? 0 : COST.typo));
+    }
+  }
+
+  /** Returns whether there were any. */
+  private addRepairs(word: string, manner: Repair, baseCost: number): boolean {
+    const repairs = repairsOf(this.vocabulary, word, manner);
+    for (const [term, cost] of repairs) this.addTerm(term, baseCost + cost + rarityCost(this.vocabulary.usesOf(term)));
+    return repairs.size > 0;
   }
 
   /** Completions of one cost share a reading: a single letter has thousands. */
@@ -116,11 +122,11 @@ export class Reader {
     const { vocabulary } = this;
     for (const [cost, terms] of this.completions.of(prefix)) {
       this.add(terms, [], baseCost + cost);
-      if (prefix.length < SHORTEST_COMPOUND_PREFIX) continue;
+      if (prefix.length < SHORTEST_STEM) continue;
       for (const term of terms) {
         for (const parts of vocabulary.partsOf(term)) {
-          if (vocabulary.wordOf(parts[0] ?? 0).length < prefix.length)
-            this.addPhrase(parts, baseCost + COST.joinedOrSplit);
+          const reachesSecondPart = vocabulary.wordOf(parts[0] ?? 0).length < prefix.length;
+          if (reachesSecondPart) this.addPhrase(parts, baseCost + COST.joinedOrSplit);
         }
       }
     }

@@ -9,7 +9,7 @@ import type { WordIndex } from './word-index';
 /** Marks a term that only follows another in a phrase. */
 const IN_TAIL = 1 << MAX_WORDS;
 
-export const maskOf = (from: number, to: number): number => (1 << to) - (1 << from);
+const maskOf = (from: number, to: number): number => (1 << to) - (1 << from);
 
 function countBits(mask: number): number {
   let count = 0;
@@ -20,7 +20,7 @@ function countBits(mask: number): number {
 /** Costs items against one search at a time. Most are turned away by a single pass over their tokens. */
 export class Scorer {
   private readonly placement = new Placement();
-  /** By term: the typed words that it can answer, its cheapest reading's cost, and where its readings are in `readingLists`. */
+  /** By term: the typed words that it can answer, its cheapest reading, and its place in `readingLists`. */
   private masks: Int32Array = new Int32Array(1024);
   private leastCosts: Int32Array = new Int32Array(1024);
   private listNumbers: Int32Array = new Int32Array(1024);
@@ -32,6 +32,10 @@ export class Scorer {
   private maxSkips = 0;
 
   constructor(private readonly index: WordIndex) {}
+
+  get isExhausted(): boolean {
+    return this.placement.isExhausted;
+  }
 
   begin(readings: Reading[], wordCount: number, skipping: Skipping): void {
     for (const { heads, tail } of this.readings) {

@@ -24,11 +24,11 @@ function isLikelySlip(typed: string, meant: string): boolean {
 
 export interface Repair {
   /** Looks further, at several times the work: the first letter may be wrong. */
-  thorough: boolean;
+  thorough?: boolean;
   /** With `thorough`, looks furthest: it is no common word, so it may be two edits from the right one. */
-  isRare: boolean;
+  isRare?: boolean;
   /** The word may also be unfinished. */
-  unfinished: boolean;
+  unfinished?: boolean;
 }
 
 /** The terms that a mistyped word may have meant, with their costs. Numbers are never repaired. */
