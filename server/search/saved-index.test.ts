@@ -1,5 +1,7 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { expect, test } from 'vitest';
+import { nextRevision } from '../catalog/revision';
+import { transact } from '../database/transact';
 import { startTestServer } from '../testing/server';
 import { ROWS_WORTH_SAVING } from './live-catalog';
 import { savedIndexFile } from './saved-index';
@@ -11,13 +13,16 @@ async function startSaved() {
   await server.addItem({ sku: 'spider', name: 'Spider-Bot', barcodes: '012345678905' });
   const { db, catalog } = server.ctx;
   const row = await db.selectFrom('catalog').selectAll().executeTakeFirstOrThrow();
-  for (let from = 0; from < ROWS_WORTH_SAVING; from += 500) {
-    const copy = (n) => ({ ...row, id: `itm_z${n}`, sku: `s${n}`, name: 'Lander', number: `${n}`, barcodes: '' });
-    await db
-      .insertInto('catalog')
-      .values(Array.from({ length: 500 }, (_, n) => copy(from + n)))
-      .execute();
-  }
+  await transact(server.ctx, async ({ db }) => {
+    const lander = { ...row, name: 'Lander', barcodes: '', revision: await nextRevision(db) };
+    const rows = Array.from({ length: ROWS_WORTH_SAVING }, (_, n) => ({
+      ...lander,
+      id: `itm_${n}`,
+      sku: `s${n}`,
+      number: `${n}`,
+    }));
+    while (rows.length > 0) await db.insertInto('catalog').values(rows.splice(0, 500)).execute();
+  });
   await catalog.refresh();
   await catalog.save();
   await db.updateTable('catalog').set({ name: 'Zeppelin' }).where('sku', '=', 's7').execute();
