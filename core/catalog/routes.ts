@@ -8,3 +8,11 @@ export const getItem = route({
   summary: 'Read one item with its offers. One that we no longer buy has `active` false',
   answer: CatalogItem,
 });
+
+export const getItemPhoto = route({
+  method: 'GET',
+  path: '/api/catalog/photos/:id',
+  access: 'public',
+  summary: "Get the photo that an item's `imageUrl` names",
+  download: 'image/jpeg',
+});

@@ -9,3 +9,6 @@ export async function nextRevision(db: Database): Promise<number> {
     .executeTakeFirstOrThrow();
   return revision;
 }
+
+export const currentRevision = async (db: Database): Promise<number> =>
+  (await db.selectFrom('catalogRevision').select('revision').executeTakeFirstOrThrow()).revision;

@@ -1,14 +1,18 @@
-import { notFound } from '@toyback/core/api/refusal';
-import { getItem } from '@toyback/core/catalog/routes';
 import type { Subject } from '../subject';
-import { catalogRowsById, toCatalogItem } from './items';
+import { advanceChange, expireChange, sweepDraft } from './changes/jobs';
+import { changeRoutes } from './changes/routes';
+import { catalogCommands } from './commands';
+import { itemCommands } from './item-commands';
+import { itemRoutes } from './routes';
 
 export const catalog: Subject = {
   routes(api) {
-    api.handle(getItem, async ({ ctx, params }) => {
-      const row = (await catalogRowsById(ctx.db, [params.id])).get(params.id);
-      if (!row) throw notFound('item');
-      return toCatalogItem(row);
-    });
+    itemRoutes(api);
+    changeRoutes(api);
+  },
+  jobs: [advanceChange, expireChange, sweepDraft],
+  commands(cli) {
+    catalogCommands(cli);
+    itemCommands(cli);
   },
 };

@@ -23,7 +23,11 @@ export const csvLines = (rows: Cell[][]): string =>
 export const toCsv = (header: string[], rows: Cell[][]): string => BYTE_ORDER_MARK + csvLines([header, ...rows]);
 
 /** A large file, piece by piece. */
-export async function* writeCsv(header: string[], batches: Batches): AsyncGenerator<Uint8Array> {
-  yield Buffer.from(toCsv(header, []));
+export async function* writeCsv(
+  header: string[],
+  batches: Batches,
+  { forProgram = false } = {},
+): AsyncGenerator<Uint8Array> {
+  yield Buffer.from(forProgram ? csvLines([header]) : toCsv(header, []));
   for await (const rows of batches) yield Buffer.from(csvLines(rows));
 }

@@ -93,9 +93,11 @@ export async function createTestServer({ live = false, env = {}, log }: Options 
       await transact(running.ctx, async ({ db, now }) => {
         const blank = { brand: 'Test', series: '', number: '', barcodes: '', imageUrl: '', active: 1, updatedAt: now };
         const usual = { id, sku: id, name: 'Space Ranger', category: 'vinylFigure', offerSealed: 2500 };
+        const row = { ...blank, ...usual, revision: await nextRevision(db), ...fields };
+        const listed = { listSealed: row.offerSealed, listComplete: row.offerComplete, listLoose: row.offerLoose };
         await db
           .insertInto('catalog')
-          .values({ ...blank, ...usual, revision: await nextRevision(db), ...fields })
+          .values({ ...listed, ...row })
           .execute();
       });
       await running.ctx.catalog.refresh();

@@ -9,11 +9,17 @@ export const QUICK_TASKS = {
   drawChecks: async () => (await import('../payouts/checks/draw')).drawChecks,
   drawLabel: async () => (await import('../labels/local/draw')).drawLabel,
   drawLabelQrCode: async () => (await import('../labels/local/draw')).drawLabelQrCode,
+  drawPackingSlip: async () => (await import('../documents/packing-slip')).drawPackingSlip,
+  drawReceipt: async () => (await import('../documents/receipt')).drawReceipt,
   placeOnLetter: async () => (await import('../labels/letter')).placeOnLetter,
   drawQrCode: async () => (await import('../accounts/qr-code')).drawQrCode,
 } satisfies Record<string, () => Promise<Task>>;
 
 /** May take seconds, like reading a large file. These have threads of their own, so that labels never wait for them. */
 export const LONG_TASKS = {
+  checkCatalogChange: async () => (await import('../catalog/changes/tasks')).checkCatalogChange,
+  commitCatalogChange: async () => (await import('../catalog/changes/tasks')).commitCatalogChange,
+  exportCatalogDiffs: async () => (await import('../catalog/changes/tasks')).exportCatalogDiffs,
+  exportCatalogItems: async () => (await import('../catalog/changes/tasks')).exportCatalogItems,
   readCollectionFile: async () => (await import('../collection/files/read-file')).readCollectionFile,
 } satisfies Record<string, () => Promise<Task>>;

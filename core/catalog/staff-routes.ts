@@ -1,0 +1,167 @@
+import * as v from 'valibot';
+import { Instant, NextPage, Nothing, PageQuery } from '../api/fields';
+import { route } from '../api/route';
+import { MAX_PHOTO_BYTES } from '../photos/routes';
+import { ExplainedPrice } from '../pricing/price';
+import { Category } from './categories';
+import { CatalogChange, ChangeHeading, ItemMoves, MAX_FILE_BYTES } from './changes';
+import { CatalogItem } from './item';
+import { ItemEdit, NewItem } from './item-edit';
+
+export const StaffItem = v.object({
+  ...CatalogItem.entries,
+  prices: v.array(ExplainedPrice),
+  buyLimit: v.nullable(v.number()),
+  /** On open and completed shipments, since `buyLimitResetAt`. */
+  unitsBought: v.number(),
+  buyLimitResetAt: v.nullable(Instant),
+});
+export type StaffItem = v.InferOutput<typeof StaffItem>;
+
+export const getStaffItem = route({
+  method: 'GET',
+  path: '/api/staff/catalog/items/:id',
+  access: 'staff',
+  summary: 'Read an item, with the reason for each offer and its buy limit',
+  answer: StaffItem,
+});
+
+export const createItem = route({
+  method: 'POST',
+  path: '/api/staff/catalog/items',
+  access: 'staff',
+  summary: 'Add an item',
+  body: NewItem,
+  answer: StaffItem,
+});
+
+export const editItem = route({
+  method: 'PATCH',
+  path: '/api/staff/catalog/items/:id',
+  access: 'staff',
+  summary: "Change some of an item's fields, or set its offers by hand",
+  body: ItemEdit,
+  answer: StaffItem,
+});
+
+export const setItemPhoto = route({
+  method: 'POST',
+  path: '/api/staff/catalog/items/:id/photo',
+  access: 'staff',
+  summary: "Replace an item's public photo",
+  upload: { maxBytes: MAX_PHOTO_BYTES },
+  answer: StaffItem,
+});
+
+export const removeItemPhoto = route({
+  method: 'DELETE',
+  path: '/api/staff/catalog/items/:id/photo',
+  access: 'staff',
+  summary: "Remove an item's photo",
+  answer: StaffItem,
+});
+
+export const resetBuyLimit = route({
+  method: 'POST',
+  path: '/api/staff/catalog/items/:id/reset-limit',
+  access: 'staff',
+  summary: "Start counting towards an item's buy limit from zero",
+  body: Nothing,
+  answer: StaffItem,
+});
+
+export const HistoryEntry = v.object({ change: ChangeHeading, ...ItemMoves.entries });
+export type HistoryEntry = v.InferOutput<typeof HistoryEntry>;
+
+export const getItemHistory = route({
+  method: 'GET',
+  path: '/api/staff/catalog/items/:id/history',
+  access: 'staff',
+  summary: 'List what changed on an item and who changed it, newest first',
+  query: PageQuery,
+  answer: v.object({ entries: v.array(HistoryEntry), next: NextPage }),
+});
+
+export const ExportQuery = v.object({
+  content: v.optional(v.picklist(['buyList', 'market']), 'buyList'),
+  format: v.optional(v.picklist(['csv', 'xlsx'], 'The format is csv or xlsx.'), 'csv'),
+  category: v.optional(Category),
+});
+export type ExportQuery = v.InferOutput<typeof ExportQuery>;
+
+export const exportCatalog = route({
+  method: 'GET',
+  path: '/api/staff/catalog/export',
+  access: 'staff',
+  summary: 'Download the buy list or the market values, as CSV or xlsx',
+  query: ExportQuery,
+  download: 'text/csv',
+});
+
+export const importBuyList = route({
+  method: 'POST',
+  path: '/api/staff/catalog/imports',
+  access: 'staff',
+  summary: 'Upload a buy list and start its preview. Nothing changes until it is applied',
+  upload: { maxBytes: MAX_FILE_BYTES },
+  answer: CatalogChange,
+});
+
+export const listChanges = route({
+  method: 'GET',
+  path: '/api/staff/catalog/changes',
+  access: 'staff',
+  summary: 'List imports, market loads, rule changes and undos, newest first',
+  query: PageQuery,
+  answer: v.object({ changes: v.array(ChangeHeading), next: NextPage }),
+});
+
+export const getChange = route({
+  method: 'GET',
+  path: '/api/staff/catalog/changes/:id',
+  access: 'staff',
+  summary: 'Read a change: its state, progress and preview',
+  answer: CatalogChange,
+});
+
+export const exportChange = route({
+  method: 'GET',
+  path: '/api/staff/catalog/changes/:id/export',
+  access: 'staff',
+  summary: 'Download every value that a change alters, as CSV',
+  download: 'text/csv',
+});
+
+export const recheckChange = route({
+  method: 'POST',
+  path: '/api/staff/catalog/changes/:id/check',
+  access: 'staff',
+  summary: "Preview a buy list again. With `listOnly`, offers set by a rule or by hand win over the file's",
+  body: v.object({ listOnly: v.boolean() }),
+  answer: CatalogChange,
+});
+
+export const applyChange = route({
+  method: 'POST',
+  path: '/api/staff/catalog/changes/:id/apply',
+  access: 'staff',
+  summary: 'Apply a previewed change, all or nothing. One with bad rows needs `skipBadRows`',
+  body: v.object({ skipBadRows: v.optional(v.boolean(), false) }),
+  answer: CatalogChange,
+});
+
+export const undoChange = route({
+  method: 'POST',
+  path: '/api/staff/catalog/changes/:id/undo',
+  access: 'staff',
+  summary: 'Start the preview of a new change that undoes this one',
+  body: Nothing,
+  answer: CatalogChange,
+});
+
+export const discardChange = route({
+  method: 'DELETE',
+  path: '/api/staff/catalog/changes/:id',
+  access: 'staff',
+  summary: 'Throw away a change that was not applied',
+});

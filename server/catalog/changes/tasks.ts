@@ -1,0 +1,46 @@
+import { buffer } from 'node:stream/consumers';
+import type { Instant } from '@toyback/core/api/fields';
+import type { ExportQuery } from '@toyback/core/catalog/staff-routes';
+import type { Config } from '../../config/config';
+import { openDatabase } from '../../database/open';
+import type { Database } from '../../database/tables';
+import { snapshot } from '../../database/transact';
+import { openFileStore } from '../../files/open';
+import type { Report } from '../../threads/tasks';
+import { exportDiffs, exportItems } from '../files/export';
+import type { Source } from '../tables';
+import { type Checked, checkChange } from './check';
+import { commitChange } from './commit';
+import type { OnProgress } from './draft';
+import { uploadKey } from './records';
+
+// These run in a long thread, each with a connection of its own.
+
+async function withDatabase<Result>(config: Config, work: (db: Database) => Promise<Result>): Promise<Result> {
+  const db = openDatabase(config);
+  return work(db).finally(() => db.destroy());
+}
+
+const sharesTo =
+  (report: Report, stage: string): OnProgress =>
+  (done) =>
+    report({ stage, done, total: 1 });
+
+export async function checkCatalogChange(
+  { config, id, source, draftId }: { config: Config; id: string; source: Source; draftId: string },
+  report: Report,
+): Promise<Checked> {
+  const file = await (await openFileStore(config)).get(uploadKey(id));
+  return withDatabase(config, (db) => checkChange(db, { source, file, draftId }, sharesTo(report, 'checking')));
+}
+
+export const commitCatalogChange = (
+  { config, id, now }: { config: Config; id: string; now: Instant },
+  report: Report,
+): Promise<boolean> => withDatabase(config, (db) => commitChange(db, id, now, sharesTo(report, 'applying')));
+
+export const exportCatalogItems = ({ config, query }: { config: Config; query: ExportQuery }): Promise<Uint8Array> =>
+  withDatabase(config, (db) => snapshot(db, (frozen) => buffer(exportItems(frozen, query))));
+
+export const exportCatalogDiffs = ({ config, draftId }: { config: Config; draftId: string }): Promise<Uint8Array> =>
+  withDatabase(config, (db) => buffer(exportDiffs(db, draftId)));

@@ -1,0 +1,92 @@
+import { invalidField } from '@toyback/core/api/refusal';
+import { CATEGORY_NAMES, CONDITIONS, conditionsOf } from '@toyback/core/catalog/categories';
+import { outcomeOf } from '@toyback/core/catalog/changes';
+import type { ItemEdit, NewItem } from '@toyback/core/catalog/item-edit';
+import { flag, toJson } from '../database/columns';
+import { newId, randomText } from '../database/ids';
+import type { Change } from '../database/transact';
+import { storedRules } from '../pricing/stored-rules';
+import { insertChange } from './changes/records';
+import { Tally } from './changes/tally';
+import { catalogRowsBySku, findItem } from './items';
+import { nextRevision } from './revision';
+import type { CatalogRow, Values } from './tables';
+import { ABSENT, diffOf, fieldsOf, PRICE_FIELDS, reprice } from './values';
+
+export function withEdit(item: Values, { barcodes, active, handPrices = {}, ...plain }: ItemEdit): Values {
+  const values = { ...item, ...plain };
+  if (barcodes) values.barcodes = barcodes.join('|');
+  if (active !== undefined) values.active = flag(active);
+  for (const condition of CONDITIONS) {
+    const price = handPrices[condition];
+    if (price === undefined) continue;
+    if (price && !conditionsOf(values.category).includes(condition)) {
+      throw invalidField(
+        `handPrices.${condition}`,
+        `${CATEGORY_NAMES[values.category].many} aren't bought ${condition}.`,
+      );
+    }
+    values[PRICE_FIELDS[condition].hand] = price;
+  }
+  return values;
+}
+
+/** Writes one item with its line of history, and returns its id. */
+async function save(change: Change, revision: number, stored: CatalogRow | undefined, values: Values): Promise<string> {
+  const { db, now } = change;
+  reprice(values, (await storedRules(db)).rules);
+  const itemId = stored?.id ?? newId('itm');
+  const diff = diffOf(stored ?? ABSENT, values);
+  if (!diff) return itemId;
+
+  const row = { ...values, id: itemId, revision, updatedAt: now };
+  await (stored
+    ? db.updateTable('catalog').set(row).where('id', '=', itemId)
+    : db.insertInto('catalog').values(row)
+  ).execute();
+
+  const draftId = randomText(10);
+  await db
+    .insertInto('catalogDiffs')
+    .values({ draftId, itemId, diff: toJson(diff) })
+    .execute();
+  const tally = new Tally();
+  tally.count(values, diff);
+  const draft = {
+    draftId,
+    baseRevision: revision - 1,
+    fields: toJson(fieldsOf(diff)),
+    preview: toJson(tally.preview()),
+  };
+  await insertChange(
+    change,
+    { kind: 'edit' },
+    {
+      id: newId('chg'),
+      title: values.sku,
+      itemId,
+      state: 'applied',
+      revision,
+      outcome: outcomeOf(tally.counts),
+      ...draft,
+    },
+  );
+  return itemId;
+}
+
+export async function changeItem(change: Change, id: string, edit: (item: Values) => Values): Promise<string> {
+  const revision = await nextRevision(change.db);
+  const stored = await findItem(change.db, { id });
+  return save(change, revision, stored, edit({ ...stored }));
+}
+
+export async function addItem(change: Change, { sku: wanted, ...edit }: NewItem): Promise<string> {
+  const revision = await nextRevision(change.db);
+  const sku = wanted || `TB-${randomText(10).toUpperCase()}`;
+  const stored = (await catalogRowsBySku(change.db, [sku])).get(sku);
+  if (stored && !stored.removed) throw invalidField('sku', `${stored.name} has this SKU already.`, 'sku_taken');
+  return save(change, revision, stored, withEdit({ ...ABSENT, sku, removed: 0 }, edit));
+}
+
+export const restartBuyLimit = (change: Change, id: string): Promise<string> =>
+  changeItem(change, id, (item) => ({ ...item, buyLimitResetAt: change.now }));

@@ -1,0 +1,70 @@
+import { CONDITIONS, type Condition, conditionsOf } from '@toyback/core/catalog/categories';
+import { decidePrice, type PriceInputs } from '@toyback/core/pricing/price';
+import type { PricingRule } from '@toyback/core/pricing/rules';
+import type { Diff, Field, Values } from './tables';
+
+export const PRICE_FIELDS = {
+  sealed: { offer: 'offerSealed', hand: 'handSealed', market: 'marketSealed', list: 'listSealed' },
+  complete: { offer: 'offerComplete', hand: 'handComplete', market: 'marketComplete', list: 'listComplete' },
+  loose: { offer: 'offerLoose', hand: 'handLoose', market: 'marketLoose', list: 'listLoose' },
+} as const satisfies Record<Condition, Record<string, Field>>;
+
+/** An item before it is added. A new item's diff holds only what differs from this. */
+export const ABSENT: Values = {
+  sku: '',
+  name: '',
+  brand: '',
+  category: 'vinylFigure',
+  series: '',
+  number: '',
+  year: null,
+  barcodes: '',
+  imageUrl: '',
+  offerSealed: null,
+  offerComplete: null,
+  offerLoose: null,
+  handSealed: null,
+  handComplete: null,
+  handLoose: null,
+  marketSealed: null,
+  marketComplete: null,
+  marketLoose: null,
+  listSealed: null,
+  listComplete: null,
+  listLoose: null,
+  active: 1,
+  buyLimit: null,
+  buyLimitResetAt: null,
+  weightOz: null,
+  removed: 1,
+};
+
+export const FIELDS = Object.keys(ABSENT) as Field[];
+
+export const fieldsOf = (diff: Diff): Field[] => Object.keys(diff) as Field[];
+
+export function priceInputsOf(values: Values, condition: Condition): PriceInputs {
+  const { hand, market, list } = PRICE_FIELDS[condition];
+  return { handCents: values[hand], marketCents: values[market], listCents: values[list] };
+}
+
+/** Works out the offers of `values` afresh, in place. Every writer does so, and none sets an offer itself. */
+export function reprice(values: Values, rules: readonly PricingRule[]): void {
+  const { category, removed } = values;
+  for (const condition of CONDITIONS) {
+    values[PRICE_FIELDS[condition].offer] =
+      !removed && conditionsOf(category).includes(condition)
+        ? decidePrice(priceInputsOf(values, condition), category, condition, rules).offerCents
+        : null;
+  }
+}
+
+export function diffOf(before: Values, after: Values): Diff | undefined {
+  let diff: Record<string, unknown> | undefined;
+  for (const field of FIELDS) {
+    if (before[field] === after[field]) continue;
+    diff ??= {};
+    diff[field] = [before[field], after[field]];
+  }
+  return diff;
+}
