@@ -1,3 +1,29 @@
+import Languages from 'lucide-react-native/icons/languages';
+import SearchX from 'lucide-react-native/icons/search-x';
 import type { Subject } from '../navigation/subject';
 
-export const searchAdmin: Subject = { screens: {} };
+declare module '../navigation/subject' {
+  interface ScreenParams {
+    Misses: undefined;
+    Nicknames: undefined;
+  }
+}
+
+export const searchAdmin: Subject = {
+  screens: {
+    Misses: {
+      path: '/staff/not-found',
+      title: 'Not found',
+      access: 'staff',
+      menu: { in: 'staff', icon: SearchX, detail: 'What sellers looked for in vain' },
+      load: async () => (await import('./misses-screen')).MissesScreen,
+    },
+    Nicknames: {
+      path: '/staff/nicknames',
+      title: 'Search nicknames',
+      access: 'staff',
+      menu: { in: 'staff', icon: Languages, detail: 'Teach search words like PS1 and GBA' },
+      load: async () => (await import('./nicknames-screen')).NicknamesScreen,
+    },
+  },
+};

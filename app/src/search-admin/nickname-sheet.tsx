@@ -1,0 +1,72 @@
+import {
+  addNickname,
+  changeNickname,
+  listMisses,
+  listNicknames,
+  NewNickname,
+  removeNickname,
+} from '@toyback/core/search/staff-routes';
+import type { ReactElement } from 'react';
+import { call } from '../api/client';
+import { refresh, useRouteMutation } from '../api/queries';
+import { Button } from '../ui/button';
+import { confirm } from '../ui/confirm';
+import { FormError, TextField } from '../ui/form/fields';
+import { showFailure, useSchemaForm } from '../ui/form/use-form';
+import { Sheet } from '../ui/sheet';
+import { toast } from '../ui/toast';
+import { MeaningPreview } from './meaning-preview';
+
+/** A stored nickname, or the start of a new one. */
+export type NicknameDraft = NewNickname & { id?: string };
+
+export function NicknameSheet({ draft, onClose }: { draft: NicknameDraft; onClose: () => void }): ReactElement {
+  const { id, ...stored } = draft;
+  const { form, submit, busy } = useSchemaForm(NewNickname, stored, async (body): Promise<void> => {
+    await (id ? call(changeNickname, { params: { id }, body }) : call(addNickname, { body }));
+    void refresh(listNicknames, listMisses);
+    toast(`“${body.nickname}” now finds “${body.meaning}”`);
+    onClose();
+  });
+  const removal = useRouteMutation(removeNickname, {
+    refreshes: [listNicknames],
+    onSuccess: onClose,
+    onError: (error) => showFailure(form, error),
+  });
+  const { isDirty } = form.formState;
+
+  async function remove(id: string): Promise<void> {
+    const message = `Searches for “${stored.nickname}” will no longer find “${stored.meaning}”.`;
+    if (await confirm({ title: 'Remove this nickname?', message, action: 'Remove', danger: true }))
+      removal.mutate({ params: { id } });
+  }
+
+  async function close(): Promise<void> {
+    const question = { title: 'Discard your changes?', action: 'Discard', cancel: 'Keep editing', danger: true };
+    if (!isDirty || (await confirm(question))) onClose();
+  }
+
+  const field = { form, autoCorrect: false, onSubmitEditing: submit };
+  return (
+    <Sheet
+      title={id ? 'Edit nickname' : 'New nickname'}
+      onClose={close}
+      footer={
+        <>
+          <Button kind="primary" label="Save" busy={busy} onPress={submit} />
+          {id && <Button kind="plain" label="Remove nickname" busy={removal.isPending} onPress={() => remove(id)} />}
+        </>
+      }
+    >
+      <TextField {...field} name="nickname" label="Sellers type" autoCapitalize="none" />
+      <TextField
+        {...field}
+        name="meaning"
+        label="The catalog says"
+        hint="Words from a name, series or brand, in their order."
+      />
+      <FormError form={form} />
+      <MeaningPreview meaning={form.watch('meaning')} />
+    </Sheet>
+  );
+}
