@@ -1,0 +1,187 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { DEFAULT_TERMS } from '../business/terms';
+import { unitsIn } from '../shipments/line';
+import { bulkOf, SENSIBLE_BULK } from '../shipments/parcel';
+import { afterMove, afterWeighing, boxesToSend, roomFor } from './boxes';
+import { keyOf } from './cart';
+import { addLines, removeLine } from './lines';
+import { anyRow, boxesOf, cartOf, item, SEEDED } from './testing/carts';
+
+const worth = (contents) => contents.reduce((sum, { qty, offerCents }) => sum + qty * offerCents, 0);
+const countFree = (boxes) => boxes.filter((box) => box.freeShipping).length;
+const repeat = (count, row) => Array.from({ length: count }, (_, at) => row(at));
+
+function holdsLimits(contents) {
+  const { ounces, cubicInches } = bulkOf(contents);
+  const units = unitsIn(contents);
+  return (
+    units <= 100 &&
+    contents.every(({ qty }) => qty >= 1 && qty <= 10) &&
+    worth(contents) <= DEFAULT_TERMS.maxShipmentCents &&
+    cubicInches <= SENSIBLE_BULK.cubicInches &&
+    (ounces <= SENSIBLE_BULK.ounces || units === 1)
+  );
+}
+
+function expectSound(cart, boxes) {
+  const placed = {};
+  for (const { key, qty } of boxes.flatMap((box) => box.contents)) placed[key] = qty + (placed[key] ?? 0);
+  expect(placed).toEqual(Object.fromEntries(cart.lines.map((line) => [keyOf(line), line.qty])));
+  expect(boxes.filter(({ contents }) => contents.length === 0 || !holdsLimits(contents))).toEqual([]);
+}
+
+/** Every way to divide the units among boxes. */
+function* partitions([first, ...rest]) {
+  if (!first) {
+    yield [];
+    return;
+  }
+  for (const boxes of partitions(rest)) {
+    yield [[first], ...boxes];
+    for (const at of boxes.keys()) yield boxes.with(at, [first, ...boxes[at]]);
+  }
+}
+
+function bruteForce(rows) {
+  const units = rows.flatMap(({ cents, qty, ...rest }) => repeat(qty, () => ({ ...rest, offerCents: cents, qty: 1 })));
+  let best = { boxes: Number.POSITIVE_INFINITY, free: 0 };
+  for (const boxes of partitions(units)) {
+    if (boxes.length > best.boxes || !boxes.every(holdsLimits)) continue;
+    const free = boxes.filter((box) => worth(box) > 10_000).length;
+    if (boxes.length < best.boxes || free > best.free) best = { boxes: boxes.length, free };
+  }
+  return best;
+}
+
+describe('planning', () => {
+  test('every unit is placed once, and every limit holds', () => {
+    fc.assert(
+      fc.property(fc.array(anyRow, { maxLength: 250, size: 'max' }), (rows) => {
+        const cart = cartOf(rows);
+        expectSound(cart, boxesOf(cart));
+      }),
+      { ...SEEDED, numRuns: 120 },
+    );
+  });
+
+  test('a small cart gets the plan that brute force finds', () => {
+    const heavy = fc.record({
+      cents: fc.integer({ min: 500, max: 9000 }),
+      qty: fc.integer({ min: 1, max: 2 }),
+      category: fc.constant('buildingSet'),
+      weightOz: fc.integer({ min: 60, max: 400 }),
+    });
+    const small = fc.array(heavy, { minLength: 3, maxLength: 7 }).filter((rows) => unitsIn(rows) <= 8);
+    fc.assert(
+      fc.property(small, (rows) => {
+        const boxes = boxesOf(cartOf(rows));
+        expect({ boxes: boxes.length, free: countFree(boxes) }).toEqual(bruteForce(rows));
+      }),
+      { ...SEEDED, numRuns: 200 },
+    );
+  });
+
+  test('where the items can make every box ship free with a dollar to spare, they do, though scanned dearest first', () => {
+    const fullBox = fc.array(fc.integer({ min: 1, max: 400 }), { minLength: 100, maxLength: 100 }).map((shares) => {
+      const sum = shares.reduce((total, share) => total + share);
+      return shares.map((share) => Math.ceil((share * 10_100) / sum));
+    });
+    fc.assert(
+      fc.property(fc.array(fullBox, { minLength: 2, maxLength: 8 }), (planted) => {
+        const prices = planted.flat().sort((one, other) => other - one);
+        const boxes = boxesOf(cartOf(prices.map((cents) => ({ cents, category: 'tradingCard' }))));
+        expect([boxes.length, countFree(boxes)]).toEqual([planted.length, planted.length]);
+      }),
+      { ...SEEDED, numRuns: 40 },
+    );
+  });
+
+  test('5,000 mixed items get a sound plan in which every box ships free', () => {
+    const kinds = ['vinylFigure', 'videoGame', 'tradingCard', 'buildingSet', 'dieCast'];
+    const cart = cartOf(
+      repeat(5000, (at) => ({ cents: 20 + ((at * 7919) % 900), category: kinds[Math.floor(at / 1000)] })),
+    );
+    const boxes = boxesOf(cart);
+    expectSound(cart, boxes);
+    expect(countFree(boxes)).toBe(boxes.length);
+  });
+
+  test('items that were scanned together stay together', () => {
+    const boxes = boxesOf(cartOf(repeat(150, () => ({ cents: 1000 }))));
+    expect(boxes.map(({ contents }) => [contents[0].item.id, contents.at(-1).item.id])).toEqual([
+      ['i0', 'i59'],
+      ['i60', 'i119'],
+      ['i120', 'i149'],
+    ]);
+  });
+
+  test('cards fill the room around bulky sets', () => {
+    const cards = repeat(200, () => ({ cents: 100, category: 'tradingCard' }));
+    const sets = repeat(57, () => ({ cents: 2000, category: 'buildingSet' }));
+    expect(boxesOf(cartOf([...cards, ...sets]))).toHaveLength(3);
+  });
+
+  test('eleven of one line are split so that both boxes ship free', () => {
+    expect(boxesOf(cartOf([{ cents: 2500, qty: 11 }])).map((box) => box.subtotalCents)).toEqual([15_000, 12_500]);
+  });
+});
+
+describe("the seller's own arrangement", () => {
+  const cart = cartOf(repeat(130, () => ({ cents: 1000 })));
+  const sizes = (boxes) => boxes.map((box) => unitsIn(box.contents));
+
+  test('stays sound through any moves, removals and additions', () => {
+    const step = fc.tuple(fc.constantFrom('move', 'remove', 'add'), fc.nat(), fc.nat(), fc.nat(), anyRow);
+    fc.assert(
+      fc.property(fc.array(anyRow, { minLength: 20, maxLength: 60 }), fc.array(step), (rows, steps) => {
+        let cart = cartOf(rows);
+        for (const [kind, one, two, three, { cents, qty, ...rest }] of steps) {
+          const boxes = boxesOf(cart);
+          const [from, to] = [one % boxes.length, two % (boxes.length + 1)];
+          const sale = boxes[from].contents[three % boxes[from].contents.length];
+          const move = { key: sale.key, from, to, qty: Math.min(sale.qty, roomFor(sale, boxes[to], DEFAULT_TERMS)) };
+          if (kind === 'move' && from !== to && move.qty > 0) {
+            cart = { ...cart, pinned: afterMove(boxes, move) };
+            expect(sizes(boxesOf(cart))).toEqual(
+              cart.pinned.map(({ units }) => Object.values(units).reduce((a, b) => a + b)),
+            );
+          }
+          if (kind === 'remove') cart = removeLine(cart, sale.key);
+          if (kind === 'add')
+            cart = addLines(cart, [
+              { item: item(`new${cart.lines.length}-${one}`, cents, rest), condition: 'sealed', qty },
+            ]);
+          expectSound(cart, boxesOf(cart));
+        }
+      }),
+      { ...SEEDED, numRuns: 60 },
+    );
+  });
+
+  test('a full box has no room, and an emptied box goes', () => {
+    const boxes = boxesOf(cartOf([{ cents: 100, qty: 11 }]));
+    const [last] = boxes[1].contents;
+    expect(roomFor(last, boxes[0], DEFAULT_TERMS)).toBe(0);
+    expect(afterMove(boxes, { key: last.key, qty: 1, from: 1, to: 2 })).toHaveLength(2);
+  });
+
+  test('a weight holds only while the box holds the same things', () => {
+    const weighed = { ...cart, pinned: afterWeighing(boxesOf(cart), 0, 500) };
+    expect(boxesOf(removeLine(weighed, 'i70 sealed'))[0].weightOz).toBe(500);
+    expect(boxesOf(removeLine(weighed, 'i5 sealed'))[0].weightOz).toBeUndefined();
+  });
+
+  test('a later addition joins the last box and leaves the packed ones alone', () => {
+    const packed = removeLine({ ...cart, pinned: afterWeighing(boxesOf(cart), 0, 500) }, 'i70 sealed');
+    const more = addLines(packed, [{ item: item('late', 500), condition: 'sealed', qty: 1 }]);
+    expect(sizes(boxesOf(packed))).toEqual([59, 59, 11]);
+    expect(sizes(boxesOf(more))).toEqual([59, 59, 12]);
+  });
+});
+
+test('a box that pays nothing, and boxes beyond the labels left, stay behind', () => {
+  const boxes = boxesOf(cartOf([{ cents: 500, qty: 31 }]));
+  expect(boxes.map((box) => box.payoutCents)).toEqual([4201, 4201, 4201, 0]);
+  expect([20, 2, 0, -1].map((labels) => boxesToSend(boxes, labels).length)).toEqual([3, 2, 0, 0]);
+});

@@ -1,0 +1,42 @@
+import type { QuotedLine } from '../shipments/routes';
+import { type Cart, keyOf, type OutgoingBox, type PinnedBox, tidied } from './cart';
+import { repriced, takeUnits, withLines } from './lines';
+import { applyQuotes } from './quotes';
+
+export interface Confirmation {
+  going: OutgoingBox[];
+  /** The boxes that wait in the cart. */
+  staying: PinnedBox[];
+}
+
+/**
+ * Moves confirmed units from the lines to the outbox, where no edit reaches them.
+ * It does nothing while boxes are on their way, or if the cart lacks a unit, as when another tab has submitted it.
+ */
+export function confirm(cart: Cart, { going, staying }: Confirmation): Cart {
+  const units = new Map<string, number>();
+  for (const line of going.flatMap((box) => box.lines))
+    units.set(keyOf(line), line.qty + (units.get(keyOf(line)) ?? 0));
+  const held = new Map(cart.lines.map((line) => [keyOf(line), line.qty]));
+  if (cart.outbox.length > 0 || [...units].some(([key, qty]) => (held.get(key) ?? 0) < qty)) return cart;
+
+  const lines = cart.lines.map((line) => (units.has(keyOf(line)) ? { ...line, wasCents: undefined } : line));
+  return takeUnits({ ...cart, lines, pinned: staying, outbox: going }, units);
+}
+
+const without = (cart: Cart, key: string): Cart => ({ ...cart, outbox: cart.outbox.filter((box) => box.key !== key) });
+
+/** The server has made the box a shipment. */
+export const markSent = (cart: Cart, key: string): Cart => tidied(without(cart, key));
+
+/** The server has made nothing of the box. It goes back in the cart as it was packed, at the prices given. */
+export function takeBack(cart: Cart, key: string, quotes: readonly QuotedLine[] = []): Cart {
+  const box = cart.outbox.find((outgoing) => outgoing.key === key);
+  if (!box) return cart;
+  const units = Object.fromEntries(box.lines.map((line) => [keyOf(line), line.qty]));
+  const pinned = [...cart.pinned, { units, weightOz: box.weightOz }];
+  const prices = new Map(cart.lines.map((line) => [keyOf(line), line.quotedCents]));
+  // Where the cart still has the line, its price is the later one.
+  const lines = box.lines.map((line) => repriced(line, prices.get(keyOf(line)) ?? line.quotedCents));
+  return applyQuotes(withLines({ ...without(cart, key), pinned }, lines), quotes);
+}

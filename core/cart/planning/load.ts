@@ -1,0 +1,101 @@
+import type { Terms } from '../../business/terms';
+import { MAX_LINE_QTY, MAX_SHIPMENT_UNITS } from '../../shipments/limits';
+import { bulkOf, SENSIBLE_BULK } from '../../shipments/parcel';
+import type { Sale } from '../quotes';
+
+/** Whole numbers, so that putting in and taking out leaves no rounding behind. */
+const TENTHS_AN_OUNCE = 10;
+const MOST_WEIGHT = SENSIBLE_BULK.ounces * TENTHS_AN_OUNCE;
+
+/** One object stands for every unit of its line. */
+export interface Unit {
+  sale: Sale;
+  /** The line's place in the cart. */
+  place: number;
+  cents: number;
+  weight: number;
+  volume: number;
+}
+
+export function unitOf(sale: Sale, place: number): Unit {
+  const { ounces, cubicInches } = bulkOf([{ category: sale.category, weightOz: sale.weightOz, qty: 1 }]);
+  // What is too heavy for a sensible box fills one by itself.
+  const weight = Math.min(MOST_WEIGHT, Math.max(1, Math.ceil(ounces * TENTHS_AN_OUNCE)));
+  return { sale, place, cents: sale.offerCents, weight, volume: cubicInches };
+}
+
+/** A box while it is being filled. */
+export class Load {
+  /** Cheapest first. */
+  readonly units: Unit[] = [];
+  readonly counts = new Map<Unit, number>();
+  cents = 0;
+  private weight = 0;
+  private volume = 0;
+
+  constructor(private readonly terms: Terms) {}
+
+  /** By how much it is worth more than free shipping takes. Below zero, it pays the fee. */
+  get spare(): number {
+    return this.cents - this.terms.freeShippingOverCents - 1;
+  }
+
+  /** Whether every limit would hold with this unit in, and `instead` of that one. */
+  fits(unit: Unit, instead?: Unit): boolean {
+    return (
+      (instead !== undefined || this.units.length < MAX_SHIPMENT_UNITS) &&
+      this.volume + unit.volume - (instead?.volume ?? 0) <= SENSIBLE_BULK.cubicInches &&
+      this.weight + unit.weight - (instead?.weight ?? 0) <= MOST_WEIGHT &&
+      this.cents + unit.cents - (instead?.cents ?? 0) <= this.terms.maxShipmentCents &&
+      (this.counts.get(unit) ?? 0) < MAX_LINE_QTY
+    );
+  }
+
+  add(unit: Unit): void {
+    let at = this.units.length;
+    while (at > 0 && (this.units[at - 1] as Unit).cents > unit.cents) at--;
+    this.units.splice(at, 0, unit);
+    this.tally(unit, 1);
+  }
+
+  remove(unit: Unit): void {
+    this.units.splice(this.units.indexOf(unit), 1);
+    this.tally(unit, -1);
+  }
+
+  /** Adds as many as fit, up to `most`, and says how many that was. */
+  fill(unit: Unit, most: number): number {
+    let added = 0;
+    for (; added < most && this.fits(unit); added++) this.add(unit);
+    return added;
+  }
+
+  private tally(unit: Unit, step: 1 | -1): void {
+    const count = (this.counts.get(unit) ?? 0) + step;
+    if (count > 0) this.counts.set(unit, count);
+    else this.counts.delete(unit);
+    this.cents += step * unit.cents;
+    this.weight += step * unit.weight;
+    this.volume += step * unit.volume;
+  }
+}
+
+/** Units to place, counted by line, in the cart's order. */
+export type Pile = ReadonlyMap<Unit, number>;
+
+export const sumOver = (pile: Pile, measure: (unit: Unit) => number): number =>
+  [...pile].reduce((sum, [unit, count]) => sum + count * measure(unit), 0);
+
+/** No plan has fewer boxes than this. */
+export const leastBoxes = (pile: Pile, terms: Terms): number =>
+  Math.ceil(
+    Math.max(
+      sumOver(pile, () => 1) / MAX_SHIPMENT_UNITS,
+      sumOver(pile, (unit) => unit.weight) / MOST_WEIGHT,
+      sumOver(pile, (unit) => unit.volume) / SENSIBLE_BULK.cubicInches,
+      sumOver(pile, (unit) => unit.cents) / terms.maxShipmentCents,
+      [...pile.values()].reduce((most, count) => Math.max(most, count), 0) / MAX_LINE_QTY,
+    ),
+  );
+
+export const countFree = (loads: readonly Load[]): number => loads.filter((load) => load.spare >= 0).length;

@@ -1,0 +1,65 @@
+import type { Terms } from '../../business/terms';
+import type { Category } from '../../catalog/categories';
+import { MAX_LINE_QTY } from '../../shipments/limits';
+import { Load, leastBoxes, type Pile, type Unit } from './load';
+
+/** Each unit goes in the first box with room. Things that were scanned together so stay together. */
+function packInOrder(pile: Pile, terms: Terms): Load[] {
+  const loads: Load[] = [];
+  for (const [unit, count] of pile) {
+    for (let at = 0, left = count; left > 0; at++) {
+      loads[at] ??= new Load(terms);
+      left -= (loads[at] as Load).fill(unit, left);
+    }
+  }
+  return loads;
+}
+
+/**
+ * Gives each box an equal run of every category, so that cards and games take the room around bulky things.
+ * Nothing, where that doesn't fit in so many boxes.
+ */
+function packInShares(pile: Pile, boxes: number, terms: Terms): Load[] | undefined {
+  const loads = Array.from({ length: boxes }, () => new Load(terms));
+  const total = new Map<Category, number>();
+  const placed = new Map<Category, number>();
+  for (const [{ sale }, count] of pile) total.set(sale.category, count + (total.get(sale.category) ?? 0));
+
+  const spansBoxes = ([, count]: [Unit, number]): number => Number(count > MAX_LINE_QTY);
+  const hardestFirst = [...pile].sort(
+    (one, other) => spansBoxes(other) - spansBoxes(one) || other[0].volume - one[0].volume,
+  );
+
+  for (const [unit, count] of hardestFirst) {
+    const { category } = unit.sale;
+    for (let nth = 0; nth < count; nth++) {
+      const before = placed.get(category) ?? 0;
+      const share = count > MAX_LINE_QTY ? before : Math.floor((before * boxes) / (total.get(category) ?? 1));
+      const load = firstWithRoom(loads, share, unit);
+      if (!load) return undefined;
+      load.add(unit);
+      placed.set(category, before + 1);
+    }
+  }
+  return loads.filter((load) => load.units.length > 0);
+}
+
+function firstWithRoom(loads: Load[], from: number, unit: Unit): Load | undefined {
+  for (let step = 0; step < loads.length; step++) {
+    const load = loads[(from + step) % loads.length];
+    if (load?.fits(unit)) return load;
+  }
+  return undefined;
+}
+
+/** In order, unless shares take fewer boxes. */
+export function pack(pile: Pile, terms: Terms): Load[] {
+  let best = packInOrder(pile, terms);
+  for (let least = leastBoxes(pile, terms); least < best.length; ) {
+    const boxes = Math.floor((least + best.length - 1) / 2);
+    const shared = packInShares(pile, boxes, terms);
+    if (shared) best = shared;
+    else least = boxes + 1;
+  }
+  return best;
+}

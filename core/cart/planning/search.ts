@@ -1,0 +1,50 @@
+import type { Terms } from '../../business/terms';
+import { countFree, Load, leastBoxes, type Pile, sumOver, type Unit } from './load';
+
+/** A few large things leave trading too little to work with, but are few enough to try in every order. */
+const MOST_UNITS = 32;
+const MOST_STEPS = 30_000;
+
+/** Looks for a plan with fewer boxes than `known`, or as many with more that ship free. */
+export function searchForBetter(pile: Pile, known: Load[], terms: Terms): Load[] {
+  if (sumOver(pile, () => 1) > MOST_UNITS) return known;
+  const units = [...pile].flatMap(([unit, count]) => Array<Unit>(count).fill(unit));
+  units.sort((one, other) => other.cents - one.cents);
+  const fewest = leastBoxes(pile, terms);
+  const mostFree = Math.floor(sumOver(pile, (unit) => unit.cents) / (terms.freeShippingOverCents + 1));
+
+  const loads: Load[] = [];
+  let best = known;
+  let steps = 0;
+
+  const isPerfect = (): boolean => best.length === fewest && countFree(best) === Math.min(fewest, mostFree);
+
+  function copyOf(load: Load): Load {
+    const copy = new Load(terms);
+    for (const unit of load.units) copy.add(unit);
+    return copy;
+  }
+
+  /** Units of one line are alike, so each goes no earlier than the one before it. */
+  function place(nth: number, previousBox: number): void {
+    const unit = units[nth];
+    if (!unit) {
+      if (loads.length < best.length || countFree(loads) > countFree(best)) best = loads.map(copyOf);
+      return;
+    }
+    const opened = loads.length;
+    for (let box = unit === units[nth - 1] ? previousBox : 0; box <= opened; box++) {
+      if (Math.max(opened, box + 1) > best.length || steps++ > MOST_STEPS || isPerfect()) return;
+      const load = loads[box] ?? new Load(terms);
+      if (!load.fits(unit)) continue;
+      loads[box] = load;
+      load.add(unit);
+      place(nth + 1, box);
+      load.remove(unit);
+      loads.length = opened;
+    }
+  }
+
+  place(0, 0);
+  return best;
+}
