@@ -2,9 +2,25 @@ import type { Subject } from '../navigation/subject';
 
 declare module '../navigation/subject' {
   interface ScreenParams {
+    /** An empty `q` puts the cursor in the search field. */
     Sell: { q?: string };
     ItemDetail: { id: string };
   }
 }
 
-export const sell: Subject = { screens: {} };
+export const sell: Subject = {
+  screens: {
+    Sell: {
+      path: '/sell',
+      title: 'Sell',
+      access: 'guest',
+      load: async () => (await import('./sell-screen')).SellScreen,
+    },
+    ItemDetail: {
+      path: '/items/:id',
+      title: 'Item',
+      access: 'guest',
+      load: async () => (await import('./item-screen')).ItemScreen,
+    },
+  },
+};

@@ -31,16 +31,20 @@ const radioProps = <Value,>(option: Option<Value>, { value, onChange }: ChoicePr
   onPress: () => onChange(option.value),
 });
 
-/** Two to four short options, side by side. */
-export function Segmented<Value>(props: ChoiceProps<Value>): ReactElement {
+/** Two to four short options, side by side. `quiet` is for one that repeats down a list. */
+export function Segmented<Value>({ quiet, ...props }: ChoiceProps<Value> & { quiet?: boolean }): ReactElement {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={props.label} style={styles.segments}>
       {props.options.map((option) => {
         const chosen = option.value === props.value;
-        const tone = chosen ? 'onInk' : 'ink';
+        const tone = quiet ? (chosen ? 'ink' : 'quiet') : chosen ? 'onInk' : 'ink';
         return (
-          <Tappable key={option.label} {...radioProps(option, props)} style={[styles.segment, chosen && styles.filled]}>
+          <Tappable
+            key={option.label}
+            {...radioProps(option, props)}
+            style={[styles.segment, quiet && styles.quiet, chosen && (quiet ? styles.outlined : styles.filled)]}
+          >
             <Text variant="smallLabel" tone={tone} align="center">
               {option.label}
             </Text>
@@ -180,5 +184,7 @@ const useStyles = makeStyles((colors) => ({
   track: { width: 48, padding: 3, borderRadius: radius.round, backgroundColor: colors.outline },
   trackOn: { alignItems: 'flex-end' },
   thumb: { width: 22, height: 22, borderRadius: radius.round, backgroundColor: colors.ground },
+  quiet: { paddingHorizontal: space[1], paddingVertical: 0, borderWidth: 1, borderColor: colors.panel },
+  outlined: { borderColor: colors.ink, backgroundColor: colors.ground },
   filled: { backgroundColor: colors.ink, borderColor: colors.ink },
 }));

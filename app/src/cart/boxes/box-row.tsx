@@ -1,0 +1,45 @@
+import type { Box } from '@toyback/core/cart/boxes';
+import { CATEGORIES, CATEGORY_NAMES } from '@toyback/core/catalog/categories';
+import { formatDollars } from '@toyback/core/money/cents';
+import { unitsIn } from '@toyback/core/shipments/line';
+import { plural } from '@toyback/core/text/plural';
+import type { ReactElement } from 'react';
+import { go } from '../../navigation/go';
+import { Badge } from '../../ui/badge';
+import { Inline } from '../../ui/layout';
+import { Row } from '../../ui/row';
+import { Sticker } from '../../ui/sticker';
+import { space } from '../../ui/theme';
+import { weightOf } from './weight-row';
+
+/** "40 vinyl figures, 1 video game" */
+function describe({ contents }: Box): string {
+  const counts = CATEGORIES.flatMap((category) => {
+    const count = unitsIn(contents.filter((sale) => sale.category === category));
+    const { one, many } = CATEGORY_NAMES[category];
+    return count > 0 ? [plural(count, one, many).toLowerCase()] : [];
+  });
+  return counts.join(', ');
+}
+
+function BoxBadge({ box, going }: { box: Box; going: boolean }): ReactElement {
+  if (box.payoutCents === 0) return <Badge mood="needsYou" label="Stays: shipping would cost more" />;
+  if (!going) return <Badge label="Waits for a label" />;
+  if (box.freeShipping) return <Badge mood="good" label="Ships free" />;
+  return <Badge mood="needsYou" label={`${formatDollars(box.shippingFeeCents)} shipping`} />;
+}
+
+export function BoxRow({ box, number, going }: { box: Box; number: number; going: boolean }): ReactElement {
+  return (
+    <Row
+      title={`Box ${number}`}
+      detail={`${describe(box)}\n${weightOf(box)}`}
+      onPress={() => go('CartBox', { number: String(number) })}
+    >
+      <Inline wrap justify="space-between" style={{ marginTop: space[1] }}>
+        <BoxBadge box={box} going={going} />
+        {box.payoutCents > 0 && <Sticker cents={box.payoutCents} />}
+      </Inline>
+    </Row>
+  );
+}

@@ -1,0 +1,90 @@
+import { afterMove, type Move } from '@toyback/core/cart/boxes';
+import type { Sale } from '@toyback/core/cart/quotes';
+import { CONDITION_NAMES } from '@toyback/core/catalog/categories';
+import { formatDollars } from '@toyback/core/money/cents';
+import { unitsIn } from '@toyback/core/shipments/line';
+import { plural } from '@toyback/core/text/plural';
+import { type ReactElement, useState } from 'react';
+import { go } from '../../navigation/go';
+import type { ScreenProps } from '../../navigation/subject';
+import { Button } from '../../ui/button';
+import { ItemRow } from '../../ui/item-row';
+import { Stack } from '../../ui/layout';
+import { List } from '../../ui/list';
+import { Screen } from '../../ui/screen';
+import { EmptyState, Loading } from '../../ui/states';
+import { toast } from '../../ui/toast';
+import { changeCart, useCartState } from '../cart';
+import { BoxTotals } from '../checkout/totals-panel';
+import { useBoxes } from '../use-boxes';
+import { MoveSheet } from './move-sheet';
+import { WeightRow } from './weight-row';
+
+export function BoxScreen({ params }: ScreenProps<'CartBox'>): ReactElement {
+  const { ready } = useCartState();
+  const { boxes, terms } = useBoxes();
+  const [moving, setMoving] = useState<Sale>();
+  const at = Number(params.number) - 1;
+  const box = boxes[at];
+
+  if (!box) {
+    return (
+      <Screen>
+        {ready ? (
+          <EmptyState title="Your cart has no such box">
+            <Button label="See your boxes" onPress={() => go('CartBoxes')} />
+          </EmptyState>
+        ) : (
+          <Loading />
+        )}
+      </Screen>
+    );
+  }
+
+  const units = unitsIn(box.contents);
+
+  function move(wanted: Move): void {
+    const pinned = afterMove(boxes, wanted);
+    changeCart((cart) => ({ ...cart, pinned }));
+    setMoving(undefined);
+    if (wanted.qty < units) toast(`Moved to box ${wanted.to + 1}.`);
+    else {
+      toast('Moved. That box was left empty, so the boxes are numbered anew.');
+      go('CartBoxes');
+    }
+  }
+
+  return (
+    <Screen title={`Box ${at + 1} · ${plural(units, 'item')}`} scroll={false}>
+      <List
+        data={box.contents}
+        keyExtractor={(sale) => sale.key}
+        ListHeaderComponent={
+          <Stack gap={1}>
+            <BoxTotals boxes={[box]} />
+            <WeightRow boxes={boxes} at={at} />
+          </Stack>
+        }
+        renderItem={({ item: sale }) => (
+          <ItemRow
+            item={sale.item}
+            caption={`${CONDITION_NAMES[sale.line.condition]} · ${sale.qty} × ${formatDollars(sale.offerCents)}`}
+            trailing={
+              <Button compact label="Move" aria-label={`Move ${sale.item.name}`} onPress={() => setMoving(sale)} />
+            }
+          />
+        )}
+      />
+      {moving && (
+        <MoveSheet
+          sale={moving}
+          from={at}
+          boxes={boxes}
+          terms={terms}
+          onMove={move}
+          onClose={() => setMoving(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

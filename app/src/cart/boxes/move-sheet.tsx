@@ -1,0 +1,69 @@
+import type { Terms } from '@toyback/core/business/terms';
+import { type Box, type Move, roomFor } from '@toyback/core/cart/boxes';
+import type { Sale } from '@toyback/core/cart/quotes';
+import { formatDollars } from '@toyback/core/money/cents';
+import { totalsOf } from '@toyback/core/money/totals';
+import { type ReactElement, useMemo, useState } from 'react';
+import { Banner } from '../../ui/banner';
+import { Inline, Stack } from '../../ui/layout';
+import { Row } from '../../ui/row';
+import { Sheet } from '../../ui/sheet';
+import { Stepper } from '../../ui/stepper';
+import { Text } from '../../ui/text';
+
+/** In a cart of hundreds of boxes, the last ones are those that a seller is still filling. */
+const MOST_CHOICES = 30;
+
+interface MoveSheetProps {
+  sale: Sale;
+  from: number;
+  boxes: Box[];
+  terms: Terms;
+  onMove: (move: Move) => void;
+  onClose: () => void;
+}
+
+/** The boxes with room, and what each would then pay. */
+export function MoveSheet({ sale, from, boxes, terms, onMove, onClose }: MoveSheetProps): ReactElement {
+  const [qty, setQty] = useState(sale.qty);
+  const rooms = useMemo(() => [...boxes, undefined].map((box) => roomFor(sale, box, terms)), [sale, boxes, terms]);
+  const choices = [...rooms.keys()].filter((at) => at !== from && (rooms[at] ?? 0) >= qty).slice(-MOST_CHOICES);
+  const totalsWith = (at: number, step: number) =>
+    totalsOf([...(boxes[at]?.contents ?? []), { ...sale, qty: step }], terms);
+  const left = totalsWith(from, -qty);
+
+  function outcomeIn(at: number): string {
+    const { payoutCents, freeShipping, shippingFeeCents } = totalsWith(at, qty);
+    const shipping = freeShipping ? 'and ship free' : `after ${formatDollars(shippingFeeCents)} shipping`;
+    return `It would pay ${formatDollars(payoutCents)} ${shipping}.`;
+  }
+
+  return (
+    <Sheet inset={false} title={`Move ${sale.item.name}`} onClose={onClose}>
+      <Stack inset>
+        {sale.qty > 1 && (
+          <Inline justify="space-between">
+            <Text variant="label">How many</Text>
+            <Stepper label="units to move" value={qty} max={sale.qty} onChange={setQty} />
+          </Inline>
+        )}
+        {boxes[from]?.freeShipping && !left.freeShipping && left.subtotalCents > 0 && (
+          <Banner mood="needsYou" message={`Box ${from + 1} would no longer ship free.`} />
+        )}
+        {choices.length < boxes.length && (
+          <Text variant="small" tone="quiet">
+            Boxes that have no room for it are left out.
+          </Text>
+        )}
+      </Stack>
+      {choices.map((to) => (
+        <Row
+          key={to}
+          title={to < boxes.length ? `Box ${to + 1}` : 'A new box'}
+          detail={outcomeIn(to)}
+          onPress={() => onMove({ key: sale.key, qty, from, to })}
+        />
+      ))}
+    </Sheet>
+  );
+}

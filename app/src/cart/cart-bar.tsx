@@ -1,0 +1,14 @@
+import { totalsOf } from '@toyback/core/money/totals';
+import { plural } from '@toyback/core/text/plural';
+import type { ReactElement } from 'react';
+import { go } from '../navigation/go';
+import { useCartCount } from './cart';
+import { TotalBar } from './total-bar';
+import { useSales, useTerms } from './use-sales';
+
+/** The running total, and the way to the cart. */
+export function CartBar(): ReactElement {
+  const { subtotalCents } = totalsOf(useSales(), useTerms());
+  const caption = plural(useCartCount(), 'item');
+  return <TotalBar caption={caption} cents={subtotalCents} label="View cart" onPress={() => go('Cart')} />;
+}

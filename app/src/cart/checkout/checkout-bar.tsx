@@ -1,0 +1,68 @@
+import { formatDollars, sumCents } from '@toyback/core/money/cents';
+import { MAX_UNUSED_LABELS } from '@toyback/core/shipments/limits';
+import { plural } from '@toyback/core/text/plural';
+import type { ReactElement } from 'react';
+import { NetworkError } from '../../api/errors';
+import { useOnline } from '../../api/online';
+import { go } from '../../navigation/go';
+import { useUser } from '../../session/session';
+import { ErrorBanner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { Text } from '../../ui/text';
+import { useCart } from '../cart';
+import { TotalBar } from '../total-bar';
+import type { Plan } from '../use-boxes';
+import { countRepriced } from './cart-news';
+import type { Checkout } from './use-checkout';
+
+function whyBlocked({ boxes, going, terms }: Plan): string | undefined {
+  if (going.length > 0) return undefined;
+  if (boxes.length === 0) return "There's nothing here that we can take right now.";
+  if (boxes.some((box) => box.payoutCents > 0)) {
+    return `You have ${MAX_UNUSED_LABELS} unused labels. Ship or cancel one to get another.`;
+  }
+  return `The ${formatDollars(terms.shippingFeeCents)} shipping fee would leave you nothing. Add more items.`;
+}
+
+function submitLabel(plan: Plan): string {
+  if (countRepriced(plan) > 0) return 'Confirm and submit';
+  return plan.boxes.length > 1 && plan.going.length > 0
+    ? `Submit ${plural(plan.going.length, 'box', 'boxes')}`
+    : 'Submit';
+}
+
+/** The payout, the one thing to do next, and why it can't be done if it can't. */
+export function CheckoutBar({ checkout, submits }: { checkout: Checkout; submits: boolean }): ReactElement {
+  const { plan, busy, error, submit, resend } = checkout;
+  const { outbox } = useCart();
+  const user = useUser();
+  const online = useOnline();
+
+  if (outbox.length > 0) {
+    const label = busy ? `Submitting: ${plural(outbox.length, 'box', 'boxes')} to go` : 'Try again now';
+    return (
+      <>
+        {!(error instanceof NetworkError) && <ErrorBanner error={error} />}
+        <Button kind="primary" label={label} busy={busy} disabled={!online} onPress={resend} />
+      </>
+    );
+  }
+
+  const blocked = submits ? whyBlocked(plan) : undefined;
+  const action = submits
+    ? { label: user ? submitLabel(plan) : 'Sign in to submit', onPress: submit, disabled: !!blocked || !online, busy }
+    : { label: `Review ${plural(plan.boxes.length, 'box', 'boxes')}`, onPress: () => go('CartBoxes') };
+  const payout = sumCents(submits ? plan.going : plan.boxes, (box) => box.payoutCents);
+  return (
+    <>
+      {blocked ? (
+        <Text role="status" variant="small" tone="needsYou">
+          {blocked}
+        </Text>
+      ) : (
+        <ErrorBanner error={error} />
+      )}
+      <TotalBar caption="Estimated payout" cents={payout} {...action} />
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import type { PayoutMethod } from '@toyback/core/accounts/user';
+import { conflict } from '@toyback/core/api/refusal';
+import { confirmationOf } from '@toyback/core/cart/boxes';
+import { confirm, takeBack } from '@toyback/core/cart/outbox';
+import { type Sale, salesOf } from '@toyback/core/cart/quotes';
+import { randomUUID } from 'expo-crypto';
+import type { OwnedCart } from '../owned-cart';
+import { requote } from '../requote';
+import { type Sending, sendOutbox } from '../send-outbox';
+import type { Plan } from '../use-boxes';
+
+const gistOf = (sales: Sale[]): string => sales.map(({ key, qty, offerCents }) => [key, qty, offerCents]).join();
+
+/** Submits the boxes as the seller saw them. Their keys are on the device before the first is sent. */
+export async function submitCart(owned: OwnedCart, plan: Plan, payoutMethod: PayoutMethod): Promise<Sending> {
+  const { terms, sales, boxes, going } = plan;
+  // A new price may call for other boxes, so it is looked for before any box is gone.
+  if (going.length > 1) {
+    await requote(owned);
+    if (gistOf(salesOf(owned.cart, terms)) !== gistOf(sales)) {
+      throw conflict('prices_changed', 'Some offers have changed. Check them, then confirm again.');
+    }
+  }
+
+  const confirmation = confirmationOf(boxes, going, payoutMethod, randomUUID);
+  if (!(await owned.change((cart) => confirm(cart, confirmation)))) {
+    void owned.change((cart) => confirmation.going.reduce((rest, { key }) => takeBack(rest, key), cart));
+    throw conflict('unsaved', "This device couldn't save your cart, so nothing was submitted. Free some space first.");
+  }
+  return sendOutbox(owned);
+}

@@ -1,0 +1,110 @@
+import { useMutation } from '@tanstack/react-query';
+import { addressLines } from '@toyback/core/accounts/address';
+import { Refusal } from '@toyback/core/api/refusal';
+import { getShipment } from '@toyback/core/shipments/routes';
+import { plural } from '@toyback/core/text/plural';
+import { useState } from 'react';
+import { setAnswer } from '../../api/queries';
+import { useBusiness } from '../../business/use-business';
+import { go, replace, signInThen } from '../../navigation/go';
+import { useUser } from '../../session/session';
+import { toast } from '../../ui/toast';
+import { currentCart } from '../cart';
+import { type Sending, sendOutbox } from '../send-outbox';
+import type { Plan } from '../use-boxes';
+import { submitCart } from './submit-cart';
+
+const ABOUT_LINES = ['prices_changed', 'not_bought', 'buy_limit'];
+
+export interface Checkout {
+  plan: Plan;
+  payoutReady: boolean;
+  /** The form that is open. */
+  editing?: 'payout' | 'address';
+  edit: (form: Checkout['editing']) => void;
+  addressConfirmed: boolean;
+  confirmAddress: (confirmed: boolean) => void;
+  addressError?: string;
+  submit: () => void;
+  /** Asks again about boxes that got no answer. */
+  resend: () => void;
+  busy: boolean;
+  error: unknown;
+}
+
+/** How the screen brings a part of itself into view. */
+interface Views {
+  showLines: () => void;
+  showAddress: () => void;
+}
+
+function moveOn({ shipments }: Sending): void {
+  const [only, another] = shipments;
+  if (!only) return;
+  if (another) {
+    toast(`${plural(shipments.length, 'box', 'boxes')} submitted. Each has its own label.`);
+    go('Shipments');
+    return;
+  }
+  setAnswer(getShipment, only, { params: { id: only.id } });
+  go('Cart');
+  replace('ShipmentDetail', { id: only.id });
+}
+
+export function useCheckout(plan: Plan, { showLines, showAddress }: Views): Checkout {
+  const user = useUser();
+  const methods = useBusiness()?.payoutMethods;
+  const [editing, edit] = useState<Checkout['editing']>();
+  const [confirmedAddress, setConfirmedAddress] = useState<string>();
+  const [reminded, setReminded] = useState(false);
+
+  const address = user?.address ? [user.name, ...addressLines(user.address)].join('\n') : undefined;
+  const addressConfirmed = address !== undefined && address === confirmedAddress;
+  const payoutReady =
+    !!user && methods?.includes(user.payoutMethod) !== false && (user.payoutMethod === 'check' || !!user.paypalEmail);
+
+  const { mutate, isPending, error } = useMutation({
+    async mutationFn(send: () => Promise<Sending>) {
+      const sending = await send();
+      const trouble = sending.refusal ?? sending.failure;
+      if (!trouble) return sending;
+      if (sending.shipments.length > 0) {
+        const done = plural(sending.shipments.length, 'box', 'boxes');
+        toast(`${done} submitted so far.`, { label: 'View', onPress: () => go('Shipments') });
+      }
+      throw trouble;
+    },
+  });
+
+  // These callbacks, unlike the mutation's own, are dropped once the screen has gone.
+  const run = (send: () => Promise<Sending>): void =>
+    mutate(send, {
+      onSuccess: moveOn,
+      onError: (trouble) => trouble instanceof Refusal && ABOUT_LINES.includes(trouble.code) && showLines(),
+    });
+
+  function submit(): void {
+    if (!user) signInThen('Cart');
+    else if (!payoutReady) edit('payout');
+    else if (!address) edit('address');
+    else if (addressConfirmed) run(() => submitCart(currentCart(), plan, user.payoutMethod));
+    else {
+      setReminded(true);
+      showAddress();
+    }
+  }
+
+  return {
+    plan,
+    payoutReady,
+    editing,
+    edit,
+    addressConfirmed,
+    confirmAddress: (confirmed) => setConfirmedAddress(confirmed ? address : undefined),
+    addressError: reminded && !addressConfirmed ? 'Confirm your address, then submit.' : undefined,
+    submit,
+    resend: () => run(() => sendOutbox(currentCart())),
+    busy: isPending,
+    error,
+  };
+}

@@ -1,0 +1,111 @@
+import type { Terms } from '@toyback/core/business/terms';
+import { keyOf, withItems } from '@toyback/core/cart/cart';
+import { changeCondition, removeLine, stepQty, withLines } from '@toyback/core/cart/lines';
+import type { Sale } from '@toyback/core/cart/quotes';
+import { CONDITION_NAMES } from '@toyback/core/catalog/categories';
+import { cents, formatDollars } from '@toyback/core/money/cents';
+import { MAX_CART_UNITS } from '@toyback/core/shipments/limits';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { memo, type ReactElement, useState } from 'react';
+import { Button, IconButton } from '../ui/button';
+import { ItemRow } from '../ui/item-row';
+import { Inline, Stack } from '../ui/layout';
+import { Sheet } from '../ui/sheet';
+import { Stepper } from '../ui/stepper';
+import { Sticker } from '../ui/sticker';
+import { Text } from '../ui/text';
+import { toast } from '../ui/toast';
+import { changeCart, currentCart } from './cart';
+import { ConditionChoice } from './condition-choice';
+
+export const needsALook = ({ hold, line }: Sale): boolean => hold !== undefined || line.wasCents !== undefined;
+
+function holdNote({ hold, qty, line }: Sale, terms: Terms): string | undefined {
+  const stays = 'It stays out of your shipment.';
+  if (hold === 'notBought') return `We aren't buying this right now. ${stays}`;
+  if (hold === 'tooHeavy') return `This is too heavy for a prepaid label: write to us about it. ${stays}`;
+  if (hold === 'tooValuable') {
+    return `A shipment can be worth at most ${formatDollars(terms.maxShipmentCents)}: write to us about this. ${stays}`;
+  }
+  if (hold !== 'buyLimit') return undefined;
+  if (qty === 0) return `We can't take any more of this right now. ${stays}`;
+  return `We can take only ${qty} of your ${line.qty} right now. The rest stay out of your shipment.`;
+}
+
+function priceNote({ line: { wasCents, quotedCents }, qty }: Sale): string | undefined {
+  if (wasCents === undefined || qty === 0) return undefined;
+  const way = quotedCents > wasCents ? 'up' : 'down';
+  return `Our offer went ${way} from ${formatDollars(wasCents)} to ${formatDollars(quotedCents)}.`;
+}
+
+function remove({ key, line, item }: Sale): void {
+  const owned = currentCart();
+  void owned.change((cart) => removeLine(cart, key));
+  const undo = (): void => void owned.change((cart) => withLines(withItems(cart, [item]), [line]));
+  toast('Removed from your cart.', { label: 'Undo', onPress: undo });
+}
+
+function LineRowView({ sale, terms }: { sale: Sale; terms: Terms }): ReactElement {
+  const [choosing, setChoosing] = useState(false);
+  const { line, item, qty, offerCents } = sale;
+  const key = keyOf(line);
+  const condition = CONDITION_NAMES[line.condition];
+  const notes = [priceNote(sale), holdNote(sale, terms)].filter(Boolean).join(' ');
+
+  return (
+    <ItemRow
+      item={item}
+      caption={line.qty > 1 ? `${formatDollars(offerCents)} each` : undefined}
+      highlighted={needsALook(sale)}
+      trailing={<Sticker cents={cents(offerCents * (qty || line.qty))} struck={qty === 0} />}
+    >
+      {notes ? (
+        <Text variant="smallLabel" tone="needsYou">
+          {notes}
+        </Text>
+      ) : null}
+      <Inline wrap gap={1}>
+        <Stack align="flex-start" style={{ flexGrow: 1 }}>
+          <Button
+            compact
+            icon={ChevronDown}
+            label={condition}
+            aria-label={`${condition}: change the condition of ${item.name}`}
+            onPress={() => setChoosing(true)}
+            style={{ flexDirection: 'row-reverse' }}
+          />
+        </Stack>
+        <Stepper
+          label={`quantity of ${item.name}`}
+          value={line.qty}
+          max={MAX_CART_UNITS}
+          onChange={(wanted) => changeCart((cart) => stepQty(cart, key, wanted - line.qty))}
+        />
+        <IconButton icon={Trash} tone="quiet" label={`Remove ${item.name}`} onPress={() => remove(sale)} />
+      </Inline>
+      {choosing && (
+        <Sheet title={item.name} onClose={() => setChoosing(false)}>
+          <ConditionChoice
+            item={item}
+            value={line.condition}
+            onChange={(chosen) => {
+              setChoosing(false);
+              changeCart((cart) => changeCondition(cart, key, chosen));
+            }}
+          />
+        </Sheet>
+      )}
+    </ItemRow>
+  );
+}
+
+/** Every edit makes new sales of all the lines, but only one row need redraw. */
+export const LineRow = memo(
+  LineRowView,
+  (was, now) =>
+    was.sale.line === now.sale.line &&
+    was.sale.item === now.sale.item &&
+    was.sale.qty === now.sale.qty &&
+    was.terms === now.terms,
+);

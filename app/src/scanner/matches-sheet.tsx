@@ -1,0 +1,74 @@
+import { type CatalogItem, offeredConditions } from '@toyback/core/catalog/item';
+import { cents } from '@toyback/core/money/cents';
+import type { ReactElement } from 'react';
+import { go } from '../navigation/go';
+import { NO_MATCH } from '../sell/no-match';
+import { openItem } from '../sell/open-item';
+import { Button } from '../ui/button';
+import { ItemRow } from '../ui/item-row';
+import { Stack } from '../ui/layout';
+import { Sheet } from '../ui/sheet';
+import { Sticker } from '../ui/sticker';
+import { Text } from '../ui/text';
+import { GUTTER } from '../ui/theme';
+
+export const TWINS_HINT = 'They share a barcode. Look for a sticker or a number on the box that tells them apart.';
+
+function BestOffer({ item }: { item: CatalogItem }): ReactElement {
+  const offers = offeredConditions(item).map((condition) => item.offers[condition] ?? 0);
+  return (
+    <Stack gap={0} align="flex-end">
+      {offers.length > 1 && (
+        <Text variant="caption" tone="quiet">
+          Up to
+        </Text>
+      )}
+      <Sticker cents={cents(Math.max(0, ...offers))} />
+    </Stack>
+  );
+}
+
+interface MatchesSheetProps {
+  code: string;
+  /** None, or several with the cheapest first. */
+  items: CatalogItem[];
+  onClose: () => void;
+}
+
+export function MatchesSheet({ code, items, onClose }: MatchesSheetProps): ReactElement {
+  function leaveFor(next: () => void): void {
+    onClose();
+    next();
+  }
+
+  if (items.length === 0) {
+    return (
+      <Sheet title={NO_MATCH} onClose={onClose}>
+        <Text tone="quiet">
+          We read{' '}
+          <Text variant="label" tabular selectable>
+            {code}
+          </Text>
+          . Many items are in our catalog without their barcode, so try the name.
+        </Text>
+        <Button kind="primary" label="Search by name" onPress={() => leaveFor(() => go('Sell', { q: '' }))} />
+        <Button label="Scan another" onPress={onClose} />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet inset={false} title="Which one is it?" onClose={onClose}>
+      <Text variant="small" tone="quiet" style={{ paddingHorizontal: GUTTER }}>
+        {TWINS_HINT}
+      </Text>
+      {items.map((item) => (
+        <ItemRow
+          key={item.id}
+          item={item}
+          trailing={<BestOffer item={item} />}
+          onPress={() => leaveFor(() => openItem(item))}
+        />
+      ))}
+    </Sheet>
+  );
+}

@@ -1,0 +1,3 @@
+export { RapidScanScreen } from './rapid/rapid-scan-screen';
+export { ScannerScreen } from './scanner-screen';
+export { TrayScreen } from './tray-screen';

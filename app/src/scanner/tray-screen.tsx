@@ -1,0 +1,122 @@
+import type { CartItem, Scan } from '@toyback/core/cart/cart';
+import { dropScan, isUnpriced, resolveScan, scanKeyOf } from '@toyback/core/cart/scans';
+import { CONDITION_NAMES } from '@toyback/core/catalog/categories';
+import Inbox from 'lucide-react-native/icons/inbox';
+import Trash from 'lucide-react-native/icons/trash-2';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { type ReactElement, useMemo } from 'react';
+import { View } from 'react-native';
+import { OFFLINE } from '../api/errors';
+import { useOnline } from '../api/online';
+import { changeCart, useCartState } from '../cart/cart';
+import { CartButton } from '../cart/cart-button';
+import { go } from '../navigation/go';
+import { NO_MATCH } from '../sell/no-match';
+import { OfferRow } from '../sell/offer-row';
+import { Banner } from '../ui/banner';
+import { Button, IconButton } from '../ui/button';
+import { Inline, Stack } from '../ui/layout';
+import { List } from '../ui/list';
+import { Screen } from '../ui/screen';
+import { EmptyState, Loading } from '../ui/states';
+import { Text } from '../ui/text';
+import { GUTTER, makeStyles, space } from '../ui/theme';
+import { TWINS_HINT } from './matches-sheet';
+
+function explain({ itemIds, condition }: Scan): string {
+  if (!itemIds) return "Waiting for a price. We'll look it up when the signal is back.";
+  if (itemIds.length === 0) return NO_MATCH;
+  if (itemIds.length > 1) return `Which one is it? ${TWINS_HINT}`;
+  return condition ? `We don't buy this one ${condition}. Is it in another condition?` : 'Choose its condition.';
+}
+
+function Entry({ scan, items }: { scan: Scan; items: CartItem[] }): ReactElement {
+  const styles = useStyles();
+  const { code, condition, qty } = scan;
+  const facts = [code, condition && CONDITION_NAMES[condition], qty > 1 && `${qty} scanned`].filter(Boolean);
+  return (
+    <View role="group" aria-label={`Barcode ${code}`} style={styles.entry}>
+      <Inline wrap justify="flex-end" gap={1} style={styles.head}>
+        <Stack gap={0} style={styles.words}>
+          <Text variant="smallLabel" tabular selectable>
+            {facts.join(' · ')}
+          </Text>
+          <Text variant="caption" tone="quiet">
+            {explain(scan)}
+          </Text>
+        </Stack>
+        {scan.itemIds?.length === 0 && (
+          <Button
+            compact
+            kind="plain"
+            label="Search"
+            aria-label="Search by name"
+            onPress={() => go('Sell', { q: '' })}
+          />
+        )}
+        <IconButton
+          icon={Trash}
+          tone="quiet"
+          label={`Remove ${code}`}
+          onPress={() => changeCart((cart) => dropScan(cart, scan))}
+        />
+      </Inline>
+      {items.map((item) => (
+        <OfferRow
+          key={item.id}
+          item={item}
+          named={condition}
+          addLabel={qty > 1 ? 'Add one' : 'Add'}
+          onAdd={(chosen) => changeCart((cart) => resolveScan(cart, scan, { item, condition: chosen, qty: 1 }))}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** Those that need a choice come first, and those that only need a signal last. */
+const urgencyOf = (scan: Scan): number => (isUnpriced(scan) ? 0 : scan.itemIds?.length ? 2 : 1);
+
+export function TrayScreen(): ReactElement {
+  const { cart, ready } = useCartState();
+  const online = useOnline();
+  const scans = useMemo(() => [...cart.scans].sort((one, other) => urgencyOf(other) - urgencyOf(one)), [cart.scans]);
+
+  if (scans.length === 0) {
+    return (
+      <Screen actions={<CartButton />}>
+        {ready ? (
+          <EmptyState icon={Inbox} title="Your tray is empty" message="Scans that need a choice or a signal wait here.">
+            <Button kind="primary" label="Keep scanning" onPress={() => go('RapidScan')} />
+            <Button label="View cart" onPress={() => go('Cart')} />
+          </EmptyState>
+        ) : (
+          <Loading />
+        )}
+      </Screen>
+    );
+  }
+  return (
+    <Screen scroll={false} actions={<CartButton />}>
+      {!online && (
+        <Stack inset style={{ paddingBottom: space[2] }}>
+          <Banner icon={WifiOff} title={OFFLINE} message="These codes are saved on this device." />
+        </Stack>
+      )}
+      <List
+        data={scans}
+        keyExtractor={scanKeyOf}
+        extraData={cart}
+        renderItem={({ item: scan }) => (
+          <Entry scan={scan} items={(scan.itemIds ?? []).flatMap((id) => cart.items[id] ?? [])} />
+        )}
+      />
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  entry: { paddingBottom: space[2] },
+  head: { paddingVertical: space[2], paddingLeft: GUTTER, paddingRight: space[1], backgroundColor: colors.panel },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+}));

@@ -1,0 +1,102 @@
+import { modestCondition } from '@toyback/core/cart/lines';
+import { CATEGORY_NAMES, type Condition } from '@toyback/core/catalog/categories';
+import { type CatalogItem, detailOf, offeredConditions, offerFor } from '@toyback/core/catalog/item';
+import { getItem } from '@toyback/core/catalog/routes';
+import { cents, ZERO } from '@toyback/core/money/cents';
+import { MAX_LINE_QTY } from '@toyback/core/shipments/limits';
+import { plural } from '@toyback/core/text/plural';
+import { type ReactElement, useState } from 'react';
+import { useRouteQuery } from '../api/queries';
+import { addToCart, CART_FULL, useUnitsInCart } from '../cart/cart';
+import { CartButton } from '../cart/cart-button';
+import { ConditionChoice } from '../cart/condition-choice';
+import { TotalBar } from '../cart/total-bar';
+import { go, goBack } from '../navigation/go';
+import type { ScreenProps } from '../navigation/subject';
+import { Badge } from '../ui/badge';
+import { Banner } from '../ui/banner';
+import { Button } from '../ui/button';
+import { ItemTile } from '../ui/item-tile';
+import { Inline, Stack, useWide } from '../ui/layout';
+import { QueryView, StaleMark } from '../ui/query-view';
+import { Screen } from '../ui/screen';
+import { Stepper } from '../ui/stepper';
+import { Text } from '../ui/text';
+import { toast } from '../ui/toast';
+
+function Identity({ item }: { item: CatalogItem }): ReactElement {
+  const inCart = useUnitsInCart().get(item.id);
+  const detail = detailOf(item);
+  return (
+    <Inline wrap gap={4}>
+      <ItemTile item={item} size={useWide() ? 200 : 120} />
+      <Stack gap={1} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 150 }}>
+        <Text variant="caption" tone="quiet">
+          {[item.brand, CATEGORY_NAMES[item.category].one].filter(Boolean).join(' · ')}
+        </Text>
+        <Text level={2} variant="heading" selectable>
+          {item.name}
+        </Text>
+        {detail ? (
+          <Text variant="small" tone="quiet">
+            {detail}
+          </Text>
+        ) : null}
+        {inCart ? <Badge mood="good" label={`${inCart} in your cart`} /> : null}
+      </Stack>
+    </Inline>
+  );
+}
+
+export function ItemScreen({ params }: ScreenProps<'ItemDetail'>): ReactElement {
+  const query = useRouteQuery(getItem, { params: { id: params.id } }, { staleTime: 10_000 });
+  const [picked, setPicked] = useState<Condition>();
+  const [qty, setQty] = useState(1);
+  const item = query.data;
+  if (!item) {
+    return (
+      <Screen>
+        <QueryView query={query}>{() => null}</QueryView>
+      </Screen>
+    );
+  }
+
+  const condition = offeredConditions(item).find((each) => each === picked) ?? modestCondition(item);
+
+  function add(): void {
+    if (!item || !condition) return;
+    const { added, leftOut } = addToCart([{ item, condition, qty }]);
+    const said = [added > 0 && `Added ${plural(added, 'item')}.`, leftOut > 0 && CART_FULL].filter(Boolean).join(' ');
+    toast(said, { label: 'View cart', onPress: () => go('Cart') });
+    if (added > 0) goBack();
+  }
+
+  const total = cents(qty * ((condition && offerFor(item, condition)) ?? ZERO));
+  return (
+    <Screen
+      inset
+      actions={<CartButton />}
+      footer={condition && <TotalBar caption="Our offer" cents={total} label="Add to cart" onPress={add} />}
+    >
+      <StaleMark query={query} />
+      <Identity item={item} />
+      {condition ? (
+        <>
+          <ConditionChoice item={item} value={condition} onChange={setPicked} />
+          <Inline wrap justify="space-between">
+            <Text variant="label">Quantity</Text>
+            <Stepper label="quantity" value={qty} max={MAX_LINE_QTY} onChange={setQty} />
+          </Inline>
+        </>
+      ) : (
+        <Banner
+          mood="neutral"
+          title="We aren't buying this right now"
+          message="What we buy changes, so look again later."
+        >
+          <Button compact label="Search by name" onPress={() => go('Sell', { q: '' })} />
+        </Banner>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import type { CartItem } from '@toyback/core/cart/cart';
+import { modestCondition } from '@toyback/core/cart/lines';
+import { CATEGORY_NAMES, CONDITION_NAMES, type Condition } from '@toyback/core/catalog/categories';
+import { CONDITION_GUIDES } from '@toyback/core/catalog/condition-guide';
+import { offeredConditions, offerFor } from '@toyback/core/catalog/item';
+import { formatDollars, ZERO } from '@toyback/core/money/cents';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '../ui/button';
+import { Segmented } from '../ui/choice';
+import { ItemRow } from '../ui/item-row';
+import { Inline } from '../ui/layout';
+import { Sticker } from '../ui/sticker';
+import { Text } from '../ui/text';
+
+interface OfferRowProps {
+  item: CartItem;
+  /** A condition that the seller has already named. Otherwise the row starts at the lowest offer. */
+  named?: Condition;
+  /** After the category's name. */
+  note?: string;
+  addLabel?: string;
+  onAdd: (condition: Condition) => void;
+  onOpen?: () => void;
+}
+
+/** An item with its offer in each condition, and a button that adds it. */
+export function OfferRow({ item, named, note, addLabel = 'Add', onAdd, onOpen }: OfferRowProps): ReactElement {
+  const [picked, setPicked] = useState<Condition>();
+  const offered = offeredConditions(item);
+  const condition = offered.find((each) => each === (picked ?? named)) ?? modestCondition(item);
+  const offerIn = (each: Condition) => offerFor(item, each) ?? ZERO;
+  if (!condition) return <ItemRow item={item} caption="We aren't buying this right now." muted />;
+
+  return (
+    <ItemRow
+      item={item}
+      caption={[CATEGORY_NAMES[item.category].one, note].filter(Boolean).join(' · ')}
+      trailing={<Sticker cents={offerIn(condition)} />}
+      onPress={onOpen}
+    >
+      <Inline wrap justify="flex-end">
+        <View style={{ flexGrow: 1, flexShrink: 1 }}>
+          <Segmented
+            quiet
+            label={`Condition of ${item.name}`}
+            options={offered.map((value) => ({
+              value,
+              label: CONDITION_NAMES[value],
+              detail: formatDollars(offerIn(value)),
+            }))}
+            value={condition}
+            onChange={setPicked}
+          />
+        </View>
+        <Button
+          compact
+          label={addLabel}
+          aria-label={`${addLabel} ${item.name}`}
+          onPress={() => onAdd(condition)}
+          style={{ minWidth: 64 }}
+        />
+      </Inline>
+      {picked && (
+        <Text variant="caption" tone="quiet" aria-live="polite">
+          {CONDITION_GUIDES[item.category].means[condition]}
+        </Text>
+      )}
+    </ItemRow>
+  );
+}

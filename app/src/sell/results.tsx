@@ -1,0 +1,99 @@
+import type { LegendListRef } from '@legendapp/list/react-native';
+import { keepPreviousData } from '@tanstack/react-query';
+import { CATEGORY_NAMES, type Category, CONDITION_NAMES, type Condition } from '@toyback/core/catalog/categories';
+import type { CatalogItem } from '@toyback/core/catalog/item';
+import { MAX_RESULTS, searchCatalog } from '@toyback/core/search/routes';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { memo, type ReactElement, useEffect, useRef } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useOnline } from '../api/online';
+import { useRouteQuery } from '../api/queries';
+import { addToCart, CART_FULL, useUnitsInCart } from '../cart/cart';
+import { go } from '../navigation/go';
+import { Button } from '../ui/button';
+import { List } from '../ui/list';
+import { Scroller } from '../ui/scroller';
+import { EmptyState, ErrorState, Loading, OfflineState } from '../ui/states';
+import { Text } from '../ui/text';
+import { GUTTER } from '../ui/theme';
+import { toast } from '../ui/toast';
+import { NO_MATCH } from './no-match';
+import { OfferRow } from './offer-row';
+import { openItem } from './open-item';
+
+const Result = memo(function Result({ item, inCart }: { item: CatalogItem; inCart?: number }): ReactElement {
+  function add(condition: Condition): void {
+    if (addToCart([{ item, condition, qty: 1 }]).added === 0) toast(CART_FULL);
+    else AccessibilityInfo.announceForAccessibility(`Added ${item.name}, ${CONDITION_NAMES[condition]}.`);
+  }
+  return (
+    <OfferRow
+      item={item}
+      note={inCart ? `${inCart} in your cart` : item.brand}
+      onAdd={add}
+      onOpen={() => openItem(item)}
+    />
+  );
+});
+
+interface ResultsProps {
+  q: string;
+  category?: Category;
+  onAnyCategory: () => void;
+}
+
+/** Each keystroke searches, and the last answer stays until the next is in. */
+export function Results({ q, category, onAnyCategory }: ResultsProps): ReactElement {
+  const online = useOnline();
+  const inCart = useUnitsInCart();
+  const list = useRef<LegendListRef>(null);
+  const { data, error, refetch } = useRouteQuery(
+    searchCatalog,
+    { query: { q, category } },
+    { enabled: online, placeholderData: keepPreviousData, gcTime: 30_000 },
+  );
+
+  // A new search starts at its best match.
+  useEffect(() => void list.current?.scrollToOffset({ offset: 0, animated: false }), [q, category]);
+
+  if (online && data?.items.length) {
+    return (
+      <List
+        ref={list}
+        data={data.items}
+        extraData={inCart}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item }) => <Result item={item} inCart={inCart.get(item.id)} />}
+        estimatedItemSize={136}
+        keyboardDismissMode="on-drag"
+        ListFooterComponent={
+          data.items.length < MAX_RESULTS ? undefined : (
+            <Text variant="small" tone="quiet" align="center" style={{ padding: GUTTER }}>
+              Not here? Add a word, such as the series, the platform or the number on the box.
+            </Text>
+          )
+        }
+      />
+    );
+  }
+  return (
+    <Scroller>
+      {!online ? (
+        <OfflineState message="Search needs a signal. You can still scan: we keep the codes, and price them when it's back.">
+          <Button label="Rapid scan" onPress={() => go('RapidScan')} />
+        </OfflineState>
+      ) : error ? (
+        <ErrorState error={error} onRetry={refetch} />
+      ) : data ? (
+        <EmptyState icon={SearchX} title={NO_MATCH} message="Try fewer words, or the number on the box.">
+          {category && (
+            <Button label={`Look beyond ${CATEGORY_NAMES[category].many.toLowerCase()}`} onPress={onAnyCategory} />
+          )}
+          <Button label="Scan its barcode" onPress={() => go('Scanner')} />
+        </EmptyState>
+      ) : (
+        <Loading />
+      )}
+    </Scroller>
+  );
+}

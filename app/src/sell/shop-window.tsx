@@ -1,0 +1,100 @@
+import { CATEGORIES, CATEGORY_NAMES, type Category } from '@toyback/core/catalog/categories';
+import { formatDollars } from '@toyback/core/money/cents';
+import Banknote from 'lucide-react-native/icons/banknote';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import Truck from 'lucide-react-native/icons/truck';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import Zap from 'lucide-react-native/icons/zap';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { OFFLINE } from '../api/errors';
+import { useOnline } from '../api/online';
+import { TrayRow } from '../cart/tray-row';
+import { UnsavedBanner } from '../cart/unsaved-banner';
+import { useTerms } from '../cart/use-sales';
+import { go } from '../navigation/go';
+import { Banner } from '../ui/banner';
+import { Button } from '../ui/button';
+import { ItemTile } from '../ui/item-tile';
+import { Inline, Stack } from '../ui/layout';
+import { Panel, Section } from '../ui/panel';
+import { Row } from '../ui/row';
+import { Scroller } from '../ui/scroller';
+import { Tappable } from '../ui/tappable';
+import { Text } from '../ui/text';
+import { space } from '../ui/theme';
+import { useTextScale } from '../ui/type-size';
+
+function Shelf({ onBrowse }: { onBrowse: (category: Category) => void }): ReactElement {
+  const width = useTextScale() > 1.25 ? '50%' : '25%';
+  return (
+    <Inline wrap gap={0} align="flex-start" style={styles.shelf}>
+      {CATEGORIES.map((category) => (
+        <Tappable key={category} onPress={() => onBrowse(category)} style={[styles.category, { width }]}>
+          <ItemTile item={{ category }} size={68} />
+          <Text variant="tag" align="center">
+            {CATEGORY_NAMES[category].many}
+          </Text>
+        </Tappable>
+      ))}
+    </Inline>
+  );
+}
+
+/** Sell, before anything is typed. */
+export function ShopWindow({ onBrowse }: { onBrowse: (category: Category) => void }): ReactElement {
+  const { freeShippingOverCents, shippingFeeCents } = useTerms();
+  const online = useOnline();
+
+  return (
+    <Scroller contentContainerStyle={styles.window}>
+      <Stack gap={0}>
+        <Stack inset>
+          <UnsavedBanner />
+          {!online && (
+            <Banner
+              icon={WifiOff}
+              title={OFFLINE}
+              message="Keep scanning. We'll price it all when the signal is back."
+            />
+          )}
+          <Panel>
+            <Stack gap={1}>
+              <Text level={2} variant="heading">
+                Got a whole shelf to sell?
+              </Text>
+              <Text variant="small" tone="quiet">
+                Show the camera one barcode after another. Each goes in your cart with its offer, even with no signal.
+              </Text>
+            </Stack>
+            <Button icon={Zap} label="Rapid scan" onPress={() => go('RapidScan')} style={styles.rapid} />
+          </Panel>
+        </Stack>
+        <TrayRow />
+      </Stack>
+      <Section inset title="What we buy">
+        <Shelf onBrowse={onBrowse} />
+      </Section>
+      <Section title="How it works">
+        <Row icon={ScanBarcode} title="Get your offer now" detail="Scan or search. No listings, and no haggling." />
+        <Row
+          icon={Truck}
+          title="Ship with our label"
+          detail={`It's free over ${formatDollars(freeShippingOverCents)}. Otherwise ${formatDollars(shippingFeeCents)} comes out of your payout.`}
+        />
+        <Row
+          icon={Banknote}
+          title="Get paid"
+          detail="By PayPal or check, usually within one business day of our checking the box."
+        />
+      </Section>
+    </Scroller>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { gap: space[6], paddingTop: space[2], paddingBottom: space[8] },
+  rapid: { alignSelf: 'flex-start' },
+  shelf: { rowGap: space[3] },
+  category: { alignItems: 'center', gap: space[1], paddingHorizontal: 2 },
+});
