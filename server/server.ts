@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import type { Config, Mode } from './config/config';
 import type { Context } from './context';
-import { createHttp } from './http/create-http';
+import { closeHttp, createHttp } from './http/create-http';
 import { closeInstallation, type InstallationOptions, openInstallation } from './installation';
 import { Worker } from './jobs/worker';
 import { openLabelProvider } from './labels/open';
@@ -58,7 +58,7 @@ export async function startServer(config: Config, options: ServerOptions): Promi
     }
     cleanUps.push(() => worker.stop());
     const http = await createHttp(ctx);
-    cleanUps.push(() => http.close());
+    cleanUps.push(() => closeHttp(http));
     await options.prepare?.(ctx);
     url = await http.listen({ host: config.HOST, port: config.PORT });
     return { ctx, http, url, stop };

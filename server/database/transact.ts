@@ -14,9 +14,11 @@ export interface Change {
 
 const MAX_TRIES = 30;
 
-/** PostgreSQL's "serialization failure" and "deadlock": the loser of a race, which may simply try again. */
+/** How PostgreSQL tells the loser of a race, which may simply try again: serialization, deadlock, duplicate key. */
+const LOST_RACE: unknown[] = ['40001', '40P01', '23505'];
+
 const lostRace = (error: unknown): boolean =>
-  error instanceof Error && 'code' in error && (error.code === '40001' || error.code === '40P01');
+  error instanceof Error && 'code' in error && LOST_RACE.includes(error.code);
 
 /**
  * Runs `work` as if nothing else ran beside it, on either engine. It may be run more than once,

@@ -4,7 +4,7 @@ import type { Route } from '@toyback/core/api/route';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
 import type { Context } from '../context';
 import { randomText } from '../database/ids';
-import { MINUTE } from '../time';
+import { MINUTE, SECOND } from '../time';
 import { createApi } from './create-api';
 import { answerError } from './errors';
 import { guardAgainstFloods } from './flood-guard';
@@ -50,4 +50,13 @@ export async function createHttp(ctx: Context): Promise<FastifyInstance> {
   for (const subject of ctx.subjects) subject.routes?.(api);
   await serveWebApp(fastify, ctx.config);
   return fastify;
+}
+
+/** Waits for the requests in flight, but neither for a kept-alive connection nor for ever. */
+export async function closeHttp(fastify: FastifyInstance): Promise<void> {
+  const sweeper = setInterval(() => fastify.server.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => fastify.server.closeAllConnections(), 25 * SECOND);
+  await fastify.close();
+  clearInterval(sweeper);
+  clearTimeout(deadline);
 }

@@ -55,8 +55,8 @@ async function copyTables(source: Sqlite.Database, target: Database): Promise<nu
   const tables = source.prepare("select name from sqlite_master where type = 'table' order by rowid").pluck().all();
   let copied = 0;
   for (const name of tables as string[]) {
-    // A migration may have left starting rows.
-    await sql`delete from ${sql.table(name)}`.execute(target);
+    const startingRows = await sql`select 1 from ${sql.table(name)} limit 1`.execute(target);
+    if (startingRows.rows.length > 0) await sql`delete from ${sql.table(name)}`.execute(target);
     copied += await copyTable(source, target, name);
   }
   await target.deleteFrom('facts').where('name', '=', MOVED).execute();

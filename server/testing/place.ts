@@ -31,6 +31,7 @@ export async function createPlace(postgresUrl = process.env.TEST_DATABASE_URL) {
 export async function createBucket(s3Url = process.env.TEST_S3_URL) {
   if (!s3Url) return {};
   const { origin, username, password } = new URL(s3Url);
+  process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = 'true';
   const { CreateBucketCommand, S3Client } = await import('@aws-sdk/client-s3');
   const credentials = { accessKeyId: username, secretAccessKey: password };
   const Bucket = `test-${randomText(12)}`;
