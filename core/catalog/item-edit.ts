@@ -29,6 +29,8 @@ export const Barcodes = v.pipe(
   v.transform((codes) => [...new Set(codes.flatMap((code) => tidyBarcode(code) ?? []))]),
 );
 
+export const toHundredths = (ounces: number): number => Number(ounces.toFixed(2));
+
 const WEIGHT = `The weight must be above 0 and at most ${MAX_WEIGHT_OZ} ounces.`;
 
 export const ItemDetails = v.object({
@@ -41,7 +43,9 @@ export const ItemDetails = v.object({
   barcodes: Barcodes,
   active: v.boolean(),
   buyLimit: v.nullable(wholeNumber('The buy limit', 0, MAX_BUY_LIMIT)),
-  weightOz: v.nullable(v.pipe(v.number(WEIGHT), v.gtValue(0, WEIGHT), v.maxValue(MAX_WEIGHT_OZ, WEIGHT))),
+  weightOz: v.nullable(
+    v.pipe(v.number(WEIGHT), v.transform(toHundredths), v.gtValue(0, WEIGHT), v.maxValue(MAX_WEIGHT_OZ, WEIGHT)),
+  ),
   /** By condition. Zero stops the offer, and null hands it back to the rules and the buy list. */
   handPrices: v.partial(v.object(v.entriesFromList(CONDITIONS, v.nullable(Price)))),
 });

@@ -1,7 +1,10 @@
 import { notFound } from '@toyback/core/api/refusal';
 import type { CatalogItem } from '@toyback/core/catalog/item';
-import type { Database } from '../database/tables';
+import { type SelectQueryBuilder, sql } from 'kysely';
+import { isPostgres } from '../database/open';
+import type { Database, Tables } from '../database/tables';
 import type { CatalogRow } from './tables';
+import { FIELDS } from './values';
 
 export const toCatalogItem = (row: CatalogRow): CatalogItem => ({
   id: row.id,
@@ -24,20 +27,26 @@ export const toCatalogItem = (row: CatalogRow): CatalogItem => ({
   updatedAt: row.updatedAt,
 });
 
-/** For up to some thousands of ids. */
-export async function catalogRowsById(db: Database, ids: readonly string[]): Promise<Map<string, CatalogRow>> {
-  const distinct = [...new Set(ids)];
-  if (distinct.length === 0) return new Map();
-  const rows = await db.selectFrom('catalog').selectAll().where('id', 'in', distinct).execute();
-  return new Map(rows.map((row) => [row.id, row]));
+const PAIRS = [...FIELDS, 'id', 'revision', 'updatedAt'].map((column) => `'${column}', "${column}"`).join();
+
+/** Each row travels as one JSON text: the drivers take twice as long to hand over separate columns. */
+async function rowsOf(db: Database, query: SelectQueryBuilder<Tables, 'catalog', object>): Promise<CatalogRow[]> {
+  const packed = sql.raw<string>(`cast(${isPostgres(db) ? 'json_build_object' : 'json_object'}(${PAIRS}) as text)`);
+  return (await query.select(packed.as('packed')).execute()).map((row) => JSON.parse(row.packed));
 }
 
-/** For up to some thousands of SKUs. Removed items are among them. */
-export async function catalogRowsBySku(db: Database, skus: readonly string[]): Promise<Map<string, CatalogRow>> {
-  if (skus.length === 0) return new Map();
-  const rows = await db.selectFrom('catalog').selectAll().where('sku', 'in', skus).execute();
-  return new Map(rows.map((row) => [row.sku, row]));
+async function rowsBy(db: Database, key: 'id' | 'sku', values: readonly string[]): Promise<Map<string, CatalogRow>> {
+  if (values.length === 0) return new Map();
+  const rows = await rowsOf(db, db.selectFrom('catalog').where(key, 'in', [...new Set(values)]));
+  return new Map(rows.map((row) => [row[key], row]));
 }
+
+/** For up to some thousands of ids. Removed items are among them. */
+export const catalogRowsById = (db: Database, ids: readonly string[]): Promise<Map<string, CatalogRow>> =>
+  rowsBy(db, 'id', ids);
+
+export const catalogRowsBySku = (db: Database, skus: readonly string[]): Promise<Map<string, CatalogRow>> =>
+  rowsBy(db, 'sku', skus);
 
 export async function findItem(db: Database, key: { id: string } | { sku: string }): Promise<CatalogRow> {
   const row = await db
@@ -58,8 +67,7 @@ export async function* catalogPages(db: Database): AsyncGenerator<{ rows: Catalo
     .select(db.fn.countAll<number>().as('total'))
     .executeTakeFirstOrThrow();
   for (let after = '', read = 0; ; ) {
-    const page = db.selectFrom('catalog').selectAll().where('id', '>', after).orderBy('id').limit(PAGE_ROWS);
-    const rows = await page.execute();
+    const rows = await rowsOf(db, db.selectFrom('catalog').where('id', '>', after).orderBy('id').limit(PAGE_ROWS));
     const last = rows.at(-1);
     if (!last) return;
     after = last.id;

@@ -38,8 +38,7 @@ export async function checkChange(db: Database, order: Order, onProgress: OnProg
   const { draftId } = order;
   const draft = new Draft(db, (await storedRules(db)).rules, draftId, onProgress);
   await fill(draft, order);
-  await draft.save(1);
-  const preview = draft.preview();
+  const preview = await draft.finish();
   const fields = toJson([...draft.fields]);
   return {
     preview,

@@ -7,6 +7,8 @@ import type { CatalogRow, Field, Values } from '../tables';
 import { ABSENT, diffOf, reprice } from '../values';
 import { Tally } from './tally';
 
+const MAX_ROWS_AT_ONCE = 5000;
+
 /** Hears how far some work has come, from 0 to 1. */
 export type OnProgress = (share: number) => void;
 
@@ -16,6 +18,7 @@ export class Draft {
   readonly fields = new Set<Field>();
   #rulesBefore?: PricingRule[];
   #unsaved: Omit<Tables['catalogDiffs'], 'draftId'>[] = [];
+  #saving?: Promise<void>;
 
   constructor(
     readonly db: Database,
@@ -44,17 +47,26 @@ export class Draft {
     if (this.id) this.#unsaved.push({ itemId: stored?.id ?? newId('itm'), diff: toJson(diff) });
   }
 
-  /** Call after every few thousand proposals. */
+  /** Call after every few thousand proposals. PostgreSQL stores them while the next are worked out. */
   async save(share: number): Promise<void> {
-    const draftId = this.id;
-    while (draftId && this.#unsaved.length > 0) {
-      const rows = this.#unsaved.splice(0, 5000).map((row) => ({ draftId, ...row }));
-      await this.db.insertInto('catalogDiffs').values(rows).execute();
-    }
+    await this.#saving;
+    this.#saving = this.#store();
+    // The next call, or `finish`, throws it.
+    this.#saving.catch(() => {});
     this.onProgress(Math.min(share, 1));
   }
 
-  preview(): Preview {
+  async #store(): Promise<void> {
+    const draftId = this.id;
+    while (draftId && this.#unsaved.length > 0) {
+      const rows = this.#unsaved.splice(0, MAX_ROWS_AT_ONCE).map((row) => ({ draftId, ...row }));
+      await this.db.insertInto('catalogDiffs').values(rows).execute();
+    }
+  }
+
+  async finish(): Promise<Preview> {
+    await this.save(1);
+    await this.#saving;
     return { ...this.tally.preview(), rules: this.#rulesBefore && { before: this.#rulesBefore, after: this.rules } };
   }
 }

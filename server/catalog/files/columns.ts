@@ -1,5 +1,5 @@
 import { CONDITIONS, type Condition, conditionsOf } from '@toyback/core/catalog/categories';
-import { MAX_BUY_LIMIT, MAX_LENGTHS, MAX_WEIGHT_OZ, YEARS } from '@toyback/core/catalog/item-edit';
+import { MAX_BUY_LIMIT, MAX_LENGTHS, MAX_WEIGHT_OZ, toHundredths, YEARS } from '@toyback/core/catalog/item-edit';
 import { ZERO } from '@toyback/core/money/cents';
 import { decidePrice } from '@toyback/core/pricing/price';
 import type { PricingRule } from '@toyback/core/pricing/rules';
@@ -94,10 +94,10 @@ const marketColumn = (condition: Condition): Column => ({
 });
 
 function readWeight(cell: string, separator: string): number | null | Fault {
-  const ounces = cell === '' ? null : readNumber(cell.replace(/\s*oz$/i, ''), separator);
-  return typeof ounces === 'number' && ounces > MAX_WEIGHT_OZ
-    ? new Fault(`is over ${MAX_WEIGHT_OZ} ounces`)
-    : ounces || null;
+  if (cell === '') return null;
+  const ounces = readNumber(cell.replace(/\s*oz$/i, ''), separator);
+  if (ounces instanceof Fault) return ounces;
+  return ounces > MAX_WEIGHT_OZ ? new Fault(`is over ${MAX_WEIGHT_OZ} ounces`) : toHundredths(ounces) || null;
 }
 
 const isImageUrl = (cell: string): boolean =>
