@@ -15,6 +15,12 @@ export const liveAttemptOf = async (db: Database, shipmentId: string): Promise<A
 export const findAttempt = (db: Database, id: string): Promise<AttemptRow | undefined> =>
   db.selectFrom('payoutAttempts').selectAll().where('id', '=', id).executeTakeFirst();
 
+const isSurplus = ({ state }: AttemptRow): boolean => state === 'surplus';
+
+/** While it has one, nothing more leaves for the shipment. */
+export const hasSurplus = async (db: Database, shipmentId: string): Promise<boolean> =>
+  (await attemptsOf(db, shipmentId)).some(isSurplus);
+
 const WAITING_FOR: Record<PayoutQueue, WaitingFor | null> = {
   checks: 'checkToBeMailed',
   held: 'release',
@@ -33,13 +39,13 @@ function queueOf({ state, method }: AttemptRow): PayoutQueue | null {
 export async function summarise({ db, now }: Change, shipmentId: string): Promise<void> {
   const attempts = await attemptsOf(db, shipmentId);
   const current = attempts.find(isLive) ?? (attempts.at(-1) as AttemptRow);
-  const needsStaff = current.problem !== null || attempts.some(({ state }) => state === 'surplus');
-  const queue = needsStaff ? 'staff' : queueOf(current);
+  const surplus = attempts.find(isSurplus);
+  const queue = surplus || current.problem ? 'staff' : queueOf(current);
   const unpaid = isLive(current) ? 'queued' : 'failed';
   await db
     .updateTable('payouts')
     .set({
-      attemptId: current.id,
+      attemptId: (surplus ?? current).id,
       method: current.method,
       state: isLive(current) && current.paidAt ? 'sent' : unpaid,
       providerRef: current.providerRef,

@@ -1,15 +1,15 @@
-import { UNSENT } from '@toyback/core/payouts/attempt';
 import type { Change } from '../database/transact';
 import { book } from '../ledger/book';
 import { notifySeller } from '../notices/notify';
 import { findShipment } from '../shipments/find';
-import { move, updateShipment } from '../shipments/move';
+import { updateShipment } from '../shipments/move';
 import { after, HOUR } from '../time';
 import { closeAttempt, liveAttemptOf, updateAttempt } from './attempts';
 import { recordPaid, recordUnpaid } from './outcomes';
 import type { PayoutReport } from './provider';
 import { openAttempt } from './queue';
 import { receiverOf } from './send';
+import { paidAfterAll, recoverSurplus } from './surplus';
 import type { AttemptRow } from './tables';
 import { buyerProblem, FAILURES } from './wording';
 
@@ -19,21 +19,6 @@ function isAnotherPayment(attempt: AttemptRow, { order = {} }: PayoutReport): bo
   const { key = attempt.id, amountCents = attempt.amountCents, receiver = meant } = order;
   const sameReceiver = meant === undefined || receiver?.toLowerCase() === meant.toLowerCase();
   return key !== attempt.id || amountCents !== attempt.amountCents || !sameReceiver;
-}
-
-/** An attempt that was closed as unpaid has been paid after all. It counts, unless another has left since. */
-async function paidAfterAll(change: Change, attempt: AttemptRow): Promise<void> {
-  const next = await liveAttemptOf(change.db, attempt.shipmentId);
-  if (next && !UNSENT.includes(next.state)) {
-    const problem = `PayPal paid this after it was closed, and attempt ${next.number} has left too. Ask for one back.`;
-    await updateAttempt(change, attempt, { state: 'surplus', problem });
-    return book(change, attempt.shipmentId, { overpayment: attempt.amountCents });
-  }
-  const shipment = await findShipment(change.db, attempt.shipmentId);
-  if (next) await closeAttempt(change, next, { note: `Attempt ${attempt.number} was paid after all.` });
-  else await move(change, shipment, 'payoutRetried');
-  await updateShipment(change, shipment, { payoutMethod: attempt.method });
-  await recordPaid(change, attempt);
 }
 
 async function noMoneyOut(change: Change, attempt: AttemptRow, { state, status, fault }: PayoutReport): Promise<void> {
@@ -66,11 +51,6 @@ async function stillOpen(change: Change, attempt: AttemptRow, { state, status }:
     const problem = state === 'onHold' ? 'PayPal is reviewing this payment. It goes on when they finish.' : null;
     await updateAttempt(change, attempt, { state: 'pending', problem });
   }
-}
-
-export async function recoverSurplus(change: Change, attempt: AttemptRow, note: string): Promise<void> {
-  await closeAttempt(change, attempt, { note });
-  await book(change, attempt.shipmentId, { overpaymentRecovered: attempt.amountCents });
 }
 
 /** Acts on what the provider says of an attempt, if it is news. */

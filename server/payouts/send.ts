@@ -6,7 +6,7 @@ import { type Change, transact } from '../database/transact';
 import { enqueue } from '../jobs/enqueue';
 import { findShipment } from '../shipments/find';
 import { after, DAY, HOUR } from '../time';
-import { findAttempt, liveAttemptOf, updateAttempt } from './attempts';
+import { findAttempt, hasSurplus, liveAttemptOf, updateAttempt } from './attempts';
 import { FOLLOW_PAYOUT } from './jobs';
 import { recordUnpaid } from './outcomes';
 import { currentPause } from './pause';
@@ -44,7 +44,7 @@ async function begin(
       ? handToStaff(change, attempt, 'PayPal was switched off before it answered.')
       : recordUnpaid(change, attempt, { failure: FAILURES.checksOnly, note: 'PayPal is not set up.' });
   }
-  if (await currentPause(change.db)) return 'paused';
+  if ((await currentPause(change.db)) || (await hasSurplus(change.db, shipmentId))) return 'paused';
   const sentAt = attempt.sentAt ?? change.now;
   await updateAttempt(change, attempt, { state: 'unanswered', sends: attempt.sends + 1, sentAt });
   const { code } = await findShipment(change.db, shipmentId);

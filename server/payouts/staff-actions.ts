@@ -6,14 +6,13 @@ import { toJson } from '../database/columns';
 import type { Database } from '../database/tables';
 import type { Change } from '../database/transact';
 import { enqueue } from '../jobs/enqueue';
-import { book } from '../ledger/book';
 import type { ShipmentRow } from '../shipments/tables';
-import { attemptsOf, closeAttempt, updateAttempt } from './attempts';
+import { attemptsOf, updateAttempt } from './attempts';
 import { SEND_PAYOUT } from './jobs';
 import { recordPaid, recordUnpaid, tryAgain } from './outcomes';
 import { sellerOf } from './queue';
 import { releasersOf, SECOND_PERSON_NEEDED } from './releasers';
-import { recoverSurplus } from './reports';
+import { leaveSurplus, recoverSurplus } from './surplus';
 import type { AttemptRow } from './tables';
 import { FAILURES } from './wording';
 
@@ -42,9 +41,7 @@ export async function decide(change: Change, attempt: AttemptRow, sellerHasIt: b
     const failure = attempt.paidAt ? FAILURES.cameBack : FAILURES.notDelivered;
     return sellerHasIt ? recordPaid(change, attempt, note) : recordUnpaid(change, attempt, { failure, note });
   }
-  if (!sellerHasIt) return recoverSurplus(change, attempt, note);
-  await closeAttempt(change, attempt, { note });
-  await book(change, attempt.shipmentId, { overpaymentLost: attempt.amountCents });
+  await (sellerHasIt ? leaveSurplus : recoverSurplus)(change, attempt, note);
 }
 
 export async function reissueOf(db: Database, shipment: ShipmentRow): Promise<StaffPayout['reissue']> {

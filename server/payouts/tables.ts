@@ -13,7 +13,7 @@ import type { ReportedState } from './provider';
 export interface PayoutTables {
   /** One for each shipment that is owed something. All but its amount is a summary of its attempts. */
   payouts: Omit<Payout, 'destination' | 'redirecting'> & {
-    /** The live attempt, or else the last. */
+    /** A surplus attempt, or the live one, or else the last. */
     attemptId: string | null;
     /** Where staff find it, while it waits for somebody. */
     queue: PayoutQueue | null;

@@ -3,7 +3,7 @@ import type { Database } from '../../database/tables';
 import type { Change } from '../../database/transact';
 import { findShipmentToHandle } from '../../shipments/find';
 import type { ShipmentRow } from '../../shipments/tables';
-import { closeAttempt, findAttempt, updateAttempt } from '../attempts';
+import { closeAttempt, findAttempt, hasSurplus, updateAttempt } from '../attempts';
 import { recordPaid, recordUnpaid } from '../outcomes';
 import { checkNotPaused } from '../pause';
 import { eraseRecipients } from '../person';
@@ -25,7 +25,7 @@ export async function checksOf(change: Change, attemptIds: string[], state: 'rea
     const attempt = await findAttempt(change.db, id);
     if (attempt?.method !== 'check') throw notFound('check');
     const shipment = await findShipmentToHandle(change, attempt.shipmentId);
-    if (attempt.state !== state) {
+    if (attempt.state !== state || (await hasSurplus(change.db, shipment.id))) {
       throw conflict('attempt_changed', `The check for ${shipment.code} has changed. Look at the list again.`);
     }
     checks.push({ attempt, shipment });

@@ -58,7 +58,8 @@ export class FakePaypal extends PaypalAccounts {
   readonly delayed: (() => void)[] = [];
   webhook = { url: 'https://toyback.example/api/webhooks/paypal', event_types: [{ name: '*' }] };
   faultFor = (_: Call): Fault | undefined => undefined;
-  onAnswer = (_call: Call, _answer: Answer) => {};
+  /** Awaited between doing the work and answering. */
+  beforeAnswer = async (_call: Call, _answer: Answer) => {};
   env = { ...KEYS, PAYPAL_URL: '' };
   #issued = 0;
 
@@ -72,7 +73,7 @@ export class FakePaypal extends PaypalAccounts {
     if (fault === 'arriveLate') this.delayed.push(() => this.#answer(call));
     if (typeof fault === 'string') return request.socket.destroy();
     const answer = fault ?? this.#answer(call);
-    this.onAnswer(call, answer);
+    await this.beforeAnswer(call, answer);
     response.writeHead(answer.status, { 'content-type': 'application/json' }).end(JSON.stringify(answer.body));
   });
 

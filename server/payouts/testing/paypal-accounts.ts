@@ -13,6 +13,7 @@ export interface Item {
   value: string;
   status: string;
   error?: string;
+  everSucceeded?: boolean;
   createdAt: number;
 }
 
@@ -58,7 +59,7 @@ export class PaypalAccounts {
   constructor(private readonly now: () => number) {}
 
   settle(item: Item, status: string, error?: string) {
-    Object.assign(item, { status, error });
+    Object.assign(item, { status, error, everSucceeded: item.everSucceeded || status === 'SUCCESS' });
     if (status === 'PENDING') return;
     this.events.push({
       id: `WH-${++this.#eventCount}`,
