@@ -1,0 +1,58 @@
+import type { Box } from './model';
+import { scanParcel } from './providers';
+import { answerNext, sellerAsks, sendElsewhere } from './sellers';
+import { decide, mailCheck, printCheck, reissue, reviewNext, staffAsks, tryToRelease } from './staff';
+import type { World } from './world';
+
+/** Somebody's next move, `waits` where only time or a provider can help, or `rests` where nothing is left to do. */
+type Turn = (() => unknown) | 'waits' | 'rests';
+
+function payoutTurn(world: World, box: Box): Turn {
+  const attempt = box.stored.attempts.at(-1);
+  const { state, method, redirectTo, checkNumber } = attempt ?? { state: 'paid' };
+  if (state === 'paid') return 'rests';
+  if (state === 'held') return () => tryToRelease(world, box, attempt);
+  if (state === 'undecided') return () => decide(world, box, attempt);
+  if (state === 'closed') {
+    if (box.seller.gone || (checkNumber && world.dice.chance(0.5))) return () => reissue(world, box);
+    return box.sellerVanishes ? 'rests' : () => sendElsewhere(world, box, 'retry');
+  }
+  if (state === 'unclaimed' && !redirectTo && world.dice.chance(0.4))
+    return () => sendElsewhere(world, box, 'redirect');
+  if (method !== 'check' || world.paused) return 'waits';
+  return () => (state === 'ready' ? printCheck : mailCheck)(world, box, attempt);
+}
+
+function parcelTurn(world: World, box: Box): Turn {
+  const { status, fate } = box;
+  if (fate === 'cancelled') return () => sellerAsks(world, box, 'cancel');
+  if (status === 'Submitted') return world.dice.chance(0.3) ? () => sellerAsks(world, box, 'label') : 'waits';
+  if (fate === 'forgotten') return 'waits';
+  if (!box.posted) return () => scanParcel(world, box);
+  if (fate === 'arrives') return () => staffAsks(world, box, 'receive');
+  if (status !== 'InTransit') return 'waits';
+  return () => {
+    box.paidAsLost = fate === 'lostAndPaid';
+    return staffAsks(
+      world,
+      box,
+      'lost',
+      box.paidAsLost ? { outcome: 'pay' } : { outcome: 'close', reason: 'No trace' },
+    );
+  };
+}
+
+/** Like the people it stands for, it goes by what the screens would show. */
+export function turnOf(world: World, box: Box): Turn {
+  const { status, stored } = box;
+  if (['Submitted', 'LabelReady', 'InTransit'].includes(status)) return parcelTurn(world, box);
+  if (status === 'Cancelled' || status === 'Lost') {
+    return box.turnsUp && !box.seller.gone ? () => staffAsks(world, box, 'receive') : 'rests';
+  }
+  if (status === 'Received' || status === 'UnderReview') return () => reviewNext(world, box);
+  if (status === 'Revised') return () => answerNext(world, box);
+  const payout = payoutTurn(world, box);
+  if (typeof payout === 'function' || !stored.returnDueSince) return payout;
+  const labelled = stored.lines.some(({ lineState }) => lineState === 'returned');
+  return labelled ? () => staffAsks(world, box, 'return-sent') : 'waits';
+}
