@@ -17,16 +17,25 @@ export interface ShipmentFacts extends ShipmentRow {
   timeZone: string;
 }
 
-const deadline = (at: Instant | null, { timeZone }: ShipmentFacts): string =>
-  new Date(at ?? 0).toLocaleString('en-US', {
-    timeZone,
-    weekday: 'long',
-    month: 'long',
-    day: 'numeric',
-    hour: 'numeric',
-    minute: '2-digit',
-    timeZoneName: 'short',
-  });
+/** By time zone. Making one costs more than the rest of a notice. */
+const deadlineFormats = new Map<string, Intl.DateTimeFormat>();
+
+/** "Monday, March 29 at 11:00 AM EDT". */
+function deadline(at: Instant | null, { timeZone }: ShipmentFacts): string {
+  const format =
+    deadlineFormats.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      weekday: 'long',
+      month: 'long',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: '2-digit',
+      timeZoneName: 'short',
+    });
+  deadlineFormats.set(timeZone, format);
+  return format.format(new Date(at ?? 0));
+}
 
 const payout = (facts: ShipmentFacts): string => formatDollars(settlementOf(facts.lines, feesOf(facts)).payoutCents);
 

@@ -1,7 +1,7 @@
 import { MessageChannel } from 'node:worker_threads';
 import { Refusal } from '@toyback/core/api/refusal';
 import { Piscina } from 'piscina';
-import { MINUTE, SECOND } from '../time';
+import { SECOND } from '../time';
 import { LONG_TASKS, type Report } from './tasks';
 import type { Order, Outcome } from './thread';
 import type { Threads } from './threads';
@@ -16,7 +16,8 @@ const pool = (idleTimeout: number): Piscina<Order, Outcome> =>
   });
 
 export function pooledThreads(): Threads {
-  const quick = pool(30 * MINUTE);
+  // Starting a thread takes longer than a label may, so once started it stays.
+  const quick = pool(Number.POSITIVE_INFINITY);
   // Ending the thread soon hands a large import's memory back.
   const long = pool(SECOND);
 
