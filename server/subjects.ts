@@ -2,6 +2,7 @@ import { accounts } from './accounts/subject';
 import { business } from './business/subject';
 import { catalog } from './catalog/subject';
 import { collection } from './collection/subject';
+import { documents } from './documents/subject';
 import { files } from './files/subject';
 import { labels } from './labels/subject';
 import { ledger } from './ledger/subject';
@@ -26,6 +27,7 @@ export const SUBJECTS: Subject[] = [
   collection,
   shipments,
   labels,
+  documents,
   messages,
   photos,
   review,

@@ -72,6 +72,8 @@ export const listShipments = route({
     next: NextPage,
     /** Over all pages. An account may hold 20. */
     unusedLabels: v.number(),
+    /** On the first page: whether any shipment at all needs the seller. */
+    needsYou: v.boolean(),
   }),
 });
 

@@ -8,8 +8,8 @@ import { catalogRowsById } from '../catalog/items';
 import { fromJson } from '../database/columns';
 import type { Database } from '../database/tables';
 import { findShipment, linesOf } from '../shipments/find';
-import type { LineRow } from '../shipments/tables';
-import { type LabelOrder, LabelRefused } from './provider';
+import type { LineRow, ShipmentRow } from '../shipments/tables';
+import type { LabelOrder, Party } from './provider';
 import type { LabelRow } from './tables';
 
 /** Ground Advantage covers this much without being asked. */
@@ -20,13 +20,17 @@ const MOST_COVER = cents(500_000);
 const mayGoBack = (line: LineRow): boolean =>
   goesBack(line.lineState === 'revised' ? { ...line, lineState: 'rejected' } : line);
 
+export async function sellerOf(db: Database, { sellerId }: ShipmentRow): Promise<Party> {
+  const { name, address } = await findUser(db, sellerId);
+  if (!address) throw new Error('The seller has no address.');
+  return { name, address: fromJson(address) };
+}
+
 /** What to ask the provider for, from the addresses and the weight as they are now. */
 export async function orderFor(db: Database, label: LabelRow): Promise<LabelOrder> {
   const inbound = label.direction === 'inbound';
   const shipment = await findShipment(db, label.shipmentId);
-  const { name, address } = await findUser(db, shipment.sellerId);
-  if (!address) throw new LabelRefused('The seller has no address.', 'Add your address, then retry.');
-  const seller = { name, address: fromJson(address) };
+  const seller = await sellerOf(db, shipment);
   const business = await businessSettings(db);
   const warehouse = { name: business.name, address: business.warehouseAddress };
 

@@ -1,3 +1,4 @@
+import { needsSeller } from '@toyback/core/shipments/needs-seller';
 import {
   acceptAllRevisions,
   answerRevision,
@@ -19,6 +20,7 @@ import { closeLostParcel, coverLostParcel, receive } from './arrival';
 import { cancel } from './cancel';
 import { findOwnShipment } from './find';
 import { move } from './move';
+import { anyNeedsSeller } from './needs-seller';
 import { presentShipment, presentShipments } from './present';
 import { quote } from './quote';
 import { sendReturn } from './returns';
@@ -43,7 +45,8 @@ export function sellerRoutes(api: Api): void {
     const own = db.selectFrom('shipments').selectAll().where('sellerId', '=', user.id);
     const { rows, next } = await newestFirst(own, cursor);
     const shipments = await presentShipments(db, rows, 'seller');
-    return { shipments, next, unusedLabels: await countUnusedLabels(db, user.id) };
+    const needsYou = shipments.some(needsSeller) || (next !== null && (await anyNeedsSeller(db, user.id)));
+    return { shipments, next, unusedLabels: await countUnusedLabels(db, user.id), needsYou };
   });
 
   api.handle(getShipment, async ({ ctx: { db }, user, params }) => {

@@ -48,7 +48,7 @@ describe('the fake answers as EasyPost did', () => {
     'creates-an-address-with-verify-param',
   ])('%s', async (name) => {
     const { env } = await startFakeEasyPost();
-    let shipment;
+    let shipment = null;
     async function send(method, path, body) {
       const headers = { authorization: `Basic ${btoa(`${env.EASYPOST_API_KEY}:`)}` };
       const sent = body && JSON.stringify(body.rate ? { ...body, rate: { id: shipment.rates[1].id } } : body);

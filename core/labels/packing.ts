@@ -1,0 +1,25 @@
+import type { Category } from '../catalog/categories';
+
+const BY_CATEGORY: Record<Category, string> = {
+  vinylFigure:
+    'Stand boxed figures upright, in protectors if you have them, and pad the corners. Wrap loose ones singly.',
+  buildingSet:
+    'Seal loose bricks in one bag for each set, with its manual and minifigures. Put heavy sets at the bottom.',
+  actionFigure: 'Lay carded figures between sheets of cardboard. Bag each loose figure with its accessories.',
+  videoGame: 'Check that each disc is in its case. Leave built-in batteries in place, and send no loose ones.',
+  doll: 'Wrap dolls in tissue first, and bag shoes and other small parts with their doll.',
+  tradingCard: 'Sleeve each card and put it in a top loader. Use no rubber bands, and keep tape off the cards.',
+  dieCast: 'Pack carded cars face to face so that the blisters are not crushed. Wrap loose cars singly.',
+  modelKit: 'Bag each kit so that its box stays shut. Put no tape on the box, and send no paint or glue.',
+};
+
+/** How to pack a box that holds these lines, in the order in which it is done. */
+export function packingAdvice(lines: readonly { category: Category }[]): string[] {
+  return [
+    'Use a sturdy box with two inches to spare on every side. Cover any old labels.',
+    ...new Set(lines.map(({ category }) => BY_CATEGORY[category])),
+    'Fill the gaps until nothing moves when you shake the box.',
+    'Lay the packing slip on top, tape every seam, and put the label on the largest side.',
+    'Hand it in at a post office counter, and keep the receipt.',
+  ];
+}

@@ -1,0 +1,48 @@
+import { downloadPackingSlip, downloadReceipt } from '@toyback/core/documents/routes';
+import { hasReceipt } from '@toyback/core/shipments/statement';
+import { UNSHIPPED } from '@toyback/core/shipments/status';
+import { businessSettings } from '../business/settings';
+import type { Context } from '../context';
+import { sellerOf } from '../labels/order';
+import { findOwnShipment } from '../shipments/find';
+import { wrongStatus } from '../shipments/move';
+import { presentShipment } from '../shipments/present';
+import type { ShipmentRow } from '../shipments/tables';
+import type { Subject } from '../subject';
+import type { ShipmentPaper } from './sheet';
+
+const LIMITED = { limit: { max: 200, minutes: 60 } };
+
+const paperFor = async ({ db, sandbox }: Context, row: ShipmentRow): Promise<ShipmentPaper> => ({
+  shipment: await presentShipment(db, row.id, 'seller'),
+  seller: await sellerOf(db, row),
+  business: await businessSettings(db),
+  sandbox,
+});
+
+/** These are drawn on request and never stored, so there is nothing to erase. */
+export const documents: Subject = {
+  routes(api) {
+    api.handle(
+      downloadPackingSlip,
+      async ({ ctx, user, params }) => {
+        const row = await findOwnShipment(ctx.db, params.id, user.id);
+        if (![...UNSHIPPED, 'InTransit'].includes(row.status)) throw wrongStatus(row);
+        const content = await ctx.threads.run('drawPackingSlip', await paperFor(ctx, row));
+        return { content, filename: `packing-slip-${row.code}.pdf` };
+      },
+      LIMITED,
+    );
+
+    api.handle(
+      downloadReceipt,
+      async ({ ctx, user, params }) => {
+        const row = await findOwnShipment(ctx.db, params.id, user.id);
+        if (!hasReceipt(row)) throw wrongStatus(row);
+        const content = await ctx.threads.run('drawReceipt', await paperFor(ctx, row));
+        return { content, filename: `receipt-${row.code}.pdf` };
+      },
+      LIMITED,
+    );
+  },
+};
