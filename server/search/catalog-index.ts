@@ -9,6 +9,7 @@ import { Shortlist } from './engine/shortlist';
 import { WordIndex } from './engine/word-index';
 import { ItemStore } from './storage/item-store';
 import { type KeyedItem, KeyedItems } from './storage/keyed-items';
+import { titleKeysOf } from './titles';
 import { wordsOf } from './words';
 
 export interface SearchOptions extends Filter {
@@ -34,8 +35,11 @@ export class CatalogIndex {
   private readonly finder = new Finder(this.words, this.shelf);
   private readonly ids = new KeyedItems(this.items, (item) => [item.id]);
   private readonly gtins = new KeyedItems(this.items, (item) => item.barcodes.flatMap(gtinsOf));
+  private readonly titles = new KeyedItems(this.items, titleKeysOf);
+  /** Titles are keyed last, so that a large import shows in searches sooner. */
+  private readonly untitled = new Set<number>();
   /** All that is worth keeping across a restart. */
-  protected readonly storage = [this.items, this.shelf, this.words, this.ids, this.gtins];
+  protected readonly storage = [this.items, this.shelf, this.words, this.ids, this.gtins, this.titles];
 
   /** `packed` is the item as `unpack` reads it. */
   put(item: CatalogItem, packed = JSON.stringify(item)): void {
@@ -44,13 +48,18 @@ export class CatalogIndex {
     const before = known?.item;
     this.items.put(slot, packed);
     this.shelf.put(slot, item);
-    if (!before || !isDescribedAlike(before, item)) this.words.put(slot, item);
+    if (!before || !isDescribedAlike(before, item)) {
+      this.words.put(slot, item);
+      this.forgetTitle(slot, before);
+      this.untitled.add(slot);
+    }
     if (!before) this.ids.change(slot, before, item);
     if (!before || before.barcodes.join() !== item.barcodes.join()) this.gtins.change(slot, before, item);
   }
 
   remove(id: string): void {
     for (const { slot, item } of this.ids.find(id)) {
+      this.forgetTitle(slot, item);
       for (const keyed of [this.ids, this.gtins]) keyed.change(slot, item, undefined);
       for (const part of [this.items, this.shelf, this.words]) part.remove(slot);
     }
@@ -71,8 +80,8 @@ export class CatalogIndex {
   }
 
   /** Candidates for a name from another catalog, best first. They may lack some of its words. */
-  similar(text: string, options: SearchOptions = {}): CatalogItem[] {
-    return this.open(this.finder.similar(text, kindsIn(options), options.limit ?? MAX_RESULTS));
+  similar(text: string, options: SearchOptions & { maxSkips?: number } = {}): CatalogItem[] {
+    return this.open(this.finder.similar(text, kindsIn(options), options.limit ?? MAX_RESULTS, options.maxSkips));
   }
 
   /** Cheapest first, so that a chase figure never stands before its common twin. */
@@ -88,8 +97,29 @@ export class CatalogIndex {
     return this.open(slots).filter((item) => numberWords(item.number).join() === words.join());
   }
 
+  /** Every item under a `titleKey`, whether or not we still buy it. */
+  byTitle(key: string): CatalogItem[] {
+    this.keyTitles(Infinity);
+    return this.titles.find(key).map(({ item }) => item);
+  }
+
   protected unpack(packed: string): CatalogItem {
     return JSON.parse(packed);
+  }
+
+  /** Keys up to so many of the waiting titles, and returns whether any are left. */
+  protected keyTitles(limit: number): boolean {
+    let left = limit;
+    for (const slot of this.untitled) {
+      if (left-- === 0) return true;
+      this.untitled.delete(slot);
+      this.titles.change(slot, undefined, this.items.get(slot));
+    }
+    return false;
+  }
+
+  private forgetTitle(slot: number, item: CatalogItem | undefined): void {
+    if (!this.untitled.delete(slot)) this.titles.change(slot, item, undefined);
   }
 
   private open(slots: number[]): CatalogItem[] {

@@ -33,12 +33,15 @@ export class LiveCatalog extends CatalogIndex {
     const saved = await readSavedIndex(this.installation);
     if (saved) restoreState(this.storage, saved.state);
     this.lastRow = saved?.lastRow;
-    await this.refresh();
+    await this.inTurn(() => this.catchUp());
   }
 
   /** Resolves once the index holds everything that was committed before the call. */
   refresh(): Promise<void> {
-    return this.inTurn(() => this.catchUp());
+    return this.inTurn(async () => {
+      await this.catchUp();
+      await this.catchUpTitles();
+    });
   }
 
   /** Renews the copy on disk, if much has changed. Searches go on meanwhile. */
@@ -46,6 +49,7 @@ export class LiveCatalog extends CatalogIndex {
     return this.inTurn(async () => {
       if (this.lastRow === undefined || this.unsavedRows < ROWS_WORTH_SAVING) return;
       this.unsavedRows = 0;
+      await this.catchUpTitles();
       await writeSavedIndex(this.installation, { lastRow: this.lastRow, state: stateOf(this.storage) });
     });
   }
@@ -58,6 +62,10 @@ export class LiveCatalog extends CatalogIndex {
   private inTurn(task: () => Promise<void>): Promise<void> {
     this.queue = this.queue.then(task, task);
     return this.queue;
+  }
+
+  private async catchUpTitles(): Promise<void> {
+    while (this.keyTitles(SLICE)) await letOthersRun();
   }
 
   private async catchUp(): Promise<void> {

@@ -64,9 +64,9 @@ export class Finder {
   }
 
   /** For a finished name from another catalog: an item may lack up to half of its words. */
-  similar(text: string, kinds: number, limit: number): number[] {
+  similar(text: string, kinds: number, limit: number, mostSkips = MAX_SKIPS_IN_SIMILAR): number[] {
     const words = queryWords(text, this.index.vocabulary, this.phrasebook);
-    const maxSkips = Math.min(countNeeded(words) >> 1, MAX_SKIPS_IN_SIMILAR);
+    const maxSkips = Math.min(countNeeded(words) >> 1, mostSkips);
     const readings = this.reader.read(words, { doubtful: false, typing: false });
     return this.rank(words, readings, kinds, limit, { skippable: maskWhere(words, () => true), maxSkips }).slots;
   }
