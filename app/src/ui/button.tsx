@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { CountBadge } from './badge';
 import { type Glyph, Icon } from './icon';
@@ -20,6 +20,8 @@ export interface ButtonProps extends Omit<TappableProps, 'children' | 'onPress'>
   compact?: boolean;
   /** Shows a spinner and ignores presses, but keeps the keyboard's focus. */
   busy?: boolean;
+  /** After the label: a key's name, say. */
+  trailing?: ReactNode;
 }
 
 export function Button({
@@ -29,6 +31,7 @@ export function Button({
   icon,
   compact,
   busy,
+  trailing,
   style,
   ...rest
 }: ButtonProps): ReactElement {
@@ -46,11 +49,12 @@ export function Button({
       <Text variant={compact ? 'smallLabel' : 'label'} tone={tone} align="center" style={styles.label}>
         {label}
       </Text>
+      {trailing}
     </Tappable>
   );
 }
 
-interface IconButtonProps extends Omit<ButtonProps, 'compact' | 'busy'> {
+interface IconButtonProps extends Omit<ButtonProps, 'compact' | 'busy' | 'trailing'> {
   icon: Glyph;
   tone?: Tone;
   /** A count, or true for a dot. Say it in the label too. */
