@@ -15,7 +15,8 @@ test('a barcode held in view counts once, and showing it again adds one more', a
   );
   await camera.play({ code, seconds: 6 }, { seconds: 4 }, { code, seconds: 4 }, { code: last, seconds: 20 });
   await page.goto('/rapid-scan');
-  await expect(page.getByRole('radio', { checked: true })).toHaveCount(0);
+  await expect(page.getByRole('radio', { checked: false })).toHaveCount(3);
+  await expectAccessible(page);
   await screenshot(page, 'rapid-start');
   await page.getByRole('radio', { name: 'Sealed' }).click();
 

@@ -1,12 +1,24 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { DEFAULT_TERMS } from '../business/terms';
+import { CATEGORIES } from '../catalog/categories';
 import { unitsIn } from '../shipments/line';
 import { bulkOf, SENSIBLE_BULK } from '../shipments/parcel';
 import { afterMove, afterWeighing, boxesToSend, roomFor } from './boxes';
 import { keyOf } from './cart';
 import { addLines, removeLine } from './lines';
-import { anyRow, boxesOf, cartOf, item, SEEDED } from './testing/carts';
+import { boxesOf, cartOf, item, SEEDED } from './testing/carts';
+
+const anyRow = fc.record({
+  cents: fc.oneof(
+    fc.integer({ min: 1, max: 300 }),
+    fc.integer({ min: 1, max: 6000 }),
+    fc.integer({ min: 1, max: 1e6 }),
+  ),
+  qty: fc.oneof({ weight: 5, arbitrary: fc.constant(1) }, fc.integer({ min: 1, max: 35 })),
+  category: fc.constantFrom(...CATEGORIES),
+  weightOz: fc.oneof({ weight: 8, arbitrary: fc.constant(null) }, fc.integer({ min: 1, max: 900 })),
+});
 
 const worth = (contents) => contents.reduce((sum, { qty, offerCents }) => sum + qty * offerCents, 0);
 const countFree = (boxes) => boxes.filter((box) => box.freeShipping).length;

@@ -20,7 +20,7 @@ export interface Scene {
 
 async function framesOf({ code, bcid, seconds = 1 }: Scene): Promise<Buffer[]> {
   const symbology = bcid ?? SYMBOLOGY_BY_LENGTH[code?.split(' ')[0]?.length ?? 0] ?? 'code128';
-  const options = { bcid: symbology, scale: symbology.endsWith('128') ? 2 : 3, height: 16, includetext: true };
+  const options = { bcid: symbology, scale: 2, height: 16, includetext: true };
   const label = code && (await bwip.toBuffer({ ...options, text: code, padding: 12, backgroundcolor: 'FFFFFF' }));
   const bench = () => sharp({ create: { width: WIDTH, height: HEIGHT, channels: 3, background: '#8a7a66' } });
   const still = await bench()

@@ -1,14 +1,16 @@
 import { totalsOf } from '@toyback/core/money/totals';
-import { plural } from '@toyback/core/text/plural';
+import { unitsIn } from '@toyback/core/shipments/line';
+import { formatCount, plural } from '@toyback/core/text/plural';
 import type { ReactElement } from 'react';
 import { go } from '../navigation/go';
-import { useCartCount } from './cart';
+import { useCart, useCartCount } from './cart';
 import { TotalBar } from './total-bar';
 import { useSales, useTerms } from './use-sales';
 
 /** The running total, and the way to the cart. */
 export function CartBar(): ReactElement {
   const { subtotalCents } = totalsOf(useSales(), useTerms());
-  const caption = plural(useCartCount(), 'item');
+  const inTray = unitsIn(useCart().scans);
+  const caption = plural(useCartCount(), 'item') + (inTray > 0 ? ` + ${formatCount(inTray)} in tray` : '');
   return <TotalBar caption={caption} cents={subtotalCents} label="View cart" onPress={() => go('Cart')} />;
 }

@@ -8,12 +8,13 @@ import { radius, space, TARGET } from '../ui/theme';
 /** These lie over the camera's picture, so they are the same in light and dark. */
 const NIGHT = '#0D1326';
 const WHITE = '#FFFFFF';
+const SHADE = '0 0 0 1200px rgba(13, 19, 38, 0.45)';
 
 const CORNERS = [
-  { top: 0, left: 0 },
-  { top: 0, right: 0, transform: [{ rotate: '90deg' }] },
-  { bottom: 0, right: 0, transform: [{ rotate: '180deg' }] },
-  { bottom: 0, left: 0, transform: [{ rotate: '270deg' }] },
+  { top: -3, left: -3 },
+  { top: -3, right: -3, transform: [{ rotate: '90deg' }] },
+  { bottom: -3, right: -3, transform: [{ rotate: '180deg' }] },
+  { bottom: -3, left: -3, transform: [{ rotate: '270deg' }] },
 ];
 
 interface ViewfinderProps {
@@ -66,14 +67,22 @@ const styles = StyleSheet.create({
     backgroundColor: NIGHT,
   },
   picture: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
-  frame: { width: '72%', maxWidth: 360, height: '48%', maxHeight: 200, marginBottom: space[6] },
+  frame: {
+    width: '80%',
+    maxWidth: 360,
+    height: '48%',
+    maxHeight: 200,
+    marginBottom: space[6],
+    borderRadius: radius.control,
+    boxShadow: SHADE,
+  },
   corner: {
     position: 'absolute',
     width: space[6],
     height: space[6],
     borderTopWidth: 3,
     borderLeftWidth: 3,
-    borderTopLeftRadius: radius.control,
+    borderTopLeftRadius: radius.control + 3,
     borderColor: WHITE,
   },
   controls: {

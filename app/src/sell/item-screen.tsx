@@ -4,7 +4,6 @@ import { type CatalogItem, detailOf, offeredConditions, offerFor } from '@toybac
 import { getItem } from '@toyback/core/catalog/routes';
 import { cents, ZERO } from '@toyback/core/money/cents';
 import { MAX_LINE_QTY } from '@toyback/core/shipments/limits';
-import { plural } from '@toyback/core/text/plural';
 import { type ReactElement, useState } from 'react';
 import { useRouteQuery } from '../api/queries';
 import { addToCart, CART_FULL, useUnitsInCart } from '../cart/cart';
@@ -66,8 +65,8 @@ export function ItemScreen({ params }: ScreenProps<'ItemDetail'>): ReactElement 
   function add(): void {
     if (!item || !condition) return;
     const { added, leftOut } = addToCart([{ item, condition, qty }]);
-    const said = [added > 0 && `Added ${plural(added, 'item')}.`, leftOut > 0 && CART_FULL].filter(Boolean).join(' ');
-    toast(said, { label: 'View cart', onPress: () => go('Cart') });
+    const said = [added > 0 && `Added ${added} to your cart.`, leftOut > 0 && CART_FULL].filter(Boolean).join(' ');
+    toast(said);
     if (added > 0) goBack();
   }
 

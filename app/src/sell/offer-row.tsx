@@ -12,6 +12,7 @@ import { ItemRow } from '../ui/item-row';
 import { Inline } from '../ui/layout';
 import { Sticker } from '../ui/sticker';
 import { Text } from '../ui/text';
+import { useTheme } from '../ui/theme';
 
 interface OfferRowProps {
   item: CartItem;
@@ -27,6 +28,7 @@ interface OfferRowProps {
 /** An item with its offer in each condition, and a button that adds it. */
 export function OfferRow({ item, named, note, addLabel = 'Add', onAdd, onOpen }: OfferRowProps): ReactElement {
   const [picked, setPicked] = useState<Condition>();
+  const { colors } = useTheme();
   const offered = offeredConditions(item);
   const condition = offered.find((each) => each === (picked ?? named)) ?? modestCondition(item);
   const offerIn = (each: Condition) => offerFor(item, each) ?? ZERO;
@@ -55,10 +57,11 @@ export function OfferRow({ item, named, note, addLabel = 'Add', onAdd, onOpen }:
         </View>
         <Button
           compact
+          kind="plain"
           label={addLabel}
           aria-label={`${addLabel} ${item.name}`}
           onPress={() => onAdd(condition)}
-          style={{ minWidth: 64 }}
+          style={{ minWidth: 64, backgroundColor: colors.linkTint }}
         />
       </Inline>
       {picked && (

@@ -64,7 +64,7 @@ function Finder({ params }: ScreenProps<'Sell'>): ReactElement {
           <SearchField
             ref={field}
             label="Search the catalog"
-            placeholder="Name, number or barcode"
+            placeholder="Name or barcode"
             value={text}
             onChangeText={setText}
           />

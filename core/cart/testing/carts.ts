@@ -1,6 +1,4 @@
-import fc from 'fast-check';
 import { DEFAULT_TERMS } from '../../business/terms';
-import { CATEGORIES } from '../../catalog/categories';
 import { boxesFor } from '../boxes';
 import { EMPTY_CART } from '../cart';
 import { addLines } from '../lines';
@@ -30,14 +28,3 @@ export const cartOf = (rows) =>
   );
 
 export const boxesOf = (cart, terms = DEFAULT_TERMS) => boxesFor(salesOf(cart, terms), cart.pinned, terms);
-
-export const anyRow = fc.record({
-  cents: fc.oneof(
-    fc.integer({ min: 1, max: 300 }),
-    fc.integer({ min: 1, max: 6000 }),
-    fc.integer({ min: 1, max: 1e6 }),
-  ),
-  qty: fc.oneof({ weight: 5, arbitrary: fc.constant(1) }, fc.integer({ min: 1, max: 35 })),
-  category: fc.constantFrom(...CATEGORIES),
-  weightOz: fc.oneof({ weight: 8, arbitrary: fc.constant(null) }, fc.integer({ min: 1, max: 900 })),
-});

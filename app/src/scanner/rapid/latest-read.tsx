@@ -45,7 +45,7 @@ export function LatestRead({ outcome, onUndo }: { outcome?: Outcome; onUndo: () 
   const offer = added && (offerFor(added.item, added.condition) ?? ZERO);
   const inCart = useUnitsInCart().get(added?.item.id ?? '') ?? 0;
   const condition = outcome && CONDITION_NAMES[outcome.condition];
-  const detail = added ? [detailOf(added.item), inCart > 1 && `${inCart} in your cart`] : [outcome?.code];
+  const detail = added ? [inCart > 1 && `${inCart} in your cart`, detailOf(added.item)] : [outcome?.code];
   const said = added ? `${added.item.name}, ${formatDollars(offer ?? ZERO)}, ${inCart} in your cart` : words.title;
   useAnnouncement(outcome && outcome.kind !== 'pricing' ? said : undefined);
 
