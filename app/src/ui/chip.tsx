@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { type Glyph, Icon } from './icon';
+import { Inline, useWide } from './layout';
 import { Scroller } from './scroller';
 import { Tappable } from './tappable';
 import { Text } from './text';
@@ -33,9 +34,16 @@ export function Chip({ label, selected, icon, onPress }: ChipProps): ReactElemen
   );
 }
 
-/** One line of chips that scrolls sideways, edge to edge. */
+/** One line of chips that scrolls sideways, edge to edge. A mouse can't do that, so in a wide window they wrap. */
 export function ChipRow({ label, children }: { label: string; children: ReactNode }): ReactElement {
   const styles = useStyles();
+  if (useWide()) {
+    return (
+      <Inline role="group" aria-label={label} inset wrap style={{ rowGap: 0 }}>
+        {children}
+      </Inline>
+    );
+  }
   return (
     <View role="group" aria-label={label}>
       <Scroller horizontal tabIndex={-1} showsHorizontalScrollIndicator={false} contentContainerStyle={styles.row}>

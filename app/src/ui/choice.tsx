@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from './icon';
-import { Stack } from './layout';
+import { Inline, Stack } from './layout';
 import { Tappable } from './tappable';
 import { Text } from './text';
 import { makeStyles, radius, space, TARGET } from './theme';
@@ -11,7 +11,7 @@ export interface Option<Value> {
   value: Value;
   label: string;
   detail?: string;
-  /** In a `RadioGroup`, at the end of the option: a sticker, say. */
+  /** In a `RadioGroup`, beside the label: a sticker, say. */
   trailing?: ReactNode;
   disabled?: boolean;
 }
@@ -60,10 +60,15 @@ export function Segmented<Value>({ quiet, ...props }: ChoiceProps<Value> & { qui
   );
 }
 
-function Words({ label, detail }: { label: string; detail?: string }): ReactElement {
+function Words({ label, detail, trailing }: Pick<Option<unknown>, 'label' | 'detail' | 'trailing'>): ReactElement {
   return (
-    <Stack grow gap={0}>
-      <Text variant="label">{label}</Text>
+    <Stack grow gap={trailing ? 1 : 0}>
+      <Inline wrap justify="space-between">
+        <Text variant="label" style={{ flexShrink: 1 }}>
+          {label}
+        </Text>
+        {trailing}
+      </Inline>
       {detail ? (
         <Text variant="small" tone="quiet">
           {detail}
@@ -87,8 +92,7 @@ export function RadioGroup<Value>(props: ChoiceProps<Value>): ReactElement {
             style={[styles.line, styles.card, chosen && styles.chosenCard]}
           >
             <View style={[styles.mark, styles.round, chosen && styles.chosenRound]} />
-            <Words label={option.label} detail={option.detail} />
-            {option.trailing}
+            <Words label={option.label} detail={option.detail} trailing={option.trailing} />
           </Tappable>
         );
       })}
