@@ -20,12 +20,22 @@ export const FIELD_NAMES = {
   manual: 'Has its manual',
   grade: 'Grade',
   status: 'Wishlist, digital or proxy',
+  notes: 'Notes',
 } as const;
 export type Field = keyof typeof FIELD_NAMES;
 export const FIELDS = Object.keys(FIELD_NAMES) as Field[];
 
 /** Several columns may hold these, and all are read. Any other field comes from one column. */
-export const SHARED_FIELDS: readonly Field[] = ['barcode', 'kind', 'variant', 'region', 'condition', 'grade', 'status'];
+export const SHARED_FIELDS: readonly Field[] = [
+  'barcode',
+  'kind',
+  'variant',
+  'region',
+  'condition',
+  'grade',
+  'status',
+  'notes',
+];
 
 /** A sheet needs one of these. */
 export const IDENTIFYING_FIELDS: readonly Field[] = ['name', 'barcode', 'number'];

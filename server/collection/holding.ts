@@ -17,6 +17,8 @@ export interface Holding {
   region: string;
   /** Where the row names no region, it is the U.S. release. */
   usByDefault: boolean;
+  /** A note hints at another product, so the match is for the seller to confirm. */
+  doubtful: boolean;
   year?: number;
   qty: number;
   condition?: Condition;

@@ -8,6 +8,7 @@ import {
   CATEGORIES,
   CONDITIONS,
   DIGITAL_PLATFORM,
+  DOUBTS,
   GRADED,
   meaningOf,
   NO,
@@ -40,7 +41,7 @@ function quantityOf({ quantity, owned }: Cells): number | undefined {
 
 function skipReason(cells: Cells, qty: number | undefined, customs: Customs): SkipReason | undefined {
   const notes = cells.name?.[0]?.match(/(?<=[[(])(digital|proxy|repro(duction)?|(box|manual) only)(?=[\])])/gi) ?? [];
-  const reasons = stated([...(cells.status ?? []), ...(cells.condition ?? []), ...notes]).map((cell) =>
+  const reasons = stated([cells.status, cells.condition, cells.kind, notes].flatMap((each) => each ?? [])).map((cell) =>
     meaningOf(SKIPS, plainWords(cell)),
   );
   // People go on wanting a second copy of what they own.
@@ -63,7 +64,7 @@ function conditionOf(cells: Cells, customs: Customs): Condition | undefined {
   return cells.packaging?.length ? 'complete' : undefined;
 }
 
-function variantOf(cells: Cells): string {
+function variantOf(cells: Cells, { ordinary = [] }: Customs): string {
   const conditions = stated(cells.condition);
   const grades = stated(cells.grade).filter((cell) => !UNGRADED.test(plainWords(cell)));
   const graded = [...grades, ...conditions.filter((cell) => GRADED.test(plainWords(cell)))].join(' ');
@@ -72,7 +73,7 @@ function variantOf(cells: Cells): string {
   const finishes = conditions.flatMap((cell) => /\b(1st edition|reverse|holo|foil).*/i.exec(cell)?.[0] ?? []);
   return [
     ...variants
-      .filter((variant) => !ORDINARY.test(plainWords(variant)))
+      .filter((variant) => !ORDINARY.test(plainWords(variant)) && !ordinary.includes(plainWords(variant)))
       .map((variant) => variant.replace(/ exclusive$/i, '')),
     ...finishes,
     ...(graded ? [/graded/i.test(graded) ? graded : `Graded ${graded}`] : []),
@@ -124,10 +125,11 @@ export function readRow(record: number, cells: Cells, customs: Customs): Rows<Ho
     number,
     series,
     category,
-    variant: variantOf(cells),
+    variant: variantOf(cells, customs),
     namesVariants: customs.namesVariants ?? Boolean(cells.variant?.length),
     region: cells.region?.join(' ') ?? '',
     usByDefault: customs.usByDefault ?? false,
+    doubtful: DOUBTS.test(cells.notes?.join(' ') ?? ''),
     year: Number(/\b(19|20)\d\d\b/.exec(cells.year?.[0] ?? '')?.[0]) || undefined,
   };
   // "Near Mint" and its like describe a single card out of its pack.

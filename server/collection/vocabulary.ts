@@ -37,7 +37,7 @@ export const DIGITAL_PLATFORM =
 
 /** From worst to best, so that a cell which says two things gets the lower offer. */
 export const CONDITIONS: Vocabulary<Condition> = [
-  [/\b(loose|only|incomplete|unboxed|oob|(out of|no|without|missing) (box|case|manual))\b/, 'loose'],
+  [/\b(loose|only|incomplete|not complete|unboxed|oob|(out of|no|without|missing) (box|case|manual))\b/, 'loose'],
   [/\b(opened|open box|unsealed|not sealed|like new|built)\b/, 'complete'],
   [/\b(sealed|new|unopened|nib|bnib|misb|nisb|nrfb|moc|mosc)\b/, 'sealed'],
   [/\b(cib|complete|box (and )?manual|in box|boxed|mib)\b/, 'complete'],
@@ -46,6 +46,10 @@ export const CONDITIONS: Vocabulary<Condition> = [
 /** A grade or a condition that tells of a slab. */
 export const GRADED = /\b(graded|slab(bed)?|(psa|bgs|cgc|sgc|wata|vga|afa|cas)\d*)\b/;
 export const UNGRADED = /^(raw|ungraded|not graded|(near )?mint|nm|(\w+ )?played|lp|mp|hp|excellent|good)$/;
+
+/** In a note, these may mean another product, or may be denied: "not the chase". Only the seller can tell. */
+export const DOUBTS =
+  /\b(pal|japan(ese)?|import|chase|graded|psa|bgs|cgc|wata|vga|signed|autographed|proxy|repro\w*|custom)\b/i;
 
 /** Words for the ordinary release, in a column of variants. */
 export const ORDINARY =

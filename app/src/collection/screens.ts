@@ -2,8 +2,18 @@ import type { Subject } from '../navigation/subject';
 
 declare module '../navigation/subject' {
   interface ScreenParams {
-    Collection: undefined;
+    /** A consent page sends back `state`, with `code` if the seller agreed. `link` opens a service's sign-in. */
+    Collection: { code?: string; state?: string; link?: string };
   }
 }
 
-export const collection: Subject = { screens: {} };
+export const collection: Subject = {
+  screens: {
+    Collection: {
+      path: '/collection',
+      title: 'Collection Import',
+      access: 'user',
+      load: async () => (await import('./collection-screen')).CollectionScreen,
+    },
+  },
+};

@@ -10,6 +10,8 @@ export interface Customs {
   usByDefault?: boolean;
   /** Its own words for a condition, in lower case. */
   conditions?: Record<string, Condition>;
+  /** Its own words that make no variant, in lower case. */
+  ordinary?: string[];
   /** Why a row that is not owned is there at all. */
   unowned?: SkipReason;
 }
@@ -28,7 +30,12 @@ const CARDS = { category: 'tradingCard', namesVariants: true, usByDefault: true 
 export const SETS = { category: 'buildingSet', conditions: { used: 'complete' } } as const;
 
 const FORMATS: Format[] = [
-  { name: 'hobbyDB', signature: ['HDBID', 'Name'], namesVariants: true, columns: { Description: null } },
+  {
+    name: 'hobbyDB',
+    signature: ['HDBID', 'Name'],
+    namesVariants: true,
+    ordinary: ['limited edition', 'vaulted', 'retired'],
+  },
   { name: 'BrickEconomy', signature: ['Number', 'Theme', 'Subtheme', 'Paid', 'Value'], ...SETS },
   {
     name: 'Brickset sets',

@@ -32,6 +32,7 @@ const CALLED: Record<Field, string> = {
   status: `status, collection status, ownership status, list, list name, list type, shelf, shelves, folder, folder name,
     binder name, binder type, portfolio name, wishlist, want, wanted, qty wanted, watchlist, format, media, media type,
     medium, physical digital, digital physical, digital, proxy, reproduction, sold`,
+  notes: 'notes, note, comments, comment, remarks, tags, condition notes, private notes, user notes',
 };
 
 const KEYS = Object.entries(CALLED).map(([field, list]) => [field as Field, list.split(',').map(headerKey)] as const);

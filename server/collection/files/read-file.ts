@@ -48,6 +48,11 @@ async function open({ bytes, firstRow }: FileOrder): Promise<Sheet> {
   });
 }
 
+/** A bare "No." that runs 1, 2, 3 numbers the rows, not the boxes. */
+const countsRows = (header: string[], rows: string[][], at: number): boolean =>
+  /^(#|no\.?|num|(item )?number|item (#|no\.?))$/i.test(header[at] ?? '') &&
+  rows.slice(0, 5).every((cells, row) => cells[at] === String(row + 1));
+
 function describeColumns(header: string[], rows: string[][], fields: (Field | null)[]): Column[] {
   const width = Math.min(MAX_COLUMNS, Math.max(header.length, ...rows.map((cells) => cells.length)));
   return Array.from({ length: width }, (_, at) => ({
@@ -91,7 +96,9 @@ export async function readCollectionFile(order: FileOrder, report: Report): Prom
 
   const guessed = headerless
     ? sheet.header.map((cell) => (isBarcode(cell) ? 'barcode' : null))
-    : fieldsIn(sheet.header, format);
+    : fieldsIn(sheet.header, format).map((field, at) =>
+        field === 'number' && countsRows(sheet.header, firstRows, at) ? null : field,
+      );
   const columns = describeColumns(headerless ? [] : sheet.header, firstRows, order.columns ?? guessed);
   if (!identifies(columns.map(({ field }) => field))) {
     throw invalid('columns_needed', "We couldn't tell which column holds the name or the barcode.", { columns });

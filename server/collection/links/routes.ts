@@ -13,7 +13,7 @@ import { bricksetOf, CALLBACK_PATH, hobbyDbOf } from './services';
 import { removeLink, saveLink } from './stored-links';
 
 const STATE_LIFETIME_MS = 15 * MINUTE;
-const WEB_RETURN_PATH = '/collection/linked';
+const WEB_RETURN_PATH = '/collection';
 const APP_RETURN_URL = `toyback:/${WEB_RETURN_PATH}`;
 const TRIES = { limit: { max: 20, minutes: 15 } };
 
@@ -25,7 +25,7 @@ const verifierOf = (ctx: Context, nonce: string): string =>
 
 /** The code goes to this address, so it is our own app's. Expo Go, which has another, is for the sandbox. */
 const isOurApp = (ctx: Context, url: string): boolean =>
-  url === APP_RETURN_URL || (ctx.sandbox && /^exps?:\/\/[\w.:-]+\/--\/collection\/linked$/.test(url));
+  url === APP_RETURN_URL || (ctx.sandbox && /^exps?:\/\/[\w.:-]+\/--\/collection$/.test(url));
 
 async function beginAttempt(ctx: Context, userId: string, returnUrl: string | null): Promise<string> {
   const attempt = { nonce: randomText(26), returnUrl };
@@ -57,7 +57,7 @@ export function linkRoutes(api: Api): void {
     async ({ ctx, user, body: { service, returnUrl, origin } }) => {
       if (service === 'brickset') {
         bricksetOf(ctx);
-        return { authorizeUrl: `${ctx.publicUrl()}/collection/brickset` };
+        return { authorizeUrl: `${ctx.publicUrl()}${WEB_RETURN_PATH}?link=brickset` };
       }
       if (returnUrl && !isOurApp(ctx, returnUrl))
         throw invalidField('returnUrl', `The return address must be ${APP_RETURN_URL}.`);

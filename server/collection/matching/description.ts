@@ -1,7 +1,14 @@
 import { gtinsOf } from '@toyback/core/catalog/barcodes';
 import type { Category } from '@toyback/core/catalog/categories';
 import type { CatalogItem } from '@toyback/core/catalog/item';
-import { MINOR_WORDS, wordsOf } from '../../search/words';
+import {
+  BRACKETS,
+  NUMBER_IN_NAME,
+  numberKey,
+  OPTIONAL_OPENING,
+  SET_NUMBER,
+  significantWords,
+} from '../../search/titles';
 import type { Holding } from '../holding';
 import { CATEGORIES, meaningOf, plainWords } from '../vocabulary';
 import { platformNamed } from './platforms';
@@ -24,34 +31,6 @@ export interface Description {
   year?: number;
 }
 
-const BRACKETS = /[[(][^\])]*[\])]/g;
-const NUMBER_IN_NAME = /#\s*([\w/-]*\d[\w/-]*)|(\b[a-z]*\d+\/[a-z]*\d+\b)|\((\d+)\)/gi;
-
-/** Signs that tell one product from another, which would otherwise count as punctuation. */
-const SIGNS: Record<string, string> = { '+': 'plus', '★': 'star', '☆': 'star', '♂': 'm', '♀': 'f', '◇': 'prism' };
-
-const SPELLINGS = new Map(
-  Object.entries({
-    gitd: ['glow', 'dark'],
-    glows: ['glow'],
-    holo: ['holofoil'],
-    first: ['1st'],
-    collector: ['collectors'],
-    goty: ['game', 'year'],
-    brothers: ['bros'],
-    versus: ['vs'],
-    edition: [],
-  }),
-);
-
-/** Openings that one catalog writes and the next leaves out. */
-const OPTIONAL_OPENING = /^(funko( pop!?)?|pop!|(the )?legend of(?= zelda)|tom clancy['’]?s)\s+/i;
-
-const significantWords = (text: string): string[] =>
-  wordsOf(text.replace(/[+★☆♂♀◇]/g, (sign) => ` ${SIGNS[sign]} `)).flatMap(
-    (word) => SPELLINGS.get(word) ?? (MINOR_WORDS.has(word) ? [] : word),
-  );
-
 /** Words that say nothing of which series it is. */
 const SERIES_FILLER = new Set(['funko', 'vinyl', 'pop', 'lego', 'pokemon', 'set', 'unlimited', 'cards', 'series']);
 
@@ -61,17 +40,6 @@ function seriesWords(series: string): string[] {
   );
   // "Scarlet & Violet Base Set" is "Scarlet & Violet", but "Base Set 2" is not "2".
   return words.length > 1 && words.at(-1) === 'base' ? words.slice(0, -1) : words;
-}
-
-const SET_NUMBER = /^\d{3,7}-\d{1,2}$/;
-
-/** "#058/165" is 58 and "sw0453" is "sw453", but set 010-2 is not set 10-2. */
-function numberKey(number: string): string {
-  if (SET_NUMBER.test(number)) return number;
-  return number
-    .toLowerCase()
-    .replace(/\/.*|[#\s]/g, '')
-    .replace(/(?<!\d)0+(?=\d)/g, '');
 }
 
 interface Facts {

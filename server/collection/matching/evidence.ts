@@ -40,8 +40,9 @@ export const sharesBarcode = (row: Description, item: Description): boolean =>
 const overlap = (a: string[], b: string[]): number =>
   a.filter((word) => b.includes(word)).length / Math.max(a.length, b.length, 1);
 
+/** Of two items that share as much with the row, the plainer is likelier. */
 export const likeness = (row: Description, item: Description): number =>
-  overlap(row.title, item.title) + overlap([...row.words], [...item.words]);
+  overlap(row.title, item.title) + overlap([...row.words], [...item.words]) - item.marks.length / 100;
 
 /** Brackets, spaces and the order of marks aside. A shop that the item's series names need not be in its name. */
 export function sameName(row: Description, item: Description): boolean {
@@ -68,7 +69,7 @@ const sameNumber = (row: Description, item: Description): boolean =>
 const numbersClash = (row: Description, item: Description): boolean =>
   row.number !== '' && item.number !== '' && !sameNumber(row, item) && row.number !== `${item.number}-1`;
 
-const sameSeries = (row: Description, item: Description): boolean =>
+export const sameSeries = (row: Description, item: Description): boolean =>
   row.series.length > 0 && row.series.join('') === item.series.join('');
 
 const platformsClash = (row: Description, item: Description): boolean =>
@@ -92,13 +93,13 @@ function byBarcode(row: Row, item: Description): Verdict {
 
 /** A set's number is its identity, and its name is often changed. One shared word shows that the numbering is ours. */
 function bySetNumber(row: Row, item: Description): Verdict {
-  const resembles = row.title.length === 0 || likeness(row, item) > 0 || sameName(row, item);
+  const resembles = row.title.length === 0 || overlap(row.title, item.title) > 0 || sameName(row, item);
   if (!resembles || !echoes(TELLING, row, item)) return 'related';
   return row.category === 'buildingSet' || titlesNest(row, item) ? 'proven' : 'possible';
 }
 
 /** What must agree beside the name, since many things share one. */
-function isAnchored(row: Row, item: Description): boolean {
+export function isAnchored(row: Row, item: Description): boolean {
   if (isGame(item)) return sameSeries(row, item);
   if (isCard(item)) return sameSeries(row, item) && row.number === item.number;
   return (

@@ -2,7 +2,8 @@ import type { CatalogItem } from '@toyback/core/catalog/item';
 import type { CatalogIndex } from '../../search/catalog-index';
 import type { Holding } from '../holding';
 import { type Description, describeHolding, describeItem } from './description';
-import { likeness, type Row, sameName, sharesBarcode, type Verdict, weigh } from './evidence';
+import { isAnchored, likeness, type Row, sameName, sameSeries, sharesBarcode, type Verdict, weigh } from './evidence';
+import { byCodes, bySearch, byTitle, byWholeName } from './lookups';
 
 export interface Match {
   exact: boolean;
@@ -17,16 +18,17 @@ interface Candidate {
 }
 
 const MAX_CANDIDATES = 8;
-const SIMILAR_LIMIT = 16;
 const MAX_REMEMBERED = 20_000;
-const RANKS: Record<Verdict, number> = { proven: 4, possible: 4, related: 0 };
+const RANKS: Record<Verdict, number> = { proven: 5, possible: 5, related: 0 };
 
 const topOffer = ({ offers }: CatalogItem): number =>
   Math.max(offers.sealed ?? 0, offers.complete ?? 0, offers.loose ?? 0);
 
+const isOpen = ({ verdict }: Candidate): boolean => verdict !== 'related';
+
 /** The candidates that the row does not rule out. Those that it names in full leave out those that it doesn't. */
 function contendersAmong(row: Row, candidates: Candidate[]): Candidate[] {
-  const open = candidates.filter(({ verdict }) => verdict !== 'related');
+  const open = candidates.filter(isOpen);
   const named = open.filter(({ described }) => sameName(row, described));
   if (named.length === 0) return open;
   const mayBeMeant = ({ described }: Candidate): boolean =>
@@ -37,7 +39,13 @@ function contendersAmong(row: Row, candidates: Candidate[]): Candidate[] {
 function ranked(row: Row, candidates: Candidate[]): Candidate[] {
   const scored = candidates.map((candidate) => {
     const { described, verdict } = candidate;
-    const bonuses = [sharesBarcode(row, described), row.number === described.number, described.region === 'us'];
+    const bonuses = [
+      sharesBarcode(row, described),
+      row.number === described.number,
+      isAnchored(row, described),
+      sameSeries(row, described),
+      described.region === 'us',
+    ];
     return { candidate, score: RANKS[verdict] + likeness(row, described) + bonuses.filter(Boolean).length / 2 };
   });
   // Among equals the cheaper comes first, so that a chase never leads its common figure.
@@ -58,40 +66,34 @@ export class Matcher {
     const row = { ...describeHolding(holding), namesVariants: holding.namesVariants };
     const candidates = this.candidatesFor(row, holding);
     const [only, rival] = contendersAmong(row, candidates);
-    if (only?.verdict === 'proven' && !rival) return { exact: true, candidateIds: [only.item.id] };
+    if (only?.verdict === 'proven' && !rival && !holding.doubtful) return { exact: true, candidateIds: [only.item.id] };
     const best = ranked(row, candidates).slice(0, MAX_CANDIDATES);
     return { exact: false, candidateIds: best.map(({ item }) => item.id) };
   }
 
+  /** From the surest and cheapest look-up to the loosest, and no further than needed. */
   private candidatesFor(row: Row, holding: Holding): Candidate[] {
-    const byBarcode = holding.barcodes.flatMap((code) => this.catalog.byBarcode(code, { inactive: true }));
-    const keyed = this.weighed(row, [...this.setsNumbered(row, holding.number), ...byBarcode]);
-    const lead = keyed.find(({ verdict }) => verdict !== 'related');
-    if (!lead) return this.weighed(row, [...keyed.map(({ item }) => item), ...this.similarTo(row)]);
-    return row.namesVariants || lead.item.category !== 'vinylFigure' ? keyed : [...keyed, ...this.unlistedChases(lead)];
-  }
-
-  private setsNumbered(row: Row, number: string): CatalogItem[] {
-    if (row.category ? row.category !== 'buildingSet' : !/^\d{4,}$/.test(number)) return [];
-    const versions = /^\d+$/.test(number) ? [number, `${number}-2`] : [number];
-    return number ? versions.flatMap((version) => this.catalog.byNumber(version, 'buildingSet')) : [];
-  }
-
-  private similarTo(row: Description, ...more: string[]): CatalogItem[] {
-    if (row.title.length === 0) return [];
-    const region = row.region === 'pal' || row.region === 'jp' ? row.region : '';
-    const series = row.platform || row.category === 'tradingCard' ? row.series : [];
-    const text = [...row.title, row.number, ...series, region, ...row.marks, ...more].join(' ');
-    return this.catalog.similar(text, { category: row.category, inactive: true, limit: SIMILAR_LIMIT });
+    const { catalog } = this;
+    let found = this.weighed(row, byCodes(catalog, holding, row));
+    const add = (items: CatalogItem[]): void => {
+      found = this.weighed(row, [...found.map(({ item }) => item), ...items]);
+    };
+    const lead = found.find(isOpen);
+    if (lead) return row.namesVariants ? found : [...found, ...this.unlistedChases(lead)];
+    if (row.marks.length > 0) add(byWholeName(catalog, holding, row));
+    if (!row.namesVariants || !found.some(isOpen)) add(byTitle(catalog, holding.name, row.number));
+    if (!row.namesVariants && row.number) add(byTitle(catalog, `${holding.name} chase`, row.number));
+    if (!found.some(({ described }) => isAnchored(row, described))) add(bySearch(catalog, holding, row));
+    return found;
   }
 
   /** A chase that the catalog lists without the barcode which it shares. */
   private unlistedChases({ item, described: common }: Candidate): Candidate[] {
-    return this.similarTo(common, 'chase').flatMap((twin) => {
+    if (item.category !== 'vinylFigure') return [];
+    return byTitle(this.catalog, item.name, common.number).flatMap((twin) => {
       const described = this.describe(twin);
-      const isTwin =
-        twin.barcodes.length === 0 && twin.number === item.number && described.title.join() === common.title.join();
-      return isTwin && described.words.has('chase') ? { item: twin, described, verdict: 'possible' as const } : [];
+      const isTwin = twin.barcodes.length === 0 && described.number === common.number && described.words.has('chase');
+      return isTwin && twin.id !== item.id ? { item: twin, described, verdict: 'possible' as const } : [];
     });
   }
 

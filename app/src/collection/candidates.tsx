@@ -1,0 +1,71 @@
+import { CONDITION_NAMES, type Condition } from '@toyback/core/catalog/categories';
+import { type CatalogItem, detailOf } from '@toyback/core/catalog/item';
+import { offerOn } from '@toyback/core/collection/valuation';
+import type { ReactElement } from 'react';
+import { ItemTile } from '../ui/item-tile';
+import { Inline, Stack } from '../ui/layout';
+import { Sticker } from '../ui/sticker';
+import { Tappable } from '../ui/tappable';
+import { Text } from '../ui/text';
+import { makeStyles, radius, space } from '../ui/theme';
+import { useTextScale } from '../ui/type-size';
+
+const CARD_WIDTH = 132;
+
+interface CandidatesProps {
+  label: string;
+  items: CatalogItem[];
+  chosenId?: string;
+  condition?: Condition;
+  onChoose: (item: CatalogItem) => void;
+}
+
+/** Items side by side, so that what tells them apart meets the eye. None starts out chosen. */
+export function Candidates({ label, items, chosenId, condition, onChoose }: CandidatesProps): ReactElement {
+  const styles = useStyles();
+  const flexBasis = CARD_WIDTH * useTextScale();
+  return (
+    <Inline role="radiogroup" aria-label={label} wrap align="stretch">
+      {items.map((item) => {
+        const offer = offerOn(item, condition);
+        return (
+          <Tappable
+            key={item.id}
+            role="radio"
+            aria-checked={item.id === chosenId}
+            onPress={() => onChoose(item)}
+            style={[styles.card, { flexBasis }, item.id === chosenId && styles.chosen]}
+          >
+            <ItemTile item={item} size={72} />
+            <Stack gap={0} style={styles.words}>
+              <Text variant="smallLabel">{item.name}</Text>
+              <Text variant="caption" tone="quiet">
+                {detailOf(item)}
+              </Text>
+            </Stack>
+            <Inline wrap>
+              {offer && <Sticker cents={offer.cents} />}
+              <Text variant="caption" tone="quiet">
+                {offer ? CONDITION_NAMES[offer.condition] : 'No offer in this condition'}
+              </Text>
+            </Inline>
+          </Tappable>
+        );
+      })}
+    </Inline>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  card: {
+    flexGrow: 1,
+    flexShrink: 1,
+    gap: space[2],
+    padding: space[3],
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius.control,
+  },
+  chosen: { borderColor: colors.ink, backgroundColor: colors.panel },
+  words: { flexGrow: 1 },
+}));

@@ -1,0 +1,89 @@
+import {
+  assignField,
+  type Column,
+  FIELD_NAMES,
+  FIELDS,
+  type Field,
+  IDENTIFYING_FIELDS,
+} from '@toyback/core/collection/columns';
+import { type ReactElement, useState } from 'react';
+import type { UploadFile } from '../api/client';
+import { Banner } from '../ui/banner';
+import { Button } from '../ui/button';
+import { Switch } from '../ui/choice';
+import { FilePicker } from '../ui/file-picker';
+import { Divider } from '../ui/layout';
+import { Select } from '../ui/select';
+import { Sheet } from '../ui/sheet';
+import { Text } from '../ui/text';
+import type { Importer } from './use-importer';
+
+const OPTIONS = [{ value: null, label: 'Not used' }, ...FIELDS.map((value) => ({ value, label: FIELD_NAMES[value] }))];
+
+interface ColumnsSheetProps {
+  columns: Column[];
+  /** Missing once the app no longer has the file. We don't keep it on the server. */
+  picked: Importer['picked'];
+  importer: Importer;
+  onClose: () => void;
+}
+
+/** Lets the seller say what each column of their file holds, and imports it again that way. */
+export function ColumnsSheet({ columns: guessed, picked, importer, onClose }: ColumnsSheetProps): ReactElement {
+  const [columns, setColumns] = useState(guessed);
+  const [headerless, setHeaderless] = useState(picked?.corrections.firstRow === 'item');
+  const [american, setAmerican] = useState(picked?.corrections.region === 'us');
+  const usable = columns.some(({ field }) => field && IDENTIFYING_FIELDS.includes(field));
+
+  function importAgain(file: UploadFile): void {
+    onClose();
+    importer.fromFile(file, {
+      columns: columns.map(({ field }) => field ?? '').join(),
+      firstRow: headerless ? 'item' : undefined,
+      region: american ? 'us' : undefined,
+    });
+  }
+
+  const action = picked ? (
+    <Button kind="primary" label="Import with these columns" onPress={() => importAgain(picked.file)} />
+  ) : (
+    <FilePicker kind="primary" label="Choose the same file again" onFile={importAgain} />
+  );
+
+  return (
+    <Sheet
+      title="Your columns"
+      onClose={onClose}
+      footer={
+        usable ? action : <Banner mood="needsYou" message="Tell us which column holds the name or the barcode." />
+      }
+    >
+      <Text variant="small" tone="quiet">
+        Say what each column holds. The more we know, the more we can match for you.
+      </Text>
+      {columns.map(({ header, samples, field }, at) => (
+        <Select<Field | null>
+          key={at}
+          label={header}
+          hint={samples.join(' · ') || 'Empty'}
+          options={OPTIONS}
+          value={field}
+          onChange={(next) => setColumns(assignField(columns, at, next))}
+        />
+      ))}
+      <Divider />
+      <Switch
+        label="The first row is an item"
+        detail="For a file with no headings"
+        checked={headerless}
+        onChange={setHeaderless}
+      />
+      <Switch
+        label="My games are U.S. releases"
+        detail="Unless a row says otherwise"
+        checked={american}
+        onChange={setAmerican}
+      />
+    </Sheet>
+  );
+}

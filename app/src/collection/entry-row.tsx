@@ -1,0 +1,102 @@
+import { CONDITION_NAMES } from '@toyback/core/catalog/categories';
+import { canAdd, type Entry } from '@toyback/core/collection/valuation';
+import { formatCount, plural } from '@toyback/core/text/plural';
+import { memo, type ReactElement } from 'react';
+import { Badge } from '../ui/badge';
+import { Button } from '../ui/button';
+import { Checkbox } from '../ui/choice';
+import { ItemRow } from '../ui/item-row';
+import { Inline, Stack } from '../ui/layout';
+import { Sticker } from '../ui/sticker';
+import { Text } from '../ui/text';
+import { GUTTER, makeStyles, space } from '../ui/theme';
+
+interface EntryRowProps {
+  entry: Entry;
+  selected: boolean;
+  onSelect: (key: string, selected: boolean) => void;
+  onOpen: (key: string) => void;
+}
+
+function conditionWords({ offer }: Entry): string {
+  if (!offer) return "We don't buy it in this condition";
+  return CONDITION_NAMES[offer.condition] + (offer.assumed ? ' (assumed)' : '');
+}
+
+function Unmatched({
+  entry: { row },
+  checkbox,
+  onOpen,
+}: Pick<EntryRowProps, 'entry' | 'onOpen'> & { checkbox: ReactElement }): ReactElement {
+  const styles = useStyles();
+  const choosing = row.match === 'choose';
+  const action = choosing ? 'Choose' : 'Find';
+  return (
+    <Inline gap={1} style={styles.row}>
+      {checkbox}
+      <Inline grow wrap justify="flex-end">
+        <Stack gap={0} style={styles.words}>
+          <Text variant="smallLabel" tone={choosing ? 'ink' : 'quiet'}>
+            {row.name}
+          </Text>
+          {row.detail ? (
+            <Text variant="caption" tone="quiet" numberOfLines={2}>
+              {row.detail}
+            </Text>
+          ) : null}
+          <Text variant="caption" tone={choosing ? 'needsYou' : 'quiet'}>
+            {choosing ? plural(row.candidates.length, 'possible match', 'possible matches') : 'No match'}
+            {row.warning ? ' · Barcode unusable' : ''}
+          </Text>
+        </Stack>
+        <Button
+          compact
+          kind={choosing ? 'outline' : 'plain'}
+          label={action}
+          aria-label={`${action} ${row.name}`}
+          onPress={() => onOpen(row.key)}
+        />
+      </Inline>
+    </Inline>
+  );
+}
+
+export const EntryRow = memo(function EntryRow({ entry, selected, onSelect, onOpen }: EntryRowProps): ReactElement {
+  const { row, item, offer, inCart, sold } = entry;
+  const selectable = canAdd(entry);
+  const checkbox = (
+    <Checkbox
+      hideLabel
+      label={`Select ${(item ?? row).name}`}
+      checked={selected && selectable}
+      disabled={!selectable}
+      onChange={(checked) => onSelect(row.key, checked)}
+    />
+  );
+  if (!item) return <Unmatched {...{ entry, checkbox, onOpen }} />;
+
+  const some = (units: number, words: string): string => (units < row.qty ? `${words}: ${formatCount(units)}` : words);
+  return (
+    <ItemRow
+      item={item}
+      caption={[row.qty > 1 && `${formatCount(row.qty)} ×`, conditionWords(entry), row.warning && '· Barcode unusable']
+        .filter(Boolean)
+        .join(' ')}
+      leading={checkbox}
+      muted={!offer}
+      onPress={() => onOpen(row.key)}
+      trailing={
+        <Stack gap={1} align="flex-end">
+          {offer && <Sticker cents={offer.cents} />}
+          {inCart > 0 && <Badge mood="info" label={some(inCart, 'In cart')} />}
+          {sold > 0 && <Badge mood="good" label={some(sold, 'Sold')} />}
+        </Stack>
+      }
+    />
+  );
+});
+
+const useStyles = makeStyles((colors) => ({
+  row: { paddingHorizontal: GUTTER, paddingVertical: space[3], borderBottomWidth: 1, borderColor: colors.hairline },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+}));

@@ -1,0 +1,127 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ImportedItem, ImportSummary } from '@toyback/core/collection/import';
+import Import from 'lucide-react-native/icons/import';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { type ReactElement, useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { CartButton } from '../cart/cart-button';
+import { Button } from '../ui/button';
+import { useFileDrop } from '../ui/file-drop';
+import { Inline, Stack, useWide } from '../ui/layout';
+import { QueryView } from '../ui/query-view';
+import { Screen } from '../ui/screen';
+import { Scroller } from '../ui/scroller';
+import { Loading } from '../ui/states';
+import { space } from '../ui/theme';
+import { ColumnsSheet } from './columns-sheet';
+import { EntryList } from './entry-list';
+import { ImportState, Progress } from './import-state';
+import { MatchSheet } from './match-sheet';
+import { SelectionBar } from './selection-bar';
+import { SkippedSheet } from './skipped-sheet';
+import type { SourcesProps, Status } from './sources';
+import { SourcesSheet } from './sources-sheet';
+import { Summary } from './summary';
+import { useEntries } from './use-entries';
+import { useRows } from './use-rows';
+
+const NO_ROWS: ImportedItem[] = [];
+const SIDE_WIDTH = 340;
+
+type ImportedScreenProps = Omit<SourcesProps, 'services'> & { summary: ImportSummary; status: Status };
+
+/** The screen once there is an import. */
+export function ImportedScreen({
+  summary,
+  status: { services, sold },
+  importer,
+  onLink,
+}: ImportedScreenProps): ReactElement {
+  const wide = useWide();
+  const focused = useIsFocused();
+  const { query, loaded } = useRows(summary, focused);
+  const entries = useEntries(query.data?.items ?? NO_ROWS, sold);
+  const [sheet, setSheet] = useState<'sources' | 'skipped' | 'columns'>();
+  const [openKey, setOpenKey] = useState<string>();
+  const opened = openKey && entries.all.find(({ row }) => row.key === openKey);
+  const refreshable = services.find(({ service, linkedAt }) => linkedAt && service === summary.service)?.service;
+  const close = (): void => setSheet(undefined);
+
+  useFileDrop((file) => importer.fromFile(file), focused && !sheet && !importer.busy);
+  useEffect(() => {
+    if (importer.busy) setSheet(undefined);
+  }, [importer.busy]);
+
+  const overview = (
+    <Stack inset style={{ paddingVertical: space[2] }}>
+      {query.data && (
+        <Summary summary={summary} entries={entries.all} skipped={query.data.skipped.length} onOpen={setSheet} />
+      )}
+      <Inline wrap>
+        {refreshable && (
+          <Button
+            compact
+            icon={RefreshCw}
+            label="Refresh"
+            disabled={importer.busy}
+            onPress={() => importer.fromService(refreshable)}
+          />
+        )}
+        <Button
+          compact
+          icon={Import}
+          label="Import another"
+          disabled={importer.busy}
+          onPress={() => setSheet('sources')}
+        />
+      </Inline>
+      <ImportState importer={importer} />
+    </Stack>
+  );
+  const loading = (
+    <Stack>
+      <Stack inset>{summary.pages > 1 && <Progress label="Loading today's offers…" value={loaded} />}</Stack>
+      <Loading />
+    </Stack>
+  );
+
+  return (
+    <Screen
+      scroll={false}
+      width="wide"
+      actions={<CartButton />}
+      footer={entries.selected.length > 0 && <SelectionBar entries={entries} />}
+    >
+      <Inline grow align="stretch" gap={4}>
+        <Stack grow gap={0}>
+          <QueryView query={query} loading={loading}>
+            {() => <EntryList entries={entries} header={!wide && overview} onOpen={setOpenKey} />}
+          </QueryView>
+        </Stack>
+        {wide && (
+          <View style={{ width: SIDE_WIDTH }}>
+            <Scroller>{overview}</Scroller>
+          </View>
+        )}
+      </Inline>
+      {opened && (
+        <MatchSheet
+          importId={summary.id}
+          entry={opened}
+          onCondition={(condition) => entries.setCondition([opened.row.key], condition)}
+          onClose={() => setOpenKey(undefined)}
+        />
+      )}
+      {sheet === 'sources' && <SourcesSheet {...{ services, importer, onLink }} onClose={close} />}
+      {sheet === 'skipped' && <SkippedSheet skipped={query.data?.skipped ?? []} onClose={close} />}
+      {sheet === 'columns' && (
+        <ColumnsSheet
+          columns={summary.columns}
+          picked={importer.picked?.importId === summary.id ? importer.picked : undefined}
+          importer={importer}
+          onClose={close}
+        />
+      )}
+    </Screen>
+  );
+}

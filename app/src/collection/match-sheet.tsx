@@ -1,0 +1,105 @@
+import { keepPreviousData, useMutation } from '@tanstack/react-query';
+import { CONDITION_NAMES, type Condition } from '@toyback/core/catalog/categories';
+import { CONDITION_GUIDES } from '@toyback/core/catalog/condition-guide';
+import { type CatalogItem, offeredConditions } from '@toyback/core/catalog/item';
+import type { Entry } from '@toyback/core/collection/valuation';
+import { ZERO } from '@toyback/core/money/cents';
+import { searchCatalog } from '@toyback/core/search/routes';
+import { type ReactElement, useState } from 'react';
+import { useRouteQuery } from '../api/queries';
+import { Banner, ErrorBanner } from '../ui/banner';
+import { Button } from '../ui/button';
+import { RadioGroup } from '../ui/choice';
+import { Stack } from '../ui/layout';
+import { Panel } from '../ui/panel';
+import { QueryView } from '../ui/query-view';
+import { SearchField } from '../ui/search-field';
+import { Sheet } from '../ui/sheet';
+import { Loading } from '../ui/states';
+import { Sticker } from '../ui/sticker';
+import { Text } from '../ui/text';
+import { Candidates } from './candidates';
+import { choose } from './use-rows';
+
+interface MatchSheetProps {
+  importId: string;
+  entry: Entry;
+  onCondition: (condition: Condition) => void;
+  onClose: () => void;
+}
+
+const Heading = ({ children }: { children: string }): ReactElement => (
+  <Text level={3} variant="label">
+    {children}
+  </Text>
+);
+
+function Conditions({
+  item,
+  entry,
+  onCondition,
+}: Pick<MatchSheetProps, 'entry' | 'onCondition'> & { item: CatalogItem }): ReactElement {
+  const options = offeredConditions(item).map((value) => ({
+    value,
+    label: CONDITION_NAMES[value],
+    detail: CONDITION_GUIDES[item.category].means[value],
+    trailing: <Sticker size="small" cents={item.offers[value] ?? ZERO} />,
+  }));
+  return <RadioGroup label="Condition" options={options} value={entry.offer?.condition} onChange={onCondition} />;
+}
+
+/** One row: what it says, its condition, and which of our items it is. */
+export function MatchSheet({ importId, entry, onCondition, onClose }: MatchSheetProps): ReactElement {
+  const { row, item } = entry;
+  const [typed, setTyped] = useState(!item && row.match === 'none' ? row.name : '');
+  const q = typed.trim();
+  const search = useRouteQuery(
+    searchCatalog,
+    { query: { q } },
+    { enabled: q !== '', placeholderData: keepPreviousData },
+  );
+  const choosing = useMutation({
+    mutationFn: (chosen: CatalogItem | undefined) => choose(importId, row, chosen),
+    onSuccess: (_, chosen) => chosen && onClose(),
+  });
+  const shown = { chosenId: item?.id, condition: row.condition, onChoose: choosing.mutate };
+  const says = [row.detail, row.barcode, row.condition && CONDITION_NAMES[row.condition]].filter(Boolean).join(' · ');
+
+  return (
+    <Sheet
+      title={item ? item.name : 'Which one is yours?'}
+      maxWidth={640}
+      onClose={onClose}
+      footer={choosing.error && <ErrorBanner error={choosing.error} />}
+    >
+      <Panel>
+        <Stack gap={0}>
+          <Text variant="caption" tone="quiet">
+            Your list says
+          </Text>
+          <Text variant="smallLabel">{row.name}</Text>
+          {says ? <Text variant="small">{says}</Text> : null}
+        </Stack>
+      </Panel>
+      {row.warning ? <Banner mood="needsYou" message={row.warning} /> : null}
+      {item && <Conditions {...{ item, entry, onCondition }} />}
+      {row.match === 'choose' && <Candidates label="Possible matches" items={row.candidates} {...shown} />}
+      {row.chosen && <Button kind="plain" label="Undo my choice" onPress={() => choosing.mutate(undefined)} />}
+      <Heading>{item || row.match === 'choose' ? 'Is yours something else?' : 'Look for it in our catalog'}</Heading>
+      <SearchField label="Search the catalog" value={typed} onChangeText={setTyped} />
+      {q !== '' && (
+        <QueryView query={search} loading={<Loading rows={1} />}>
+          {({ items }) =>
+            items.length > 0 ? (
+              <Candidates label="Search results" items={items} {...shown} />
+            ) : (
+              <Text variant="small" tone="quiet">
+                No match — we may not buy this item yet.
+              </Text>
+            )
+          }
+        </QueryView>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,78 @@
+import { CONDITION_NAMES, CONDITIONS, type Condition } from '@toyback/core/catalog/categories';
+import { additionsOf, offerOn } from '@toyback/core/collection/valuation';
+import { formatDollars, sumCents } from '@toyback/core/money/cents';
+import { unitsIn } from '@toyback/core/shipments/line';
+import { plural } from '@toyback/core/text/plural';
+import { type ReactElement, useMemo, useState } from 'react';
+import { addToCart, CART_FULL } from '../cart/cart';
+import { go } from '../navigation/go';
+import { Button } from '../ui/button';
+import { RadioGroup } from '../ui/choice';
+import { Inline } from '../ui/layout';
+import { Sheet } from '../ui/sheet';
+import { Text } from '../ui/text';
+import { toast } from '../ui/toast';
+import type { Entries } from './use-entries';
+
+const MEANINGS: Record<Condition, string> = {
+  sealed: 'Never opened',
+  complete: 'Opened, with its box and everything that came in it',
+  loose: 'The item alone',
+};
+const OPTIONS = CONDITIONS.map((value) => ({ value, label: CONDITION_NAMES[value], detail: MEANINGS[value] }));
+
+/** What can be done with the ticked rows. */
+export function SelectionBar({
+  entries: { selected, setCondition, clearSelection },
+}: {
+  entries: Entries;
+}): ReactElement {
+  const [settingCondition, setSettingCondition] = useState(false);
+  const additions = useMemo(() => additionsOf(selected), [selected]);
+  const total = sumCents(additions, ({ cents, qty }) => cents * qty);
+
+  function add(): void {
+    const { added, leftOut } = addToCart(additions);
+    clearSelection();
+    const message = `Added ${plural(added, 'item')}.`;
+    toast(leftOut > 0 ? `${message} ${CART_FULL}` : message, { label: 'View cart', onPress: () => go('Cart') });
+  }
+
+  function setAll(condition: Condition): void {
+    const refused = selected.filter(({ item }) => item && !offerOn(item, condition)).length;
+    setCondition(
+      selected.map(({ row }) => row.key),
+      condition,
+    );
+    setSettingCondition(false);
+    if (refused > 0) toast(`We don't buy ${plural(refused, 'item')} of these ${condition}.`);
+  }
+
+  return (
+    <Inline wrap>
+      <Button
+        label="Condition"
+        aria-label="Set condition"
+        style={{ flexGrow: 1 }}
+        onPress={() => setSettingCondition(true)}
+      />
+      <Button
+        kind="primary"
+        label={`Add ${plural(unitsIn(additions), 'item')} · ${formatDollars(total)}`}
+        style={{ flexGrow: 4 }}
+        onPress={add}
+      />
+      <Sheet
+        open={settingCondition}
+        title={`Condition of ${plural(selected.length, 'row')}`}
+        onClose={() => setSettingCondition(false)}
+      >
+        <RadioGroup label="Condition" options={OPTIONS} value={undefined} onChange={setAll} />
+        <Text variant="small" tone="quiet">
+          Where we have no offer for that condition, the next one down is used. Tap a row to see what each means for
+          that item.
+        </Text>
+      </Sheet>
+    </Inline>
+  );
+}

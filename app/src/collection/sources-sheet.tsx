@@ -1,0 +1,37 @@
+import { forgetImport, getCollectionStatus } from '@toyback/core/collection/routes';
+import type { ReactElement } from 'react';
+import { messageOf } from '../api/errors';
+import { useRouteMutation } from '../api/queries';
+import { Button } from '../ui/button';
+import { confirm } from '../ui/confirm';
+import { Stack } from '../ui/layout';
+import { Sheet } from '../ui/sheet';
+import { space } from '../ui/theme';
+import { toast } from '../ui/toast';
+import { Sources, type SourcesProps } from './sources';
+
+export function SourcesSheet({ onClose, ...sources }: SourcesProps & { onClose: () => void }): ReactElement {
+  const forgetting = useRouteMutation(forgetImport, {
+    refreshes: [getCollectionStatus],
+    onError: (error) => toast(messageOf(error)),
+  });
+
+  async function askToRemove(): Promise<void> {
+    const message = 'The matches that you chose go with it. Your cart stays as it is.';
+    if (await confirm({ title: 'Remove this import?', message, action: 'Remove', danger: true })) forgetting.mutate({});
+  }
+
+  const brickset = (): void => {
+    onClose();
+    sources.onLink.brickset();
+  };
+
+  return (
+    <Sheet title="Replace this import" inset={false} onClose={onClose}>
+      <Sources {...sources} onLink={{ ...sources.onLink, brickset }} />
+      <Stack inset style={{ marginTop: space[6] }}>
+        <Button kind="danger" label="Remove this import" busy={forgetting.isPending} onPress={askToRemove} />
+      </Stack>
+    </Sheet>
+  );
+}

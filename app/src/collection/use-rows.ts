@@ -1,0 +1,69 @@
+import { type UseQueryResult, useQuery } from '@tanstack/react-query';
+import { conflict } from '@toyback/core/api/refusal';
+import type { CatalogItem } from '@toyback/core/catalog/item';
+import type { Collection, ImportedItem, ImportSummary } from '@toyback/core/collection/import';
+import { chooseMatch, getCollection, getCollectionStatus } from '@toyback/core/collection/routes';
+import { useState } from 'react';
+import { call } from '../api/client';
+import { refresh } from '../api/queries';
+import { queryClient } from '../api/query-client';
+
+export type Rows = Pick<Collection, 'items' | 'skipped'>;
+
+const PAGES_AT_ONCE = 3;
+
+/** Offers are read again when they are older than this, and a large import waits longer. */
+const FRESH_MS_PER_PAGE = 10_000;
+
+const keyOf = (importId: string): string[] => [getCollection.path, importId];
+
+async function loadRows(
+  { id, pages }: ImportSummary,
+  signal: AbortSignal,
+  report: (share: number) => void,
+): Promise<Rows> {
+  const rows: Rows = { items: [], skipped: [] };
+  // Rows that share a candidate share one copy of it.
+  const known = new Map<string, CatalogItem>();
+  const shared = (item: CatalogItem): CatalogItem =>
+    known.get(item.id) ?? known.set(item.id, item).get(item.id) ?? item;
+
+  for (let loaded = 0; loaded < pages; loaded += PAGES_AT_ONCE) {
+    report(loaded / pages);
+    const numbers = Array.from({ length: Math.min(PAGES_AT_ONCE, pages - loaded) }, (_, at) => String(loaded + at + 1));
+    for (const answer of await Promise.all(numbers.map((page) => call(getCollection, { query: { page }, signal })))) {
+      if (answer.import?.id !== id) {
+        void refresh(getCollectionStatus);
+        throw conflict('import_replaced', 'Your collection has just changed.');
+      }
+      for (const item of answer.items) rows.items.push({ ...item, candidates: item.candidates.map(shared) });
+      rows.skipped.push(...answer.skipped);
+    }
+  }
+  return rows;
+}
+
+/** All of an import's rows, and how much of them has arrived. */
+export function useRows(summary: ImportSummary, focused: boolean): { query: UseQueryResult<Rows>; loaded: number } {
+  const [loaded, setLoaded] = useState(0);
+  const query = useQuery({
+    queryKey: keyOf(summary.id),
+    queryFn: ({ signal }) => loadRows(summary, signal, setLoaded),
+    enabled: focused,
+    staleTime: (summary.pages - 1) * FRESH_MS_PER_PAGE,
+    gcTime: 0,
+    structuralSharing: false,
+  });
+  return { query, loaded };
+}
+
+/** Stores which item a row is, or with nothing takes the choice back. */
+export async function choose(importId: string, { key }: ImportedItem, chosen: CatalogItem | undefined): Promise<void> {
+  await call(chooseMatch, { params: { key }, body: { catalogItemId: chosen?.id ?? null } });
+  // Pages that are on their way were read before the choice.
+  await queryClient.cancelQueries({ queryKey: keyOf(importId) });
+  queryClient.setQueryData<Rows>(
+    keyOf(importId),
+    (rows) => rows && { ...rows, items: rows.items.map((row) => (row.key === key ? { ...row, chosen } : row)) },
+  );
+}

@@ -1,0 +1,215 @@
+import type { Page } from '@playwright/test';
+import { button } from './support/account-screens';
+import { DESK } from './support/browser';
+import { enlargeText, expectAccessible, screenshot } from './support/looks';
+import { expect, test } from './support/test';
+
+const UNREACHABLE = "Couldn't reach your collection service; try again.";
+
+const SHELF = `Title,Platform,UPC,Qty,Condition,Status
+Space Ranger,,012345678905,2,Sealed,
+Batman,,400000144009,1,Complete,
+Final Fantasy 7 (PAL),PS1,,1,CIB,
+Silent Hill 2,Sony PlayStation 2,,1,Loose,
+Kingdom Hearts,PS2,,1,,
+Super Mario 64,N64,,1,Cart only,
+Little potted tree,,8.89698E+11,1,New,
+Crash Bandicoot,PS1,,1,CIB,For sale
+Halo,Xbox,,1,,Wishlist
+Celeste,Switch,,1,,Digital`;
+
+const tick = (page: Page, name: string) => page.getByRole('checkbox', { name: `Select ${name}`, exact: true });
+const dialog = (page: Page) => page.getByRole('dialog').last();
+
+async function pickFile(page: Page, content: string, buttonName = 'Choose a file') {
+  const choosing = page.waitForEvent('filechooser');
+  await button(page, buttonName).click();
+  await (await choosing).setFiles({ name: 'shelf.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
+}
+
+async function linkStandIn(page: Page, answer = 'Allow') {
+  await button(page, 'Link hobbyDB').click();
+  await button(page, answer).click();
+}
+
+test('Acceptance check 11: of three linked items, two are selectable with offers and one is greyed out', async ({
+  page,
+  api,
+  openAs,
+}) => {
+  await openAs(await api.seller(), '/collection');
+  await expect(button(page, 'Link hobbyDB')).toBeVisible();
+  await screenshot(page, 'collection-start', ['phone', 'desk']);
+  await expectAccessible(page);
+  await button(page, 'Link hobbyDB').click();
+  await expect(page.getByRole('heading', { name: 'Let Toyback read your collection?' })).toBeVisible();
+  await screenshot(page, 'collection-consent');
+  await expectAccessible(page);
+  await button(page, 'Allow').click();
+
+  await expect(page.getByText("Today's offers for 2 of 3 items")).toBeVisible();
+  await expect(page).toHaveURL(/\/collection$/);
+  await expect(page.getByText('$10.00', { exact: true })).toBeVisible();
+  await expect(tick(page, 'Hand-Painted Garden Gnome')).toBeDisabled();
+  await expect(page.getByText('Hand-Painted Garden Gnome')).toHaveCSS('color', 'rgb(84, 94, 126)');
+  await tick(page, 'Space Ranger').click();
+  await tick(page, 'Bonsai Tree').click();
+  await screenshot(page, 'collection-linked', ['phone', 'small']);
+  await expectAccessible(page);
+  await page.getByRole('button', { name: /^Add 2 items/ }).click();
+  await expect(button(page, 'Cart, 2 items')).toBeVisible();
+});
+
+test.describe('with the service down', () => {
+  test.use({ ownServer: {} });
+
+  test('a failed refresh says so, and keeps the last import', async ({ page, api, openAs, request }) => {
+    await openAs(await api.seller(), '/collection');
+    await linkStandIn(page);
+    await expect(tick(page, 'Space Ranger')).toBeVisible();
+    await request.post('/sandbox/collection', { form: { state: 'down' } });
+    await button(page, 'Refresh').click();
+    await expect(page.getByText(UNREACHABLE)).toBeVisible();
+    await expect(tick(page, 'Space Ranger')).toBeEnabled();
+    await screenshot(page, 'collection-failed');
+
+    await request.post('/sandbox/collection', { form: { state: 'up' } });
+    await button(page, 'Refresh').click();
+    await expect(page.getByText(UNREACHABLE)).toBeHidden();
+    await expect(button(page, 'Refresh')).toBeEnabled();
+    await button(page, 'Import another').click();
+    await button(page, 'Unlink hobbyDB').click();
+    await button(page, 'Unlink').click();
+    await expect(button(page, 'Link hobbyDB')).toBeVisible();
+  });
+});
+
+test("a link that was denied, or begun in somebody else's account, imports nothing", async ({ page, api, openAs }) => {
+  const [seller, other] = [await api.seller(), await api.seller()];
+  await openAs(seller, '/collection');
+  await linkStandIn(page, 'Deny');
+  await expect(page.getByText("You didn't allow the link")).toBeVisible();
+
+  await page.goto((await other.post('/api/collection/link', { service: 'hobbydb' })).authorizeUrl);
+  await button(page, 'Allow').click();
+  await expect(page.getByText(/begun in another account/)).toBeVisible();
+  for (const account of [seller, other])
+    expect((await account.get('/api/collection/status')).services[0].linkedAt).toBeNull();
+});
+
+test('a file goes from choosing and searching to the cart', async ({ page, api, openAs }) => {
+  await openAs(await api.seller(), '/collection');
+  await pickFile(page, SHELF);
+  await expect(page.getByText("Today's offers for 5 of 8 items")).toBeVisible();
+  await screenshot(page, 'collection-file', ['phone', 'dark', 'desk']);
+  await expectAccessible(page);
+
+  await button(page, '2 rows skipped').click();
+  await screenshot(page, 'collection-skipped');
+  await dialog(page)
+    .getByRole('button', { name: /On a wishlist/ })
+    .click();
+  await expect(dialog(page).getByText('Halo')).toBeVisible();
+  await button(page, 'Close').click();
+  await button(page, 'Close').click();
+
+  await page.getByRole('checkbox', { name: 'To choose 2' }).click();
+  await button(page, 'Choose Batman').click();
+  const candidates = dialog(page).getByRole('radio');
+  await expect(candidates).toHaveText([/^Batman(?! \[)/, /^Batman \[Chase\]/]);
+  await expect(dialog(page).getByRole('radio', { checked: true })).toHaveCount(0);
+  await screenshot(page, 'collection-choose', ['phone', 'small', 'desk']);
+  await expectAccessible(page);
+  await candidates.last().click();
+
+  await page.getByRole('checkbox', { name: 'No match 1' }).click();
+  await button(page, 'Find Little potted tree').click();
+  await expect(dialog(page).getByText(/damaged by a spreadsheet/)).toBeVisible();
+  await page.getByRole('searchbox', { name: 'Search the catalog' }).fill('bonsai');
+  await expect(dialog(page).getByRole('radio', { name: /Bonsai Tree/ })).toBeVisible();
+  await screenshot(page, 'collection-find');
+  await dialog(page)
+    .getByRole('radio', { name: /Bonsai Tree/ })
+    .click();
+  await expect(page.getByText("Today's offers for 7 of 8 items")).toBeVisible();
+
+  await page.reload();
+  await page.getByRole('searchbox', { name: 'Search your collection' }).fill('ranger');
+  await expect(tick(page, 'Silent Hill 2')).toBeHidden();
+  await page.getByRole('checkbox', { name: 'Select all' }).click();
+  await expect(button(page, 'Add 2 items · $50.00')).toBeVisible();
+  await button(page, 'Set condition').click();
+  await dialog(page)
+    .getByRole('radio', { name: /^Complete/ })
+    .click();
+  await button(page, 'Add 2 items · $35.00').click();
+  await expect(page.getByText('In cart', { exact: true })).toBeVisible();
+  await expect(tick(page, 'Space Ranger')).toBeDisabled();
+
+  await button(page, 'Clear').click();
+  await page.getByRole('checkbox', { name: 'Select all' }).click();
+  await page.getByRole('button', { name: /^Add 6 items/ }).click();
+  await screenshot(page, 'collection-in-cart', ['desk']);
+  await button(page, 'Cart, 8 items').click();
+  await expect(page.getByText('Batman [Chase]').filter({ visible: true })).toBeVisible();
+});
+
+test('columns that cannot be guessed are asked for, and a guess can be corrected', async ({ page, api, openAs }) => {
+  const content = 'Ding,Code,Anzahl\nSpace Ranger,012345678905,3';
+  async function assign(column: string, field: string) {
+    await dialog(page)
+      .getByRole('button', { name: new RegExp(`^${column}:`) })
+      .click();
+    await page.getByRole('radio', { name: field, exact: true }).click();
+  }
+  await openAs(await api.seller(), '/collection');
+  await pickFile(page, content);
+  await expect(page.getByText('Tell us which column holds the name')).toBeVisible();
+  await assign('Ding', 'Name');
+  await screenshot(page, 'collection-columns');
+  await expectAccessible(page);
+  await button(page, 'Import with these columns').click();
+  await expect(button(page, 'Choose Space Ranger')).toBeVisible();
+
+  await page.reload();
+  await button(page, 'Check columns').click();
+  await assign('Code', 'Barcode');
+  await assign('Anzahl', 'Quantity');
+  await pickFile(page, content, 'Choose the same file again');
+  await tick(page, 'Space Ranger').click();
+  await expect(button(page, 'Add 3 items · $30.00')).toBeVisible();
+});
+
+test('what was sold is marked, and left out of Select all', async ({ page, api, openAs }) => {
+  const seller = await api.seller();
+  const { items } = await api.guest.get('/api/catalog/barcodes/012345678905');
+  await api.shipment(seller, [{ item: items[0], qty: 2 }]);
+  await enlargeText(page);
+  await openAs(seller, '/collection');
+  await pickFile(page, 'Name,UPC,Platform\nSpace Ranger,012345678905,\nSilent Hill 2,,PS2');
+  await page.getByRole('checkbox', { name: 'Select all' }).click();
+  await expect(page.getByRole('button', { name: /^Add 1 item/ })).toBeVisible();
+  await page.getByText('Sold', { exact: true }).scrollIntoViewIfNeeded();
+  await screenshot(page, 'collection-large-text');
+  await expect(tick(page, 'Space Ranger')).not.toBeChecked();
+});
+
+test('10,000 dropped rows show their progress, and only those in view are drawn', async ({ page, api, openAs }) => {
+  await page.setViewportSize(DESK);
+  await openAs(await api.seller(), '/collection');
+  await expect(button(page, 'Choose a file')).toBeVisible();
+  await page.evaluate(() => {
+    const rows = Array.from({ length: 9999 }, (_, at) => `Space Ranger copy ${at + 100},012345678905`);
+    const dataTransfer = new DataTransfer();
+    dataTransfer.items.add(new File([['Name,UPC', ...rows, 'Garden Gnome,'].join('\n')], 'attic.csv'));
+    window.dispatchEvent(new DragEvent('drop', { dataTransfer }));
+  });
+  await expect(page.getByRole('progressbar', { name: 'Import progress' })).toBeVisible();
+  await expect(page.getByText('$99,990.00')).toBeVisible({ timeout: 30_000 });
+  await tick(page, 'Space Ranger').first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2_000_000);
+    await expect(page.getByText('Garden Gnome')).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  expect(await tick(page, 'Space Ranger').count()).toBeLessThan(100);
+});

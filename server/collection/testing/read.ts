@@ -1,0 +1,8 @@
+import { readCollectionFile } from '../files/read-file';
+
+/** Reads a file as the import's thread does, and unpacks its pages. */
+export async function readFile(content, corrections = {}) {
+  const { pages, ...read } = await readCollectionFile({ bytes: Buffer.from(content), ...corrections }, () => {});
+  const rows = pages.map((page) => JSON.parse(page));
+  return { ...read, items: rows.flatMap(({ items }) => items), skipped: rows.flatMap(({ skipped }) => skipped) };
+}
