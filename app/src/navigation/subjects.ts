@@ -2,6 +2,7 @@ import { accounts } from '../accounts/screens';
 import { cart } from '../cart/screens';
 import { catalog } from '../catalog/screens';
 import { collection } from '../collection/screens';
+import { documents } from '../documents/screens';
 import { notices } from '../notices/screens';
 import { payouts } from '../payouts/screens';
 import { pricing } from '../pricing/screens';
@@ -23,6 +24,7 @@ export const SUBJECTS: Record<string, Subject> = {
   scanner,
   cart,
   shipments,
+  documents,
   collection,
   notices,
   review,

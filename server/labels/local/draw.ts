@@ -1,6 +1,6 @@
 import { addressLines } from '@toyback/core/accounts/address';
+import { formatWeight } from '@toyback/core/cart/weight';
 import { groupedInFours } from '@toyback/core/labels/tracking-number';
-import { formatWeight } from '@toyback/core/labels/weight';
 import bwip from 'bwip-js/node';
 import { drawBarcode } from '../../documents/barcode';
 import { drawPdf, INCH, type Pdf, rule } from '../../documents/pdf';

@@ -1,0 +1,104 @@
+import { useMutation } from '@tanstack/react-query';
+import { type Message, MessageDraft, type Side } from '@toyback/core/messages/routes';
+import { plural } from '@toyback/core/text/plural';
+import Send from 'lucide-react-native/icons/send';
+import { type ReactElement, useState } from 'react';
+import { useBusiness } from '../business/use-business';
+import { useLeaveGuard } from '../navigation/use-leave-guard';
+import { ErrorBanner } from '../ui/banner';
+import { Button } from '../ui/button';
+import { FormError, TextField } from '../ui/form/fields';
+import { useSchemaForm } from '../ui/form/use-form';
+import { Inline, Stack } from '../ui/layout';
+import { QueryView } from '../ui/query-view';
+import { Loading } from '../ui/states';
+import { Text } from '../ui/text';
+import { Bubble } from './bubble';
+import { useThread } from './use-thread';
+
+/** Few enough that the box to write in is near the top. */
+const SHOWN_AT_FIRST = 4;
+
+const WORDS = {
+  seller: { field: 'Your message', empty: 'Ask us anything about this shipment. A person reads every message.' },
+  staff: { field: 'Message to the seller', empty: 'No messages yet.' },
+};
+
+function History({ messages, side }: { messages: Message[]; side: Side }): ReactElement {
+  const business = useBusiness();
+  const [hidden, setHidden] = useState(Math.max(0, messages.length - SHOWN_AT_FIRST));
+  const writerOf = ({ side: writer, author }: Message): string =>
+    writer === 'staff' ? (author ?? business?.name ?? 'Staff') : side === 'seller' ? 'You' : 'Seller';
+
+  if (messages.length === 0) return <Text tone="quiet">{WORDS[side].empty}</Text>;
+  return (
+    <>
+      {hidden > 0 && (
+        <Button compact kind="plain" label={`Show ${plural(hidden, 'earlier message')}`} onPress={() => setHidden(0)} />
+      )}
+      <Stack role="list" aria-label="Messages" aria-live="polite">
+        {messages.slice(hidden).map((message) => (
+          <Bubble key={message.id} message={message} from={writerOf(message)} ours={message.side === side} />
+        ))}
+      </Stack>
+    </>
+  );
+}
+
+interface ThreadProps {
+  shipmentId: string;
+  side: Side;
+  /** Called after a message is sent or the thread is marked as handled. */
+  onChange?: () => unknown;
+}
+
+/** A shipment's messages and the box to write in. It brings no margin of its own. */
+export function Thread({ shipmentId, side, onChange }: ThreadProps): ReactElement {
+  const { query, send, markHandled } = useThread(shipmentId, side);
+  const handling = useMutation({ mutationFn: markHandled, onSuccess: () => void onChange?.() });
+  const { form, submit, busy } = useSchemaForm(MessageDraft, { text: '' }, async ({ text }) => {
+    await send(text);
+    // Words typed while it was on its way are the start of the next message.
+    const typed = form.getValues('text').trimStart();
+    form.setValue('text', typed.startsWith(text) ? typed.slice(text.length).trimStart() : typed);
+    onChange?.();
+  });
+  useLeaveGuard(form.watch('text').trim() !== '');
+
+  return (
+    <Stack gap={4}>
+      <QueryView query={query} loading={<Loading rows={1} />}>
+        {({ messages, awaitingStaff }) => (
+          <>
+            <History messages={messages} side={side} />
+            <TextField
+              form={form}
+              name="text"
+              multiline
+              label={WORDS[side].field}
+              hint={
+                side === 'seller' && awaitingStaff
+                  ? 'We have your message, and usually reply within one business day.'
+                  : undefined
+              }
+            />
+            <FormError form={form} />
+            <ErrorBanner error={handling.error} />
+            <Inline wrap justify="flex-end">
+              {side === 'staff' && awaitingStaff && (
+                <Button label="Mark as handled" busy={handling.isPending} onPress={() => handling.mutate()} />
+              )}
+              <Button
+                kind={side === 'seller' ? 'primary' : 'outline'}
+                icon={Send}
+                label="Send"
+                busy={busy}
+                onPress={submit}
+              />
+            </Inline>
+          </>
+        )}
+      </QueryView>
+    </Stack>
+  );
+}

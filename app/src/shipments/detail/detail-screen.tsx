@@ -1,0 +1,93 @@
+import { unitsIn } from '@toyback/core/shipments/line';
+import type { Shipment } from '@toyback/core/shipments/shipment';
+import { ABANDONED } from '@toyback/core/shipments/status';
+import { plural } from '@toyback/core/text/plural';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Printer from 'lucide-react-native/icons/printer';
+import type { ReactElement, ReactNode } from 'react';
+import { go } from '../../navigation/go';
+import type { ScreenProps } from '../../navigation/subject';
+import { PayoutPanel } from '../../payouts/payout-panel';
+import { Banner } from '../../ui/banner';
+import { Button, IconButton } from '../../ui/button';
+import { Columns, Stack } from '../../ui/layout';
+import { Section } from '../../ui/panel';
+import { QueryView } from '../../ui/query-view';
+import { Screen } from '../../ui/screen';
+import { AcceptAllButton, openOffersOf, RevisedOffers } from '../revisions/revised-offers';
+import { Timeline } from '../timeline';
+import { useShipment } from '../use-shipment';
+import { LabelFixes, RetryLabelButton } from './label-retry';
+import { LineRow } from './line-row';
+import { More } from './more';
+import { NextStepPanel } from './next-step-panel';
+import { ShipIt } from './ship-it';
+import { Totals } from './totals';
+import { Tracking } from './tracking';
+
+function mainActionOf(shipment: Shipment): ReactNode {
+  const { id, status } = shipment;
+  if (status === 'Submitted') return <RetryLabelButton shipment={shipment} />;
+  if (status === 'LabelReady')
+    return <Button kind="primary" icon={Printer} label="Open label" onPress={() => go('ShipmentLabel', { id })} />;
+  return openOffersOf(shipment).length > 1 && <AcceptAllButton shipment={shipment} />;
+}
+
+function Details({ shipment }: { shipment: Shipment }): ReactElement {
+  const { id, status, lines, unreadMessages } = shipment;
+  const settled = lines.filter(({ lineState }) => lineState !== 'revised');
+  const lapsed = ABANDONED.includes(status);
+
+  const main = (
+    <>
+      <Stack inset>
+        {unreadMessages > 0 && (
+          <Banner icon={MessageCircle} mood="needsYou" title={`${plural(unreadMessages, 'new message')} from us`}>
+            <Button compact label="Read" onPress={() => go('ShipmentMessages', { id })} />
+          </Banner>
+        )}
+        <NextStepPanel shipment={shipment} />
+        <PayoutPanel shipment={shipment} />
+      </Stack>
+      {status === 'Submitted' && shipment.labelFailure && <LabelFixes shipment={shipment} />}
+      {status === 'LabelReady' && <ShipIt shipment={shipment} />}
+      <RevisedOffers shipment={shipment} />
+      {settled.length > 0 && (
+        <Section title={plural(unitsIn(settled), settled.length < lines.length ? 'other item' : 'item')}>
+          {settled.map((line) => (
+            <LineRow key={line.id} line={line} lapsed={lapsed} />
+          ))}
+        </Section>
+      )}
+    </>
+  );
+  const side = (
+    <>
+      {!lapsed && <Totals shipment={shipment} />}
+      <Tracking shipment={shipment} />
+      <Section title="Timeline" inset>
+        <Timeline shipment={shipment} />
+      </Section>
+      <More shipment={shipment} />
+    </>
+  );
+  return <Columns main={main} side={side} />;
+}
+
+export function ShipmentDetailScreen({ params: { id } }: ScreenProps<'ShipmentDetail'>): ReactElement {
+  const query = useShipment(id);
+  const shipment = query.data;
+  const messages = shipment && (
+    <IconButton
+      icon={MessageCircle}
+      label="Messages"
+      badge={shipment.unreadMessages > 0}
+      onPress={() => go('ShipmentMessages', { id })}
+    />
+  );
+  return (
+    <Screen width="wide" title={shipment?.code} actions={messages} footer={shipment && mainActionOf(shipment)}>
+      <QueryView query={query}>{(shown) => <Details shipment={shown} />}</QueryView>
+    </Screen>
+  );
+}

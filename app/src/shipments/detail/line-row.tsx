@@ -1,0 +1,52 @@
+import { CONDITION_NAMES } from '@toyback/core/catalog/categories';
+import { isKept, unitPriceOf } from '@toyback/core/money/totals';
+import type { ShipmentLine } from '@toyback/core/shipments/line';
+import { outcomeOf } from '@toyback/core/shipments/statement';
+import type { ReactElement, ReactNode } from 'react';
+import { Badge } from '../../ui/badge';
+import { ItemRow } from '../../ui/item-row';
+import { Stack } from '../../ui/layout';
+import { Sticker } from '../../ui/sticker';
+import { Text } from '../../ui/text';
+import { IssuePhotos } from '../revisions/issue-photos';
+
+interface LineRowProps {
+  line: ShipmentLine;
+  /** The shipment was cancelled or lost, so no offer holds. */
+  lapsed?: boolean;
+  children?: ReactNode;
+}
+
+/** An item with its first offer, and whatever review made of it. */
+export function LineRow({ line, lapsed, children }: LineRowProps): ReactElement {
+  const { qty, offerCents, revisedCents, issueNote, lineState } = line;
+  const outcome = outcomeOf(line);
+  const prices = (
+    <Stack gap={0} align="flex-end">
+      {revisedCents !== null && offerCents > 0 && <Sticker struck cents={offerCents} />}
+      <Sticker
+        size={lineState === 'revised' ? 'medium' : 'small'}
+        cents={unitPriceOf(line)}
+        struck={lapsed || !isKept(line)}
+      />
+      {qty > 1 && (
+        <Text variant="caption" tone="quiet">
+          each
+        </Text>
+      )}
+    </Stack>
+  );
+
+  return (
+    <ItemRow item={line} detail={line.detail} caption={`${qty} × ${CONDITION_NAMES[line.condition]}`} trailing={prices}>
+      {outcome && <Badge label={outcome} mood={lineState === 'revised' ? 'needsYou' : 'neutral'} />}
+      {issueNote ? (
+        <Text variant="small" selectable>
+          {issueNote}
+        </Text>
+      ) : null}
+      <IssuePhotos line={line} />
+      {children}
+    </ItemRow>
+  );
+}

@@ -1,0 +1,31 @@
+import { formatDollars } from '@toyback/core/money/cents';
+import type { Shipment } from '@toyback/core/shipments/shipment';
+import { statementOf } from '@toyback/core/shipments/statement';
+import { UNSETTLED } from '@toyback/core/shipments/status';
+import type { ReactElement } from 'react';
+import { Divider } from '../../ui/layout';
+import { Section } from '../../ui/panel';
+import { Fact } from '../../ui/row';
+import { Sticker } from '../../ui/sticker';
+
+function nameOfTotal({ status }: Shipment): string {
+  if (status === 'Revised') return 'Payout if you accept';
+  return UNSETTLED.includes(status) ? 'Estimated payout' : 'Payout';
+}
+
+export function Totals({ shipment }: { shipment: Shipment }): ReactElement {
+  const { payoutCents } = shipment;
+  return (
+    <Section title="Totals" inset>
+      {statementOf(shipment).map(({ label, amountCents }) => (
+        <Fact key={label} label={label}>
+          {amountCents === null ? 'Free' : formatDollars(amountCents)}
+        </Fact>
+      ))}
+      <Divider />
+      <Fact strong label={nameOfTotal(shipment)}>
+        {payoutCents > 0 ? <Sticker cents={payoutCents} /> : formatDollars(payoutCents)}
+      </Fact>
+    </Section>
+  );
+}

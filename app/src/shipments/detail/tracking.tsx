@@ -1,0 +1,67 @@
+import type { LabelFacts, ParcelStatus } from '@toyback/core/labels/label';
+import { groupedInFours, trackingPageOf } from '@toyback/core/labels/tracking-number';
+import { formatDollars } from '@toyback/core/money/cents';
+import type { Shipment } from '@toyback/core/shipments/shipment';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import type { ReactElement } from 'react';
+import { Linking } from 'react-native';
+import { useBusiness } from '../../business/use-business';
+import { IconButton } from '../../ui/button';
+import { formatDateTime } from '../../ui/dates';
+import { Section } from '../../ui/panel';
+import { Row } from '../../ui/row';
+import { Text } from '../../ui/text';
+
+const SCAN_NAMES: Record<ParcelStatus, string> = {
+  waiting: 'Not scanned yet',
+  moving: 'Last scanned',
+  heldForPickup: 'Held at the post office',
+  delivered: 'Delivered',
+  bounced: 'Could not be delivered',
+};
+
+interface ParcelProps extends Pick<LabelFacts, 'lastScan'> {
+  title: string;
+  trackingNumber: string;
+  detail?: string;
+}
+
+function Parcel({ title, trackingNumber, lastScan, detail }: ParcelProps): ReactElement {
+  // USPS has never heard of a sandbox number.
+  const follow = useBusiness()?.sandbox === false && (
+    <IconButton
+      icon={ExternalLink}
+      label={`${title}: track at USPS`}
+      onPress={() => Linking.openURL(trackingPageOf(trackingNumber))}
+    />
+  );
+  return (
+    <Row title={title} detail={detail} trailing={follow}>
+      <Text variant="small" tabular selectable>
+        {groupedInFours(trackingNumber)}
+      </Text>
+      {lastScan && (
+        <Text variant="caption" tone="quiet">
+          {SCAN_NAMES[lastScan.status]} · {formatDateTime(lastScan.at)}
+        </Text>
+      )}
+    </Row>
+  );
+}
+
+export function Tracking({ shipment }: { shipment: Shipment }): ReactElement | null {
+  const { status, trackingNumber, lastScan, returnLabel } = shipment;
+  if (!returnLabel && (!trackingNumber || (status === 'Cancelled' && !lastScan))) return null;
+  return (
+    <Section title="Tracking">
+      {trackingNumber && <Parcel title="Your box to us" trackingNumber={trackingNumber} lastScan={lastScan} />}
+      {returnLabel && (
+        <Parcel
+          {...returnLabel}
+          title="Your return"
+          detail={`Return shipping: ${formatDollars(returnLabel.costCents)}${shipment.returnSentAt ? '' : ' · Not sent yet'}`}
+        />
+      )}
+    </Section>
+  );
+}

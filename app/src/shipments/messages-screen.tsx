@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { Thread } from '../messages/thread';
+import type { ScreenProps } from '../navigation/subject';
+import { Screen } from '../ui/screen';
+import { useShipment } from './use-shipment';
+
+export function MessagesScreen({ params: { id } }: ScreenProps<'ShipmentMessages'>): ReactElement {
+  const code = useShipment(id).data?.code;
+  return (
+    <Screen inset title={code && `About ${code}`}>
+      <Thread shipmentId={id} side="seller" />
+    </Screen>
+  );
+}

@@ -1,0 +1,81 @@
+import { formatDollars } from '@toyback/core/money/cents';
+import { goesBack, returnCostOf, unitPriceOf } from '@toyback/core/money/totals';
+import type { Answer, ShipmentLine } from '@toyback/core/shipments/line';
+import { answerRevision } from '@toyback/core/shipments/routes';
+import type { Shipment } from '@toyback/core/shipments/shipment';
+import { payoutIfAnswered } from '@toyback/core/shipments/statement';
+import { type ReactElement, useState } from 'react';
+import { ErrorBanner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { RadioGroup } from '../../ui/choice';
+import { Fact } from '../../ui/row';
+import { Sheet } from '../../ui/sheet';
+import { Sticker } from '../../ui/sticker';
+import { Text } from '../../ui/text';
+import { useShipmentAction } from '../use-shipment';
+
+interface AnswerSheetProps {
+  shipment: Shipment;
+  line: ShipmentLine;
+  /** Reject leads to a choice, and Accept only to a confirmation. */
+  pressed: Answer;
+  othersOpen: boolean;
+  onClose: () => void;
+}
+
+function returnCostIn(shipment: Shipment): string {
+  const cost = returnCostOf(shipment);
+  if (cost === 0) return `Return shipping is free${shipment.isFirstShipment ? ' on your first shipment' : ''}.`;
+  if (shipment.lines.some(goesBack)) return 'It joins your other return, at no further cost.';
+  return `Return shipping is ${formatDollars(cost)}, taken from your payout.`;
+}
+
+function wordsFor(
+  shipment: Shipment,
+  line: ShipmentLine,
+): Record<Answer, { label: string; detail: string; action: string }> {
+  const price = `${formatDollars(unitPriceOf(line))}${line.qty > 1 ? ' each' : ''}`;
+  const accept = {
+    label: 'Sell at the revised price',
+    detail: `We buy ${line.qty > 1 ? 'them' : 'it'} for ${price}.`,
+    action: `Sell for ${price}`,
+  };
+  if (goesBack({ ...line, lineState: 'rejected' })) {
+    return { accept, reject: { label: 'Return it to me', detail: returnCostIn(shipment), action: 'Confirm return' } };
+  }
+  const detail = "This costs nothing. We can't pay for it now, but we look into it and message you.";
+  return { accept, reject: { label: 'It was in the box', detail, action: 'Confirm dispute' } };
+}
+
+export function AnswerSheet({ shipment, line, pressed, othersOpen, onClose }: AnswerSheetProps): ReactElement {
+  const [answer, setAnswer] = useState(pressed);
+  const answering = useShipmentAction(answerRevision);
+  const words = wordsFor(shipment, line);
+  const options = (['reject', 'accept'] as const).map((value) => ({ value, ...words[value] }));
+  const send = (): void => answering.mutate({ params: { id: shipment.id, lineId: line.id }, body: { answer } });
+
+  const footer = (
+    <>
+      <ErrorBanner error={answering.error} />
+      <Button kind="primary" label={words[answer].action} busy={answering.isPending} onPress={send} />
+    </>
+  );
+  return (
+    <Sheet title={pressed === 'accept' ? 'Accept this offer?' : 'Reject this offer?'} onClose={onClose} footer={footer}>
+      <Text variant="smallLabel">
+        {line.qty} × {line.name}
+      </Text>
+      {pressed === 'reject' ? (
+        <RadioGroup label="What should we do?" options={options} value={answer} onChange={setAnswer} />
+      ) : (
+        <Text tone="quiet">{words.accept.detail}</Text>
+      )}
+      <Fact strong label="Your payout">
+        <Sticker cents={payoutIfAnswered(shipment, line.id, answer)} />
+      </Fact>
+      <Text variant="caption" tone="quiet">
+        {othersOpen && 'That is if you accept the other revised offers. '}An answer is final.
+      </Text>
+    </Sheet>
+  );
+}

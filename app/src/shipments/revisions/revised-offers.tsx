@@ -1,0 +1,85 @@
+import { formatDollars } from '@toyback/core/money/cents';
+import type { Answer, ShipmentLine } from '@toyback/core/shipments/line';
+import { acceptAllRevisions } from '@toyback/core/shipments/routes';
+import type { Shipment } from '@toyback/core/shipments/shipment';
+import { payoutIfAnswered } from '@toyback/core/shipments/statement';
+import { type ReactElement, useState } from 'react';
+import { ErrorBanner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { confirm } from '../../ui/confirm';
+import { Inline, Stack } from '../../ui/layout';
+import { Section } from '../../ui/panel';
+import { Text } from '../../ui/text';
+import { space } from '../../ui/theme';
+import { LineRow } from '../detail/line-row';
+import { useShipmentAction } from '../use-shipment';
+import { AnswerSheet } from './answer-sheet';
+
+export const openOffersOf = ({ lines }: Shipment): ShipmentLine[] =>
+  lines.filter(({ lineState }) => lineState === 'revised');
+
+const ANSWERS = [
+  { answer: 'reject', label: 'Reject' },
+  { answer: 'accept', label: 'Accept' },
+] as const;
+
+export function RevisedOffers({ shipment }: { shipment: Shipment }): ReactElement | null {
+  const [asked, setAsked] = useState<{ lineId: string; answer: Answer }>();
+  const open = openOffersOf(shipment);
+  const askedLine = open.find(({ id }) => id === asked?.lineId);
+  if (open.length === 0) return null;
+
+  return (
+    <Section title={open.length > 1 ? 'Revised offers' : 'Revised offer'}>
+      {open.map((line) => (
+        <LineRow key={line.id} line={line}>
+          <Inline
+            role="group"
+            aria-label={`Your answer on ${line.name}`}
+            wrap
+            align="flex-start"
+            style={{ marginTop: space[1] }}
+          >
+            {ANSWERS.map(({ answer, label }) => (
+              <Stack key={answer} gap={1} style={{ flexGrow: 1, flexBasis: 130 }}>
+                <Button label={label} onPress={() => setAsked({ lineId: line.id, answer })} />
+                <Text variant="caption" tone="quiet" align="center" tabular>
+                  Payout {formatDollars(payoutIfAnswered(shipment, line.id, answer))}
+                </Text>
+              </Stack>
+            ))}
+          </Inline>
+        </LineRow>
+      ))}
+      {asked && askedLine && (
+        <AnswerSheet
+          shipment={shipment}
+          line={askedLine}
+          pressed={asked.answer}
+          othersOpen={open.length > 1}
+          onClose={() => setAsked(undefined)}
+        />
+      )}
+    </Section>
+  );
+}
+
+export function AcceptAllButton({ shipment }: { shipment: Shipment }): ReactElement {
+  const accepting = useShipmentAction(acceptAllRevisions);
+
+  async function acceptAll(): Promise<void> {
+    const sure = await confirm({
+      title: `Accept ${openOffersOf(shipment).length} revised offers?`,
+      message: `Your payout will be ${formatDollars(shipment.payoutCents)}. An answer is final.`,
+      action: 'Yes, accept all',
+    });
+    if (sure) accepting.mutate({ params: { id: shipment.id } });
+  }
+
+  return (
+    <>
+      <ErrorBanner error={accepting.error} />
+      <Button kind="primary" label="Accept all" busy={accepting.isPending} onPress={acceptAll} />
+    </>
+  );
+}

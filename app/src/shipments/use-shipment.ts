@@ -1,0 +1,55 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import type { Route } from '@toyback/core/api/route';
+import { getShipment, listShipments } from '@toyback/core/shipments/routes';
+import type { Shipment } from '@toyback/core/shipments/shipment';
+import { useEffect } from 'react';
+import type { AnswerOf, Input } from '../api/client';
+import { refresh, setAnswer, useRouteMutation, useRouteQuery } from '../api/queries';
+import { useShipmentPages } from './use-shipments';
+
+/** A label or a PayPal payment is seconds away. Everything else waits on people. */
+function pollingFor(shipment?: Shipment): number {
+  const isPaying = shipment?.status === 'Approved' && !shipment.payout?.waitingFor;
+  return isPaying || (shipment?.status === 'Submitted' && !shipment.labelFailure) ? 2_000 : 15_000;
+}
+
+/** Starts from the list's copy, so that a shipment opens at once, and offline too. */
+export function useShipment(id: string): UseQueryResult<Shipment> {
+  const focused = useIsFocused();
+  const list = useShipmentPages({ enabled: false });
+  const listed = list.data?.pages.flatMap((page) => page.shipments).find((shipment) => shipment.id === id);
+  const query = useRouteQuery(
+    getShipment,
+    { params: { id } },
+    {
+      persist: true,
+      initialData: listed,
+      initialDataUpdatedAt: list.dataUpdatedAt,
+      refetchInterval: ({ state }) => focused && pollingFor(state.data),
+    },
+  );
+
+  const status = query.data?.status;
+  const listIsBehind =
+    query.isFetchedAfterMount && status !== undefined && listed !== undefined && listed.status !== status;
+  useEffect(() => {
+    if (listIsBehind) void refresh(listShipments);
+  }, [listIsBehind, status]);
+
+  return query;
+}
+
+export function showShipment(shipment: Shipment): void {
+  setAnswer(getShipment, shipment, { params: { id: shipment.id } });
+  void refresh(listShipments);
+}
+
+/** For a route that answers with the shipment. After a failure it is read again, since the answer may have been lost. */
+export const useShipmentAction = <R extends Route & { answer: typeof Shipment }>(
+  route: R,
+): UseMutationResult<AnswerOf<R>, Error, Input<R>> =>
+  useRouteMutation(route, {
+    onSuccess: (shipment) => showShipment(shipment as Shipment),
+    onError: () => void refresh(getShipment, listShipments),
+  });
