@@ -1,3 +1,38 @@
+import Banknote from 'lucide-react-native/icons/banknote';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
 import type { Subject } from '../navigation/subject';
 
-export const payouts: Subject = { screens: {} };
+declare module '../navigation/subject' {
+  interface ScreenParams {
+    Checks: undefined;
+    Payouts: undefined;
+    Books: undefined;
+  }
+}
+
+export const payouts: Subject = {
+  screens: {
+    Checks: {
+      path: '/staff/checks',
+      title: 'Checks',
+      access: 'staff',
+      menu: { in: 'staff', icon: Banknote, detail: 'Number, print and mail' },
+      load: async () => (await import('./checks/checks-screen')).ChecksScreen,
+    },
+    Payouts: {
+      path: '/staff/payouts',
+      title: 'Payouts',
+      access: 'staff',
+      menu: { in: 'staff', icon: HandCoins, detail: 'Release, decide or pause' },
+      load: async () => (await import('./payouts-screen')).PayoutsScreen,
+    },
+    Books: {
+      path: '/staff/books',
+      title: 'Books',
+      access: 'staff',
+      menu: { in: 'staff', icon: BookOpen, detail: 'The ledger, the audit, and who did what' },
+      load: async () => (await import('./books/books-screen')).BooksScreen,
+    },
+  },
+};

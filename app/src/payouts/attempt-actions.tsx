@@ -1,0 +1,74 @@
+import { useMutation } from '@tanstack/react-query';
+import { formatDollars } from '@toyback/core/money/cents';
+import type { Attempt } from '@toyback/core/payouts/attempt';
+import { reissueCheck, releasePayout, type StaffPayout, spoilCheck } from '@toyback/core/payouts/staff-routes';
+import { type ReactElement, useState } from 'react';
+import { call } from '../api/client';
+import { ErrorBanner } from '../ui/banner';
+import { Button } from '../ui/button';
+import { confirm } from '../ui/confirm';
+import { Inline } from '../ui/layout';
+import { Text } from '../ui/text';
+import { routeOf } from './attempt-facts';
+import { type NoteQuestion, NoteSheet } from './note-sheet';
+import { PayeeSheet } from './payee-sheet';
+import { questionsFor } from './questions';
+import { refreshStaffQueries } from './staff-queries';
+
+/** What a member of staff can do about one attempt. */
+export function AttemptActions({ payout, attempt }: { payout: StaffPayout; attempt: Attempt }): ReactElement | null {
+  const [asked, setAsked] = useState<NoteQuestion | 'payee'>();
+  const act = useMutation({ mutationFn: (step: () => Promise<unknown>) => step(), onSettled: refreshStaffQueries });
+  const input = { params: { id: attempt.shipmentId }, body: { attemptId: attempt.id } };
+
+  async function release(): Promise<void> {
+    const title = `Release ${formatDollars(attempt.amountCents)}?`;
+    if (await confirm({ title, message: `${routeOf(attempt)}.`, action: 'Release payout' }))
+      await call(releasePayout, input);
+  }
+
+  async function spoil(): Promise<void> {
+    const message = 'Do this only with the check in your hand, and destroy it. A new one joins the queue.';
+    const question = { title: `Void check ${attempt.checkNumber}?`, message, action: 'Void check', danger: true };
+    if (await confirm(question)) await call(spoilCheck, input);
+  }
+
+  async function reissue(): Promise<void> {
+    if (payout.reissue === 'toNamedPayee') setAsked('payee');
+    else await call(reissueCheck, { params: input.params, body: {} });
+  }
+
+  const held = attempt.state === 'held';
+  const steps = [
+    held && !payout.releaseRefusal && { label: 'Release', step: release },
+    attempt.state === 'printed' && { label: 'Void as spoiled', step: spoil },
+    payout.reissue && attempt === payout.attempts.at(-1) && { label: 'Issue a new check', step: reissue },
+  ].filter((step) => !!step);
+  const questions = Object.entries(questionsFor(attempt));
+  if (steps.length + questions.length === 0 && !asked && !act.error) return null;
+
+  const close = (): void => setAsked(undefined);
+  return (
+    <>
+      {held && payout.releaseRefusal && <Text variant="small">{payout.releaseRefusal}</Text>}
+      <ErrorBanner error={act.error} />
+      <Inline wrap>
+        {steps.map(({ label, step }) => (
+          <Button
+            key={label}
+            compact
+            kind={held ? 'primary' : 'outline'}
+            label={label}
+            disabled={act.isPending}
+            onPress={() => act.mutate(step)}
+          />
+        ))}
+        {questions.map(([label, question]) => (
+          <Button key={label} compact label={label} onPress={() => setAsked(question)} />
+        ))}
+      </Inline>
+      {asked === 'payee' && <PayeeSheet shipmentId={attempt.shipmentId} onClose={close} />}
+      {typeof asked === 'object' && <NoteSheet {...asked} onClose={close} />}
+    </>
+  );
+}

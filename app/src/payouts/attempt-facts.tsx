@@ -1,0 +1,35 @@
+import { PAYOUT_METHOD_NAMES } from '@toyback/core/accounts/user';
+import { ATTEMPT_STATE_NAMES, type Attempt, type AttemptState } from '@toyback/core/payouts/attempt';
+import { destinationLines } from '@toyback/core/payouts/destination';
+import { HOLD_REASON_NAMES } from '@toyback/core/payouts/holds';
+import type { ReactElement } from 'react';
+import { Badge } from '../ui/badge';
+import type { Mood } from '../ui/theme';
+
+const MOODS: Record<AttemptState, Mood> = {
+  held: 'needsYou',
+  ready: 'info',
+  unanswered: 'info',
+  pending: 'info',
+  unclaimed: 'needsYou',
+  printed: 'info',
+  undecided: 'needsYou',
+  paid: 'good',
+  surplus: 'bad',
+  closed: 'neutral',
+};
+
+export const AttemptBadge = ({ attempt: { state } }: { attempt: Attempt }): ReactElement => (
+  <Badge label={ATTEMPT_STATE_NAMES[state]} mood={MOODS[state]} />
+);
+
+/** "Check 1001 to Ann Lee, 12 Elm St, Austin, TX 78701" */
+export function routeOf({ method, checkNumber, destination }: Attempt): string {
+  const how = [PAYOUT_METHOD_NAMES[method], checkNumber].filter(Boolean).join(' ');
+  return `${how} to ${destination ? destinationLines(destination).join(', ') : 'a deleted account'}`;
+}
+
+/** Why it waits for staff, if it does. */
+export function concernOf({ state, problem, holdReasons }: Attempt): string | null {
+  return state === 'held' ? holdReasons.map((reason) => `${HOLD_REASON_NAMES[reason]}.`).join(' ') : problem;
+}

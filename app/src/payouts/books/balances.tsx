@@ -1,0 +1,88 @@
+import { ACCOUNTS } from '@toyback/core/ledger/accounts';
+import { type Balance, totalOf } from '@toyback/core/ledger/balances';
+import { type AuditResult, getBalances, runAudit } from '@toyback/core/ledger/staff-routes';
+import { formatDollars } from '@toyback/core/money/cents';
+import { plural } from '@toyback/core/text/plural';
+import type { ReactElement } from 'react';
+import { useRouteMutation, useRouteQuery } from '../../api/queries';
+import { go } from '../../navigation/go';
+import { Banner, ErrorBanner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { Divider, Inline, Stack, useWide } from '../../ui/layout';
+import { Panel } from '../../ui/panel';
+import { QueryView } from '../../ui/query-view';
+import { Fact, Row } from '../../ui/row';
+import { Text } from '../../ui/text';
+
+const FAULTS_SHOWN = 50;
+const AUDIT_PATIENCE_MS = 300_000;
+
+function Side({ side, balances }: { side: 'debit' | 'credit'; balances: Balance[] }): ReactElement {
+  return (
+    <Panel title={side === 'debit' ? 'Debits' : 'Credits'} style={useWide() && { flex: 1 }}>
+      {balances
+        .filter(({ account }) => ACCOUNTS[account].side === side)
+        .map(({ account, balanceCents }) => (
+          <Fact key={account} label={ACCOUNTS[account].name}>
+            {formatDollars(balanceCents)}
+          </Fact>
+        ))}
+      <Divider />
+      <Fact strong label="Total">
+        {formatDollars(totalOf(side, balances))}
+      </Fact>
+    </Panel>
+  );
+}
+
+function Verdict({ shipments, entries, faultCount }: AuditResult): ReactElement {
+  const scope = `${plural(shipments, 'shipment')} and ${plural(entries, 'ledger row')} checked.`;
+  return faultCount === 0 ? (
+    <Banner mood="good" title="The books hold" message={scope} />
+  ) : (
+    <Banner mood="bad" title={`The books do not hold: ${plural(faultCount, 'fault')}`} message={scope} />
+  );
+}
+
+export function Balances(): ReactElement {
+  const wide = useWide();
+  const query = useRouteQuery(getBalances, {});
+  const audit = useRouteMutation(runAudit, { refreshes: [getBalances] });
+  return (
+    <QueryView query={query}>
+      {({ balances }) => (
+        <>
+          <Stack inset style={wide && { flexDirection: 'row' }}>
+            <Side side="debit" balances={balances} />
+            <Side side="credit" balances={balances} />
+          </Stack>
+          <Stack inset>
+            <Text variant="small" tone="quiet">
+              The audit works out every shipment again from its lines, labels and payments, and compares the ledger.
+            </Text>
+            <Inline>
+              <Button
+                kind="primary"
+                label="Audit the books"
+                busy={audit.isPending}
+                onPress={() => audit.mutate({ body: {}, timeoutMs: AUDIT_PATIENCE_MS })}
+              />
+            </Inline>
+            <ErrorBanner error={audit.error} />
+            {audit.data && <Verdict {...audit.data} />}
+          </Stack>
+          <Stack gap={0}>
+            {audit.data?.faults.slice(0, FAULTS_SHOWN).map(({ shipment, fault }) => (
+              <Row
+                key={`${shipment?.id} ${fault}`}
+                title={shipment?.code ?? 'The ledger'}
+                detail={fault}
+                onPress={shipment ? () => go('Box', { id: shipment.id }) : undefined}
+              />
+            ))}
+          </Stack>
+        </>
+      )}
+    </QueryView>
+  );
+}

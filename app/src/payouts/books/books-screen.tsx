@@ -1,0 +1,49 @@
+import { useMutation } from '@tanstack/react-query';
+import { exportEntries } from '@toyback/core/ledger/staff-routes';
+import Download from 'lucide-react-native/icons/download';
+import { type ReactElement, useState } from 'react';
+import { saveDownload } from '../../api/download';
+import { ErrorBanner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { Segmented } from '../../ui/choice';
+import { Stack } from '../../ui/layout';
+import { Screen } from '../../ui/screen';
+import { SearchField } from '../../ui/search-field';
+import { Balances } from './balances';
+import { Entries, Trail } from './journals';
+
+const VIEWS = [
+  { value: 'balances', label: 'Balances' },
+  { value: 'entries', label: 'Entries' },
+  { value: 'trail', label: 'Who did what' },
+] as const;
+
+const DOWNLOAD_PATIENCE_MS = 300_000;
+
+export function BooksScreen(): ReactElement {
+  const [view, setView] = useState<(typeof VIEWS)[number]['value']>('balances');
+  const [code, setCode] = useState('');
+  const download = useMutation({
+    mutationFn: () => saveDownload(exportEntries, { timeoutMs: DOWNLOAD_PATIENCE_MS }, 'ledger.csv'),
+  });
+
+  return (
+    <Screen
+      width="wide"
+      actions={
+        <Button compact icon={Download} label="Export" busy={download.isPending} onPress={() => download.mutate()} />
+      }
+    >
+      <Stack inset>
+        <ErrorBanner error={download.error} />
+        <Segmented label="Show" options={VIEWS} value={view} onChange={setView} />
+        {view !== 'balances' && (
+          <SearchField label="Shipment code" maxLength={40} value={code} onChangeText={setCode} />
+        )}
+      </Stack>
+      {view === 'balances' && <Balances />}
+      {view === 'entries' && <Entries code={code.trim()} />}
+      {view === 'trail' && <Trail code={code.trim()} />}
+    </Screen>
+  );
+}

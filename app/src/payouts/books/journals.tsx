@@ -1,0 +1,68 @@
+import { ACCOUNTS, ENTRIES } from '@toyback/core/ledger/accounts';
+import { type LedgerEntry, listEntries, listTrail, type TrailEntry } from '@toyback/core/ledger/staff-routes';
+import { formatDollars } from '@toyback/core/money/cents';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import type { ComponentProps, ReactElement } from 'react';
+import { useRoutePages } from '../../api/queries';
+import { formatDateTime } from '../../ui/dates';
+import { QueryView } from '../../ui/query-view';
+import { EmptyState } from '../../ui/states';
+import { type Column, Table } from '../../ui/table';
+import { MoreButton } from '../more-button';
+
+const WHEN = { title: 'When', width: 140, cell: ({ at }: { at: string }) => formatDateTime(at) };
+
+const ENTRY_COLUMNS: Column<LedgerEntry>[] = [
+  { title: 'Entry', width: 150, cell: ({ kind }) => ENTRIES[kind].name },
+  { title: 'Amount', width: 100, numeric: true, cell: ({ amountCents }) => formatDollars(amountCents) },
+  { title: 'Shipment', width: 160, cell: ({ shipmentCode }) => shipmentCode },
+  { title: 'Debit', width: 150, cell: ({ debit }) => ACCOUNTS[debit].name },
+  { title: 'Credit', width: 180, cell: ({ credit }) => ACCOUNTS[credit].name },
+  WHEN,
+  { title: 'By', cell: ({ actorName }) => actorName ?? 'Automatic' },
+];
+
+const TRAIL_COLUMNS: Column<TrailEntry>[] = [
+  { title: 'Who', cell: ({ actorName }) => actorName ?? 'A command' },
+  { title: 'What', width: 260, cell: ({ action }) => action },
+  { title: 'On', width: 160, cell: ({ shipmentCode, subjectId }) => shipmentCode ?? subjectId ?? '' },
+  WHEN,
+];
+
+interface JournalProps<Entry> {
+  label: string;
+  columns: Column<Entry>[];
+  query: ComponentProps<typeof QueryView<{ pages: { entries: Entry[] }[] }>>['query'] &
+    ComponentProps<typeof MoreButton>['query'];
+  filtered: boolean;
+}
+
+function Journal<Entry extends { id: string }>({ label, columns, query, filtered }: JournalProps<Entry>): ReactElement {
+  return (
+    <QueryView query={query}>
+      {({ pages }) => {
+        const rows = pages.flatMap((page) => page.entries);
+        const message = filtered
+          ? "Enter a shipment's whole code, like TB-7K3M9-Q2X4F."
+          : 'This fills as boxes come in.';
+        if (rows.length === 0) return <EmptyState icon={BookOpen} title="Nothing is recorded" message={message} />;
+        return (
+          <>
+            <Table label={label} columns={columns} rows={rows} keyOf={({ id }) => id} />
+            <MoreButton query={query} />
+          </>
+        );
+      }}
+    </QueryView>
+  );
+}
+
+export function Entries({ code }: { code: string }): ReactElement {
+  const query = useRoutePages(listEntries, { query: { code } });
+  return <Journal label="Ledger entries" columns={ENTRY_COLUMNS} query={query} filtered={code !== ''} />;
+}
+
+export function Trail({ code }: { code: string }): ReactElement {
+  const query = useRoutePages(listTrail, { query: { code } });
+  return <Journal label="Audit trail" columns={TRAIL_COLUMNS} query={query} filtered={code !== ''} />;
+}

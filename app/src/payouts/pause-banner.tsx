@@ -1,0 +1,33 @@
+import { type Pause, resumeAllPayouts } from '@toyback/core/payouts/staff-routes';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import type { ReactElement } from 'react';
+import { useRouteMutation } from '../api/queries';
+import { Banner, ErrorBanner } from '../ui/banner';
+import { Button } from '../ui/button';
+import { confirm } from '../ui/confirm';
+import { formatDateTime } from '../ui/dates';
+import { Stack } from '../ui/layout';
+import { refreshStaffQueries } from './staff-queries';
+
+export function PauseBanner({ pause }: { pause: Pause }): ReactElement {
+  const resume = useRouteMutation(resumeAllPayouts, { onSettled: refreshStaffQueries });
+
+  async function ask(): Promise<void> {
+    const message = 'Every queued PayPal payout is sent at once, and checks can be printed again.';
+    if (await confirm({ title: 'Resume payouts?', message, action: 'Resume payouts' })) resume.mutate({ body: {} });
+  }
+
+  return (
+    <Stack inset>
+      <Banner
+        mood="needsYou"
+        icon={CirclePause}
+        title={`Payouts have been paused since ${formatDateTime(pause.since)}`}
+        message={pause.reason}
+      >
+        <Button compact label="Resume" busy={resume.isPending} onPress={ask} />
+      </Banner>
+      <ErrorBanner error={resume.error} />
+    </Stack>
+  );
+}

@@ -1,0 +1,143 @@
+import { useIsFocused } from '@react-navigation/native';
+import { formatDollars } from '@toyback/core/money/cents';
+import {
+  getPayoutOverview,
+  listWaitingPayouts,
+  type PayoutQueue,
+  pauseAllPayouts,
+  type WaitingPayout,
+} from '@toyback/core/payouts/staff-routes';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { call } from '../api/client';
+import { useRoutePages, useRouteQuery } from '../api/queries';
+import { go } from '../navigation/go';
+import { Button } from '../ui/button';
+import { Chip, ChipRow } from '../ui/chip';
+import { formatDate } from '../ui/dates';
+import { Divider, Stack } from '../ui/layout';
+import { QueryView } from '../ui/query-view';
+import { Row } from '../ui/row';
+import { Screen } from '../ui/screen';
+import { Sheet } from '../ui/sheet';
+import { EmptyState } from '../ui/states';
+import { Text } from '../ui/text';
+import { concernOf, routeOf } from './attempt-facts';
+import { MoreButton } from './more-button';
+import { type NoteQuestion, NoteSheet } from './note-sheet';
+import { PauseBanner } from './pause-banner';
+import { StaffPayoutPanel } from './staff-payout-panel';
+import { REFETCH_MS } from './staff-queries';
+
+const QUEUES = [
+  { queue: 'staff', name: 'Needs you', about: 'PayPal could not settle these by itself.' },
+  { queue: 'held', name: 'To release', about: 'Each waits for a second member of staff.' },
+  { queue: 'unclaimed', name: 'Unclaimed', about: 'Sellers have been told, and can claim or redirect these.' },
+  { queue: 'failed', name: 'Failed', about: 'Sellers have been asked to fix their details and retry.' },
+] as const;
+
+const PAUSE: NoteQuestion = {
+  title: 'Pause all payouts?',
+  message: 'Nothing more is sent, and no check is printed, until somebody resumes. What PayPal has already goes on.',
+  label: 'The reason',
+  action: 'Pause payouts',
+  danger: true,
+  save: (reason) => call(pauseAllPayouts, { body: { reason } }),
+};
+
+function Queue({ queue, onOpen }: { queue: PayoutQueue; onOpen: (payout: WaitingPayout) => void }): ReactElement {
+  const query = useRoutePages(
+    listWaitingPayouts,
+    { query: { queue } },
+    { refetchInterval: useIsFocused() && REFETCH_MS },
+  );
+  return (
+    <QueryView query={query}>
+      {({ pages }) => {
+        const payouts = pages.flatMap((page) => page.payouts);
+        if (payouts.length === 0) return <EmptyState icon={CircleCheck} title="Nothing is waiting here" />;
+        return (
+          <>
+            <View>
+              <Divider />
+              {payouts.map((payout) => {
+                const { attempt, shipmentCode, since } = payout;
+                const concern = concernOf(attempt);
+                return (
+                  <Row
+                    key={attempt.id}
+                    title={`${formatDollars(attempt.amountCents)} for ${shipmentCode}`}
+                    detail={`${routeOf(attempt)}, since ${formatDate(since)}`}
+                    onPress={() => onOpen(payout)}
+                  >
+                    {concern && (
+                      <Text variant="small" tone="needsYou">
+                        {concern}
+                      </Text>
+                    )}
+                  </Row>
+                );
+              })}
+            </View>
+            <MoreButton query={query} />
+          </>
+        );
+      }}
+    </QueryView>
+  );
+}
+
+export function PayoutsScreen(): ReactElement {
+  const focused = useIsFocused();
+  const overview = useRouteQuery(getPayoutOverview, {}, { refetchInterval: focused && REFETCH_MS });
+  const [chosen, setChosen] = useState<(typeof QUEUES)[number]>();
+  const [opened, setOpened] = useState<WaitingPayout>();
+  const [pausing, setPausing] = useState(false);
+  const running = overview.data?.pause === null;
+
+  return (
+    <Screen actions={running && <Button compact label="Pause all" onPress={() => setPausing(true)} />}>
+      <QueryView query={overview}>
+        {({ pause, counts }) => {
+          const shown = chosen ?? QUEUES.find(({ queue }) => counts[queue]) ?? QUEUES[0];
+          return (
+            <Stack>
+              {pause && <PauseBanner pause={pause} />}
+              <ChipRow label="Queues">
+                {QUEUES.map((each) => (
+                  <Chip
+                    key={each.queue}
+                    label={`${each.name} (${counts[each.queue]})`}
+                    selected={each === shown}
+                    onPress={() => setChosen(each)}
+                  />
+                ))}
+              </ChipRow>
+              <Stack inset>
+                <Text variant="small" tone="quiet">
+                  {shown.about}
+                </Text>
+              </Stack>
+              <Queue
+                key={shown.queue}
+                queue={shown.queue}
+                onOpen={(payout) => {
+                  setChosen(shown);
+                  setOpened(payout);
+                }}
+              />
+            </Stack>
+          );
+        }}
+      </QueryView>
+      {opened && focused && (
+        <Sheet title={opened.shipmentCode} onClose={() => setOpened(undefined)}>
+          <StaffPayoutPanel shipmentId={opened.attempt.shipmentId} />
+          <Button kind="plain" label="Open the box" onPress={() => go('Box', { id: opened.attempt.shipmentId })} />
+        </Sheet>
+      )}
+      {pausing && <NoteSheet {...PAUSE} onClose={() => setPausing(false)} />}
+    </Screen>
+  );
+}
