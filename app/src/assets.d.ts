@@ -7,3 +7,8 @@ declare module '*.wasm' {
   const url: string;
   export default url;
 }
+
+declare module '*.wav' {
+  const asset: number;
+  export default asset;
+}

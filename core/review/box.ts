@@ -10,10 +10,12 @@ export const BoxLine = v.object({
   declaredLineId: v.nullable(v.string()),
   ticks: v.number(),
   photoIds: v.array(v.string()),
-  /** These three are the catalog's, as of now. */
+  /** The rest is the catalog's, as of now. */
   barcodes: v.array(v.string()),
   imageUrl: v.string(),
   offers: Offers,
+  /** Other items with the same barcode, which a scan can't tell from this one. */
+  lookalikes: v.array(v.string()),
 });
 export type BoxLine = v.InferOutput<typeof BoxLine>;
 

@@ -2,7 +2,6 @@ import type { Box } from '@toyback/core/review/box';
 import { catalogRowsById, toCatalogItem } from '../catalog/items';
 import type { Context } from '../context';
 import { fromJson } from '../database/columns';
-import type { Database } from '../database/tables';
 import { type Change, transact } from '../database/transact';
 import { findShipmentToHandle, linesOf } from '../shipments/find';
 import { presentLine, presentShipments } from '../shipments/present';
@@ -10,7 +9,9 @@ import type { ShipmentRow } from '../shipments/tables';
 import { binOf } from './bins';
 import { holdersOf } from './claims';
 
-export interface BoxCall {
+const MOST_LOOKALIKES = 4;
+
+interface BoxCall {
   ctx: Context;
   params: { id: string };
 }
@@ -19,16 +20,18 @@ export interface BoxCall {
 export const findBox = ({ ctx, params }: BoxCall): Promise<ShipmentRow> =>
   findShipmentToHandle({ db: ctx.db, actorId: ctx.actor?.id ?? null }, params.id);
 
-async function boxLines(db: Database, shipmentId: string): Promise<Box['lines']> {
+async function boxLines({ db, catalog }: Context, shipmentId: string): Promise<Box['lines']> {
   const lines = await linesOf(db, shipmentId);
-  const catalog = await catalogRowsById(
+  const rows = await catalogRowsById(
     db,
     lines.map((line) => line.catalogItemId),
   );
   return lines.map((line) => {
-    const row = catalog.get(line.catalogItemId);
+    const row = rows.get(line.catalogItemId);
     const { barcodes = [], imageUrl = '', offers = {} } = row ? toCatalogItem(row) : {};
-    return { ...line, ...presentLine(line), photoIds: fromJson(line.photoIds), barcodes, imageUrl, offers };
+    const sharing = barcodes.flatMap((code) => catalog.byBarcode(code, { inactive: true, limit: MOST_LOOKALIKES }));
+    const lookalikes = [...new Set(sharing.filter(({ id }) => id !== line.catalogItemId).map(({ name }) => name))];
+    return { ...line, ...presentLine(line), photoIds: fromJson(line.photoIds), barcodes, imageUrl, offers, lookalikes };
   });
 }
 
@@ -37,7 +40,7 @@ export async function presentBox(call: BoxCall): Promise<Box> {
   const row = await findBox(call);
   const [[shipment], lines, [holder = null], bin] = await Promise.all([
     presentShipments(db, [row], 'staff'),
-    boxLines(db, row.id),
+    boxLines(call.ctx, row.id),
     holdersOf(db, row.id),
     binOf(db, row.id),
   ]);

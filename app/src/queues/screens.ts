@@ -6,4 +6,13 @@ declare module '../navigation/subject' {
   }
 }
 
-export const queues: Subject = { screens: {} };
+export const queues: Subject = {
+  screens: {
+    Review: {
+      path: '/staff',
+      title: 'Review',
+      access: 'staff',
+      load: async () => (await import('../review/warehouse')).ReviewScreen,
+    },
+  },
+};

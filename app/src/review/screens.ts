@@ -6,4 +6,13 @@ declare module '../navigation/subject' {
   }
 }
 
-export const review: Subject = { screens: {} };
+export const review: Subject = {
+  screens: {
+    Box: {
+      path: '/staff/shipments/:id',
+      title: 'Box',
+      access: 'staff',
+      load: async () => (await import('./warehouse')).BoxScreen,
+    },
+  },
+};

@@ -1,0 +1,36 @@
+import { forbidden } from '@toyback/core/api/refusal';
+import { PHOTO_SIDE } from '@toyback/core/photos/routes';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import type { UploadFile } from '../api/client';
+import { fileAt } from '../api/local-file';
+import { fitted, JPEG_QUALITY } from './photo-size';
+
+/** A phone's "JPEG" may hold HEIC bytes, so every photo is decoded and saved again. That drops its location too. */
+async function asJpeg(uri: string, side: number): Promise<UploadFile> {
+  const editing = ImageManipulator.manipulate(uri);
+  const original = await editing.renderAsync();
+  const image = await editing.resize(fitted(original.width, original.height, side)).renderAsync();
+  try {
+    return await fileAt((await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri, 'photo.jpg');
+  } finally {
+    for (const held of new Set([editing, original, image])) held.release();
+  }
+}
+
+/** Upright JPEGs of at most `side` pixels each way. None where the user cancels. */
+export async function choosePhotos(limit: number, side = PHOTO_SIDE): Promise<UploadFile[]> {
+  const options = { quality: 1, allowsMultipleSelection: limit > 1, selectionLimit: limit };
+  const files: UploadFile[] = [];
+  // One at a time: a decoded photo takes some 50 MB.
+  for (const { uri } of (await launchImageLibraryAsync(options)).assets ?? []) files.push(await asJpeg(uri, side));
+  return files;
+}
+
+export async function takePhoto(side = PHOTO_SIDE): Promise<UploadFile[]> {
+  if (!(await requestCameraPermissionsAsync()).granted) {
+    throw forbidden('camera_denied', "Allow the camera in your phone's settings, or choose a photo.");
+  }
+  const [taken] = (await launchCameraAsync({ quality: 1 })).assets ?? [];
+  return taken ? [await asJpeg(taken.uri, side)] : [];
+}

@@ -1,0 +1,56 @@
+import { pathOf } from '@toyback/core/api/route';
+import { getPhoto } from '@toyback/core/photos/routes';
+import X from 'lucide-react-native/icons/x';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { Image } from 'react-native';
+import { useAuthorizedImage } from '../api/image-source';
+import { ZoomablePhoto } from '../shipments/revisions/zoomable-photo';
+import { IconButton } from '../ui/button';
+import { Inline } from '../ui/layout';
+import { Sheet } from '../ui/sheet';
+import { Tappable } from '../ui/tappable';
+import { makeStyles, radius } from '../ui/theme';
+
+function Thumbnail({ id }: { id: string }): ReactElement {
+  return <Image aria-hidden source={useAuthorizedImage(pathOf(getPhoto, { id }))} style={useStyles().small} />;
+}
+
+interface PhotoStripProps {
+  photoIds: string[];
+  onRemove?: (id: string) => void;
+  children?: ReactNode;
+}
+
+/** Small pictures of stored photos. Each opens large. */
+export function PhotoStrip({ photoIds, onRemove, children }: PhotoStripProps): ReactElement {
+  const styles = useStyles();
+  const [opened, setOpened] = useState<string>();
+  return (
+    <Inline wrap>
+      {photoIds.map((id, index) => (
+        <Inline key={id} gap={0} style={styles.frame}>
+          <Tappable aria-label={`Photo ${index + 1}`} onPress={() => setOpened(id)}>
+            <Thumbnail id={id} />
+          </Tappable>
+          {onRemove && <IconButton icon={X} label={`Remove photo ${index + 1}`} onPress={() => onRemove(id)} />}
+        </Inline>
+      ))}
+      {children}
+      {opened && (
+        <Sheet
+          title={`Photo ${photoIds.indexOf(opened) + 1}`}
+          scroll={false}
+          maxWidth={1100}
+          onClose={() => setOpened(undefined)}
+        >
+          <ZoomablePhoto path={pathOf(getPhoto, { id: opened })} label="The photo, enlarged" />
+        </Sheet>
+      )}
+    </Inline>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  frame: { borderRadius: radius.control, backgroundColor: colors.panel },
+  small: { width: 56, height: 56, borderRadius: radius.control },
+}));

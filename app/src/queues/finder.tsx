@@ -1,0 +1,71 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import { type BoxSummary, findBoxes } from '@toyback/core/queues/routes';
+import { STATUS_NAMES } from '@toyback/core/shipments/status';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactElement, type Ref, useRef } from 'react';
+import type { TextInput } from 'react-native';
+import { useRouteQuery } from '../api/queries';
+import { formatDate } from '../ui/dates';
+import { QueryView } from '../ui/query-view';
+import { SearchField } from '../ui/search-field';
+import { EmptyState } from '../ui/states';
+import { BoxRow } from './box-row';
+
+/** No person types this many keys in a row, each this soon after the last. A paste counts as one key. */
+const SCAN_KEYS = 12;
+const SCAN_GAP_MS = 100;
+
+interface FindFieldProps {
+  value: string;
+  onChangeText: (text: string) => void;
+  onScan: (code: string) => void;
+  onEnter: () => void;
+  ref?: Ref<TextInput>;
+}
+
+/** Tells a scanner from a person: looking up a tracking number must not receive a box that isn't here. */
+export function FindField({ onScan, onEnter, ...field }: FindFieldProps): ReactElement {
+  const burst = useRef({ keys: 0, lastAt: 0 });
+  return (
+    <SearchField
+      label="Seller, tracking number or item"
+      {...field}
+      onChange={({ timeStamp }) => {
+        const { keys, lastAt } = burst.current;
+        burst.current = { keys: timeStamp - lastAt < SCAN_GAP_MS ? keys + 1 : 1, lastAt: timeStamp };
+      }}
+      onSubmitEditing={({ nativeEvent: { text } }) => {
+        const { keys } = burst.current;
+        burst.current.keys = 0;
+        if (keys < SCAN_KEYS) return onEnter();
+        field.onChangeText('');
+        onScan(text.slice(-keys));
+      }}
+    />
+  );
+}
+
+export function FoundBoxes({ text, onPick }: { text: string; onPick: (shipment: BoxSummary) => void }): ReactElement {
+  const query = useRouteQuery(findBoxes, { query: { q: text } }, { placeholderData: keepPreviousData });
+  const hint =
+    "Try the start of the seller's name, surname or email, the last six digits of the tracking number, or an item.";
+  return (
+    <QueryView query={query}>
+      {({ shipments }) =>
+        shipments.length === 0 ? (
+          <EmptyState icon={SearchX} title="No shipment matches" message={hint} />
+        ) : (
+          shipments.map((shipment) => (
+            <BoxRow
+              key={shipment.id}
+              shipment={shipment}
+              state={STATUS_NAMES[shipment.status]}
+              when={`Submitted ${formatDate(shipment.createdAt)}`}
+              onPress={() => onPick(shipment)}
+            />
+          ))
+        )
+      }
+    </QueryView>
+  );
+}

@@ -1,0 +1,33 @@
+import { useMutation } from '@tanstack/react-query';
+import { Refusal } from '@toyback/core/api/refusal';
+import { retryJob } from '@toyback/core/queues/routes';
+import type { ReactElement } from 'react';
+import { call } from '../../api/client';
+import { refresh } from '../../api/queries';
+import { Button, type ButtonProps } from '../../ui/button';
+import { toast } from '../../ui/toast';
+import { callOutFailure, hush } from '../desk/callout';
+import { BOX_VIEWS } from '../desk/scan-parcel';
+
+/** A button that makes one request, calls out a failure, and refreshes the box and the queues. */
+export function ActionButton({
+  act,
+  ...button
+}: Omit<ButtonProps, 'onPress'> & { act: () => Promise<unknown> }): ReactElement {
+  const { mutate, isPending } = useMutation({
+    mutationFn: act,
+    onMutate: hush,
+    onError: (error) => callOutFailure(`"${button.label}" didn't work`, error),
+    onSettled: () => refresh(...BOX_VIEWS),
+  });
+  return <Button compact busy={isPending} onPress={mutate} {...button} />;
+}
+
+export function RetryJobButton({ jobKey }: { jobKey: string }): ReactElement {
+  async function retry(): Promise<void> {
+    const { error } = await call(retryJob, { body: { key: jobKey } });
+    if (error) throw new Refusal(502, { code: 'failed_again', message: error });
+    toast('It went through.');
+  }
+  return <ActionButton label="Retry now" act={retry} />;
+}

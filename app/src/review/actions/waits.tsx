@@ -1,0 +1,82 @@
+import { dismissReturnTrouble, retryLabelAsStaff } from '@toyback/core/labels/staff-routes';
+import { WAITS } from '@toyback/core/queues/queues';
+import type { Waiting } from '@toyback/core/queues/routes';
+import type { Box } from '@toyback/core/review/box';
+import { recordCarrierScan } from '@toyback/core/shipments/routes';
+import type { ComponentType, ReactElement, ReactNode } from 'react';
+import { call } from '../../api/client';
+import { useOpenPath } from '../../navigation/links';
+import { detailOfWait } from '../../queues/words';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { formatDateTime, formatDay } from '../../ui/dates';
+import { ActionButton, RetryJobButton } from './action-button';
+import { ReturnPanel } from './return-panel';
+import { type ActionSheetProps, BinSheet, DisputeSheet, LostParcelSheet } from './sheets';
+
+interface WaitProps {
+  box: Box;
+  waiting: Waiting;
+  onOpen: (sheet: ComponentType<ActionSheetProps>) => void;
+}
+
+function Remedy({ box, waiting, onOpen }: WaitProps): ReactNode {
+  const openPath = useOpenPath();
+  const onBox = { params: { id: box.id } };
+  switch (waiting.wait) {
+    case 'unlabelled':
+    case 'labelFailed':
+      return <ActionButton label="Retry the label" act={() => call(retryLabelAsStaff, onBox)} />;
+    case 'unshipped':
+      return <ActionButton label="Record a carrier scan" act={() => call(recordCarrierScan, onBox)} />;
+    case 'inTransit':
+    case 'parcelStopped':
+      return <Button compact label="Settle as lost" onPress={() => onOpen(LostParcelSheet)} />;
+    case 'returnStopped':
+      return <ActionButton label="Mark as dealt with" act={() => call(dismissReturnTrouble, onBox)} />;
+    case 'dispute':
+      return <Button compact label="Close the dispute" onPress={() => onOpen(DisputeSheet)} />;
+    case 'answers':
+      return box.bin && <Button compact label={`Change bin ${box.bin}`} onPress={() => onOpen(BinSheet)} />;
+    case 'check':
+      return <Button compact label="Print checks" onPress={() => openPath('/staff/checks')} />;
+    case 'payoutLate':
+      return <Button compact label="Open payouts" onPress={() => openPath('/staff/payouts')} />;
+    case 'jobFailing':
+      return <RetryJobButton jobKey={waiting.key} />;
+    default:
+      return null;
+  }
+}
+
+/** A problem says more than the plain wait that it interrupts. */
+const SUPERSEDED: Partial<Record<Waiting['wait'], Waiting['wait']>> = {
+  unlabelled: 'labelFailed',
+  inTransit: 'parcelStopped',
+};
+
+/** Why the shipment waits, each reason with the action that frees it. Review is the screen's own business. */
+export function Waits({ waits, ...props }: Omit<WaitProps, 'waiting'> & { waits: Waiting[] }): ReactElement[] {
+  const { box } = props;
+  const shown = waits.filter(
+    ({ wait }) => wait !== 'review' && !waits.some((other) => other.wait === SUPERSEDED[wait]),
+  );
+  return shown.map((waiting) => {
+    const { wait, key, since, overdue } = waiting;
+    if (wait === 'packing') return <ReturnPanel key={wait} box={box} />;
+    const when =
+      wait === 'answers' && box.answerBy
+        ? `Accepted by itself on ${formatDay(box.answerBy)}.`
+        : `Since ${formatDateTime(since)}.`;
+    return (
+      <Banner
+        key={`${wait} ${key}`}
+        mood={overdue || WAITS[wait].queue === 'problems' ? 'needsYou' : 'info'}
+        title={overdue ? `${WAITS[wait].name}, overdue` : WAITS[wait].name}
+        message={[when, detailOfWait(waiting)].join(' ').trim()}
+      >
+        <Remedy {...props} waiting={waiting} />
+      </Banner>
+    );
+  });
+}

@@ -1,0 +1,130 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { Box } from '@toyback/core/review/box';
+import { getBoxRecord } from '@toyback/core/review/box-routes';
+import { IN_REVIEW } from '@toyback/core/shipments/status';
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useRouteQuery } from '../api/queries';
+import { StatusBadge } from '../shipments/standing';
+import { Banner } from '../ui/banner';
+import { IconButton } from '../ui/button';
+import { Columns, Stack, useWide } from '../ui/layout';
+import { QueryView, StaleMark } from '../ui/query-view';
+import { Screen } from '../ui/screen';
+import { Waits } from './actions/waits';
+import { CalloutBanner, useCallout } from './desk/callout';
+import { CameraPane } from './desk/camera-pane';
+import { KeyButton, useShowsKeys } from './desk/keys';
+import { BoxLines, HolderBanner } from './inspect/box-lines';
+import { InspectionBar } from './inspect/inspection-bar';
+import type { LineActions } from './inspect/line-row';
+import { ExtraItemSheet, LastLookSheet, LineIssueSheet } from './inspect/marking-sheets';
+import type { BoxSaver } from './inspect/use-box';
+import { BoxSide } from './record/box-side';
+import { useBoxControls } from './use-box-controls';
+
+const RECORD_POLL_MS = 10_000;
+
+interface BoxDeskProps {
+  box: Box;
+  saver: BoxSaver;
+  query: UseQueryResult<Box>;
+}
+
+export function BoxDesk({ box, saver, query }: BoxDeskProps): ReactElement {
+  const { id, holder } = box;
+  const controls = useBoxControls(box, saver);
+  const { inspection, canMark, canReceive, busy, sheet, setSheet, addItem } = controls;
+  const record = useRouteQuery(getBoxRecord, { params: { id } }, { refetchInterval: useIsFocused() && RECORD_POLL_MS });
+  const [filming, setFilming] = useState(false);
+  const [wide, showsKeys, callout] = [useWide(), useShowsKeys(), useCallout(id)];
+  const reviewing = canMark || (busy && IN_REVIEW.includes(box.status));
+  const onClose = (): void => setSheet(undefined);
+  const actions: LineActions = { ...inspection, raiseIssue: (line) => setSheet({ kind: 'issue', line }) };
+  const status = <StatusBadge shipment={box} />;
+
+  function footer(): ReactNode {
+    if (reviewing) {
+      return (
+        <InspectionBar
+          {...{ box, inspection }}
+          stalled={saver.stalled}
+          completing={busy}
+          onAdd={addItem}
+          onComplete={controls.finish}
+        />
+      );
+    }
+    return (
+      (callout || canReceive) && (
+        <>
+          <CalloutBanner place={id} />
+          {canReceive && (
+            <KeyButton
+              kind="primary"
+              keyName="F9"
+              label="Mark as received"
+              busy={busy}
+              onPress={controls.receive}
+              style={wide && { alignSelf: 'flex-end' }}
+            />
+          )}
+        </>
+      )
+    );
+  }
+
+  const headerActions = (
+    <>
+      {wide && status}
+      <IconButton
+        icon={filming ? CameraOff : ScanBarcode}
+        label={filming ? 'Close the camera' : 'Scan with the camera'}
+        onPress={() => setFilming(!filming)}
+      />
+    </>
+  );
+
+  const main = (
+    <Stack gap={2}>
+      <Stack inset>
+        {!wide && status}
+        {filming && (
+          <CameraPane
+            hint={canMark ? 'Show each item in turn' : 'Hold a label in the frame'}
+            paused={sheet !== undefined || inspection.question?.kind === 'which'}
+            onScan={controls.scan}
+          />
+        )}
+        {holder && !reviewing && <HolderBanner id={id} holder={holder} />}
+        {box.lostInTransit && (
+          <Banner mood="neutral" message="We paid for this parcel as lost. If it has turned up, its items are ours." />
+        )}
+        <Waits box={box} waits={record.data?.waits ?? []} onOpen={(Sheet) => setSheet({ kind: 'action', Sheet })} />
+      </Stack>
+      <BoxLines
+        box={box}
+        selectedId={reviewing && showsKeys ? inspection.selected?.id : undefined}
+        actions={reviewing ? { ...actions, addItem } : undefined}
+      />
+    </Stack>
+  );
+
+  return (
+    <Screen title={box.code} width="wide" actions={headerActions} footer={footer()}>
+      <StaleMark query={query} />
+      <Columns
+        main={main}
+        sideWidth={340}
+        side={<QueryView query={record}>{(data) => <BoxSide box={box} record={data} />}</QueryView>}
+      />
+      {sheet?.kind === 'issue' && <LineIssueSheet {...{ box, saver, onClose }} line={sheet.line} />}
+      {sheet?.kind === 'extra' && <ExtraItemSheet {...{ box, saver, onClose }} code={sheet.code} />}
+      {sheet?.kind === 'lastLook' && <LastLookSheet {...{ box, onClose }} onSend={controls.send} />}
+      {sheet?.kind === 'action' && <sheet.Sheet {...{ box, onClose }} />}
+      {controls.scannerCatcher}
+    </Screen>
+  );
+}

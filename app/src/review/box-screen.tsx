@@ -1,0 +1,19 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import type { ScreenProps } from '../navigation/subject';
+import { QueryView } from '../ui/query-view';
+import { Screen } from '../ui/screen';
+import { BoxDesk } from './box-desk';
+import { useBox } from './inspect/use-box';
+
+function OneBox({ id }: { id: string }): ReactElement {
+  const { query, box, saver } = useBox(id, useIsFocused());
+  if (box) return <BoxDesk {...{ box, saver, query }} />;
+  return (
+    <Screen width="wide">
+      <QueryView query={query}>{() => null}</QueryView>
+    </Screen>
+  );
+}
+
+export const BoxScreen = ({ params: { id } }: ScreenProps<'Box'>): ReactElement => <OneBox key={id} id={id} />;

@@ -1,0 +1,42 @@
+import { type ReactElement, useState } from 'react';
+import { BarcodeCamera, PRODUCT_BARCODES } from '../../scanner/barcode-camera';
+import { Button } from '../../ui/button';
+import { Input } from '../../ui/input';
+import { Stack } from '../../ui/layout';
+
+const TYPES = [...PRODUCT_BARCODES, 'code128' as const];
+
+interface CameraPaneProps {
+  hint: string;
+  onScan: (code: string) => unknown;
+  paused?: boolean;
+}
+
+/** For a reviewer with no scanner: the camera, and a box to type a code that won't read. */
+export function CameraPane({ hint, onScan, paused }: CameraPaneProps): ReactElement {
+  const [typed, setTyped] = useState('');
+
+  function enter(): void {
+    if (typed.trim()) onScan(typed.trim());
+    setTyped('');
+  }
+
+  return (
+    <Stack gap={2}>
+      <BarcodeCamera types={TYPES} hint={hint} paused={paused} onRead={onScan} />
+      <Input
+        hideLabel
+        label="Or type the code"
+        placeholder="Or type the code"
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        maxLength={200}
+        value={typed}
+        onChangeText={setTyped}
+        onSubmitEditing={enter}
+        trailing={<Button compact kind="plain" label="Enter" onPress={enter} />}
+      />
+    </Stack>
+  );
+}

@@ -1,0 +1,29 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import type { View } from 'react-native';
+import type { KeyActions } from './keyboard';
+
+export const HAS_KEYBOARD: boolean = matchMedia('(any-pointer: fine)').matches;
+
+export function useCommandKeys(actions: KeyActions, enabled = true): void {
+  const listening = useIsFocused() && enabled;
+  const hear = useEffectEvent((event: KeyboardEvent) => {
+    const { key, target, altKey, ctrlKey, metaKey, repeat } = event;
+    const isArrow = key.startsWith('Arrow');
+    const isTyping = target instanceof HTMLInputElement || target instanceof HTMLTextAreaElement;
+    const act = actions[key];
+    if (!act || altKey || ctrlKey || metaKey || (isArrow ? isTyping : repeat)) return;
+    event.preventDefault();
+    act();
+  });
+
+  useEffect(() => {
+    if (!listening) return;
+    window.addEventListener('keydown', hear, { capture: true });
+    return () => window.removeEventListener('keydown', hear, { capture: true });
+  }, [listening]);
+}
+
+export function reveal(row: View | null): void {
+  (row as HTMLElement | null)?.scrollIntoView({ block: 'nearest' });
+}

@@ -1,0 +1,48 @@
+import { countQueues, findBoxes, listQueue } from '@toyback/core/queues/routes';
+import type { Box } from '@toyback/core/review/box';
+import { getBox, getBoxRecord, scanParcel } from '@toyback/core/review/box-routes';
+import { unitsIn } from '@toyback/core/shipments/line';
+import { IN_REVIEW, STATUS_NAMES } from '@toyback/core/shipments/status';
+import { plural } from '@toyback/core/text/plural';
+import { call } from '../../api/client';
+import { isRefusal } from '../../api/errors';
+import { refresh, setAnswer } from '../../api/queries';
+import { callOut, callOutFailure } from './callout';
+
+/** Whatever a change to a box may have altered. */
+export const BOX_VIEWS = [getBox, getBoxRecord, countQueues, listQueue, findBoxes];
+
+export const showBox = (box: Box): void => setAnswer(getBox, box, { params: { id: box.id } });
+
+export function callOutReceived(box: Box): void {
+  const message = `${plural(unitsIn(box.lines), 'item')} to inspect.`;
+  callOut({ sound: 'tick', title: `Received ${box.code}`, message, place: box.id });
+}
+
+/** Acts on a label or a packing slip, and says what came of it. Gives the box, or why there is none. */
+export async function scanLabel(code: string): Promise<Box | 'unknown' | 'failed'> {
+  try {
+    const { outcome, box } = await call(scanParcel, { body: { code } });
+    const place = box.id;
+    showBox(box);
+    void refresh(getBoxRecord, countQueues, listQueue);
+    if (outcome === 'received') callOutReceived(box);
+    else if (outcome === 'returnSent') callOut({ sound: 'done', title: `The return of ${box.code} has left`, place });
+    else if (IN_REVIEW.includes(box.status)) callOut({ sound: 'tick', title: `Opened ${box.code}`, place });
+    else
+      callOut({
+        sound: 'look',
+        title: `${box.code} is not due for review`,
+        message: `Its status is "${STATUS_NAMES[box.status]}".`,
+        place,
+      });
+    return box;
+  } catch (error) {
+    if (!isRefusal(error, 'unknown_parcel')) {
+      callOutFailure("That scan didn't go through", error);
+      return 'failed';
+    }
+    callOut({ sound: 'wrong', title: 'No shipment has that code', message: `The scanner read ${code}.` });
+    return 'unknown';
+  }
+}

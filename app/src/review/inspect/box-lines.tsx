@@ -1,0 +1,65 @@
+import type { Box } from '@toyback/core/review/box';
+import { takeOverBox } from '@toyback/core/review/marking-routes';
+import { unitsUnseen } from '@toyback/core/review/matching';
+import { unitsIn } from '@toyback/core/shipments/line';
+import { IN_REVIEW } from '@toyback/core/shipments/status';
+import { plural } from '@toyback/core/text/plural';
+import Plus from 'lucide-react-native/icons/plus';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { call } from '../../api/client';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { formatDateTime } from '../../ui/dates';
+import { Divider, Inline, Stack } from '../../ui/layout';
+import { ProgressBar } from '../../ui/progress-bar';
+import { Text } from '../../ui/text';
+import { TARGET } from '../../ui/theme';
+import { ActionButton } from '../actions/action-button';
+import { type LineActions, LineRow } from './line-row';
+
+export function HolderBanner({ id, holder }: Pick<Box, 'id'> & { holder: NonNullable<Box['holder']> }): ReactElement {
+  const message = `Since ${formatDateTime(holder.since)}. Taking it over keeps their marks.`;
+  return (
+    <Banner mood="needsYou" icon={UserRound} title={`${holder.name} has this box`} message={message}>
+      <ActionButton label="Take it over" act={() => call(takeOverBox, { params: { id } })} />
+    </Banner>
+  );
+}
+
+interface BoxLinesProps {
+  box: Box;
+  selectedId?: string;
+  /** Given where the caller may mark the box. */
+  actions?: LineActions & { addItem(): void };
+}
+
+export function BoxLines({ box: { lines, status }, selectedId, actions }: BoxLinesProps): ReactElement {
+  const inReview = IN_REVIEW.includes(status);
+  const units = unitsIn(lines);
+  const marked = lines.reduce((left, line) => left - (line.lineState === 'pending' ? unitsUnseen(line) : 0), units);
+  return (
+    <Stack gap={2}>
+      <Stack inset gap={1}>
+        <Inline wrap justify="space-between" style={{ minHeight: TARGET }}>
+          <Text level={2} variant="heading" tabular>
+            {inReview ? `${marked} of ${plural(units, 'item')} marked` : plural(units, 'item')}
+          </Text>
+          {actions && <Button compact kind="plain" icon={Plus} label="Add an item" onPress={actions.addItem} />}
+        </Inline>
+        {inReview && (
+          <ProgressBar label="Items marked" value={marked / units} tone={marked === units ? 'good' : 'ink'} />
+        )}
+      </Stack>
+      <View>
+        {!inReview && <Divider />}
+        <View role="list" aria-label="Lines">
+          {lines.map((line) => (
+            <LineRow key={line.id} {...{ line, inReview, actions }} selected={line.id === selectedId} />
+          ))}
+        </View>
+      </View>
+    </Stack>
+  );
+}

@@ -1,0 +1,84 @@
+import { formatDollars } from '@toyback/core/money/cents';
+import type { Box, BoxLine } from '@toyback/core/review/box';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactElement } from 'react';
+import { Banner } from '../../ui/banner';
+import { Inline, useWide } from '../../ui/layout';
+import { CalloutBanner } from '../desk/callout';
+import { KeyButton, KeyLegend } from '../desk/keys';
+import { type Inspection, nameOf } from './use-inspection';
+
+const KEYS = { '↑↓': 'Line', O: 'OK', I: 'Issue', U: 'Undo', '+': 'Add an item' };
+
+/** The lines that the last scan could mean, in the order of their number keys. */
+export const choicesOf = ({ lines }: Box, { question }: Inspection): BoxLine[] =>
+  question?.kind === 'which' ? lines.filter((line) => question.lineIds.includes(line.id)) : [];
+
+interface InspectionBarProps {
+  box: Box;
+  inspection: Inspection;
+  stalled: boolean;
+  completing: boolean;
+  onAdd: () => void;
+  onComplete: () => void;
+}
+
+/** Stays in view below the lines: what the last scan did, and the two actions that finish a box. */
+export function InspectionBar({
+  box,
+  inspection,
+  stalled,
+  completing,
+  onAdd,
+  onComplete,
+}: InspectionBarProps): ReactElement {
+  const wide = useWide();
+  const { question, unmarked } = inspection;
+  const choices = choicesOf(box, inspection).map((line, index) => (
+    <KeyButton
+      key={line.id}
+      compact
+      keyName={`${index + 1}`}
+      label={`${nameOf(line)}, ${formatDollars(line.offerCents)}`}
+      onPress={() => inspection.tick(line)}
+    />
+  ));
+  const share = !wide && { flexGrow: 1 };
+
+  return (
+    <>
+      {stalled && (
+        <Banner mood="needsYou" icon={CloudOff} message="Not saved yet. Keep this screen open: we keep trying." />
+      )}
+      <CalloutBanner place={box.id}>
+        {question &&
+          (question.kind === 'which' ? choices : <KeyButton compact keyName="+" label="Add it" onPress={onAdd} />)}
+      </CalloutBanner>
+      <Inline wrap justify="space-between">
+        <KeyLegend keys={KEYS} />
+        <Inline wrap justify="flex-end" style={{ flexGrow: 1, flexShrink: 1 }}>
+          {(wide || unmarked > 0) && (
+            <KeyButton
+              keyName="F2"
+              label="The rest are OK"
+              disabled={unmarked === 0}
+              onPress={inspection.passTheRest}
+              style={share}
+            />
+          )}
+          {(wide || unmarked === 0) && (
+            <KeyButton
+              kind="primary"
+              keyName="F9"
+              label="Complete review"
+              disabled={unmarked > 0}
+              busy={completing}
+              onPress={onComplete}
+              style={share}
+            />
+          )}
+        </Inline>
+      </Inline>
+    </>
+  );
+}

@@ -1,0 +1,160 @@
+import { CONDITION_NAMES, Condition, conditionsOf } from '@toyback/core/catalog/categories';
+import { type Cents, formatDollars, parseDollars, TypedDollars, toDecimal, ZERO } from '@toyback/core/money/cents';
+import type { BoxLine } from '@toyback/core/review/box';
+import { Issue, Units } from '@toyback/core/review/mark';
+import { CANNED_NOTES, otherOffers, suggestedOffer } from '@toyback/core/review/suggestions';
+import { ISSUE_REASON_NAMES, ISSUE_REASONS, type IssueReason } from '@toyback/core/shipments/line';
+import type { ReactElement } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import * as v from 'valibot';
+import { checkAllStored, PhotoPicker } from '../../photos/photo-picker';
+import { usePhotoUploads } from '../../photos/use-photo-uploads';
+import { Chip } from '../../ui/chip';
+import { Segmented } from '../../ui/choice';
+import { DollarsField, TextField } from '../../ui/form/fields';
+import { useSchemaForm } from '../../ui/form/use-form';
+import { Field } from '../../ui/input';
+import { Inline, Stack, useWide } from '../../ui/layout';
+import { Stepper } from '../../ui/stepper';
+import { Text } from '../../ui/text';
+import { FormSheet } from '../desk/form-sheet';
+
+const IssueForm = v.object({ ...Issue.entries, revisedCents: TypedDollars, qty: Units, condition: Condition });
+type Entered = v.InferInput<typeof IssueForm>;
+
+const CHOSEN_REASONS = ISSUE_REASONS.filter((reason) => reason !== 'unlisted' && reason !== 'priceExpired');
+
+export type IssueSubject = Pick<BoxLine, 'name' | 'category' | 'condition' | 'offerCents' | 'offers'>;
+
+interface IssueSheetProps {
+  line: IssueSubject;
+  start: Pick<Issue, 'reason'> & Partial<Issue>;
+  mostUnits: number;
+  /** For an item that is being added, whose condition is still to be judged. */
+  asksCondition?: boolean;
+  onSave: (issue: v.InferOutput<typeof IssueForm>) => Promise<unknown>;
+  onClose: () => void;
+}
+
+const typed = (cents: Cents | undefined): string => (cents === undefined ? '' : toDecimal(cents));
+
+/** A note can be filled in where the reason leaves only one thing to say. */
+function soleNoteFor(reason: IssueReason): string {
+  const [note = '', another] = Object.values(CANNED_NOTES[reason]);
+  return another ? '' : note;
+}
+
+function offerHint(entered: string, { offerCents }: IssueSubject, reason: IssueReason): string {
+  if (reason === 'unlisted') return 'The seller can accept it, or have the item back.';
+  const unexpected = (parseDollars(entered) ?? ZERO) > offerCents && reason !== 'betterThanDeclared';
+  return `${unexpected ? 'That is more than' : 'It was'} ${formatDollars(offerCents)} each.`;
+}
+
+export function IssueSheet({ line, start, mostUnits, asksCondition, onSave, onClose }: IssueSheetProps): ReactElement {
+  const wide = useWide();
+  const { form, submit, busy } = useSchemaForm(
+    IssueForm,
+    {
+      ...{ qty: 1, photoIds: [], note: soleNoteFor(start.reason), condition: line.condition, ...start },
+      revisedCents: typed(start.revisedCents ?? suggestedOffer(line, start.reason)),
+    },
+    async (issue) => {
+      checkAllStored(uploads);
+      await onSave(issue);
+      onClose();
+    },
+  );
+  const { reason, condition, qty, note, photoIds, revisedCents } = useWatch({ control: form.control }) as Entered;
+  const { errors, isSubmitted } = useFormState({ control: form.control });
+  const set = <Name extends keyof Entered>(name: Name, value: Entered[Name]): void =>
+    form.setValue(name, value as never, { shouldDirty: true, shouldValidate: isSubmitted });
+  const uploads = usePhotoUploads(photoIds, (ids) => set('photoIds', ids));
+  const judged = { ...line, condition };
+
+  /** What was only suggested follows the choice. What the reviewer typed stays. */
+  function choose(next: Pick<Entered, 'reason' | 'condition'>): void {
+    if (['', typed(suggestedOffer(judged, reason))].includes(revisedCents)) {
+      set('revisedCents', typed(suggestedOffer({ ...line, ...next }, next.reason)));
+    }
+    if (['', soleNoteFor(reason)].includes(note)) set('note', soleNoteFor(next.reason));
+    set('reason', next.reason);
+    set('condition', next.condition);
+  }
+
+  const title = asksCondition ? `Add ${line.name}` : `Issue with ${line.name}`;
+  return (
+    <FormSheet
+      {...{ title, form, submit, busy, onClose }}
+      action={asksCondition ? 'Add the item' : 'Save the issue'}
+      maxWidth={880}
+    >
+      {asksCondition && (
+        <Field label="Condition">
+          <Segmented
+            label="Condition"
+            options={conditionsOf(line.category).map((value) => ({ value, label: CONDITION_NAMES[value] }))}
+            value={condition}
+            onChange={(next) => choose({ reason, condition: next })}
+          />
+        </Field>
+      )}
+      {reason !== 'unlisted' && (
+        <Field label="Reason" error={errors.reason?.message}>
+          <Segmented
+            label="Reason"
+            options={CHOSEN_REASONS.map((value) => ({ value, label: ISSUE_REASON_NAMES[value] }))}
+            value={reason}
+            onChange={(next) => choose({ reason: next, condition })}
+          />
+        </Field>
+      )}
+      <Stack gap={wide ? 6 : 4} style={wide && { flexDirection: 'row' }}>
+        <Stack gap={4} grow={wide}>
+          {mostUnits > 1 && (
+            <Field label="How many" error={errors.qty?.message}>
+              <Inline>
+                <Stepper label="units" value={qty} max={mostUnits} onChange={(next) => set('qty', next)} />
+                {reason !== 'unlisted' && <Text tone="quiet">of {mostUnits}</Text>}
+              </Inline>
+            </Field>
+          )}
+          <Stack gap={1}>
+            <TextField form={form} name="note" label="Note for the seller" multiline maxLength={1000} />
+            <Inline role="group" aria-label="Usual notes" wrap gap={1}>
+              {Object.entries(CANNED_NOTES[reason])
+                .filter(([, words]) => !note.includes(words))
+                .map(([name, words]) => (
+                  <Chip key={name} label={name} onPress={() => set('note', `${note} ${words}`.trim())} />
+                ))}
+            </Inline>
+          </Stack>
+        </Stack>
+        <Stack gap={4} grow={wide}>
+          <PhotoPicker
+            uploads={uploads}
+            hint={reason === 'missing' ? 'Show the opened box and what it held.' : 'The seller sees these. Get close.'}
+            error={errors.photoIds?.message}
+          />
+          <Stack gap={1}>
+            <DollarsField
+              form={form}
+              name="revisedCents"
+              label={reason === 'unlisted' ? 'Offer, each' : 'Revised offer, each'}
+              hint={offerHint(revisedCents, line, reason)}
+              selectTextOnFocus
+            />
+            <Inline role="group" aria-label="Suggested offers" wrap gap={1}>
+              {[...otherOffers(judged), { label: 'Nothing', cents: ZERO }].map(({ label, cents }) => (
+                <Chip
+                  key={label}
+                  label={`${label} ${formatDollars(cents)}`}
+                  onPress={() => set('revisedCents', typed(cents))}
+                />
+              ))}
+            </Inline>
+          </Stack>
+        </Stack>
+      </Stack>
+    </FormSheet>
+  );
+}

@@ -1,0 +1,143 @@
+import { CONDITION_NAMES } from '@toyback/core/catalog/categories';
+import type { BoxLine } from '@toyback/core/review/box';
+import { hasFinding } from '@toyback/core/review/parts';
+import { ISSUE_REASON_NAMES, type LineState } from '@toyback/core/shipments/line';
+import Check from 'lucide-react-native/icons/check';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { View } from 'react-native';
+import { PhotoStrip } from '../../photos/photo-strip';
+import { Badge } from '../../ui/badge';
+import { Button, IconButton } from '../../ui/button';
+import { ItemTile } from '../../ui/item-tile';
+import { Inline, Stack, useWide } from '../../ui/layout';
+import { Sticker } from '../../ui/sticker';
+import { Text } from '../../ui/text';
+import { GUTTER, type Mood, makeStyles, space, TARGET } from '../../ui/theme';
+import { reveal } from '../desk/keyboard';
+import { nameOf } from './use-inspection';
+
+const ANSWERS: Partial<Record<LineState, [string, Mood]>> = {
+  accepted: ['Accepted', 'good'],
+  rejected: ['Rejected', 'bad'],
+  returned: ['Goes back', 'bad'],
+};
+
+export interface LineActions {
+  pass(line: BoxLine): void;
+  undo(line: BoxLine): unknown;
+  raiseIssue(line: BoxLine): void;
+}
+
+function Marks({ line, inReview }: { line: BoxLine; inReview: boolean }): ReactElement {
+  const answer = ANSWERS[line.lineState];
+  const counting = inReview && !hasFinding(line) && line.lineState !== 'ok';
+  return (
+    <Inline wrap gap={1}>
+      {line.lineState === 'ok' && <Badge mood="good" icon={Check} label="OK" />}
+      {line.issueReason && <Badge mood="needsYou" label={ISSUE_REASON_NAMES[line.issueReason]} />}
+      {answer && <Badge label={answer[0]} mood={answer[1]} />}
+      {counting && <Badge mood={line.ticks > 0 ? 'info' : 'neutral'} label={`${line.ticks} of ${line.qty} seen`} />}
+    </Inline>
+  );
+}
+
+function Buttons({ line, actions }: { line: BoxLine; actions: LineActions }): ReactElement {
+  const name = nameOf(line);
+  const issue = hasFinding(line) ? 'Edit' : 'Issue';
+  const canUndo = line.ticks > 0 || hasFinding(line);
+  return (
+    <Inline gap={1}>
+      {canUndo && <IconButton icon={Undo2} tone="quiet" label={`Undo: ${name}`} onPress={() => actions.undo(line)} />}
+      {line.lineState === 'pending' && (
+        <Button compact label="OK" aria-label={`OK: ${name}`} onPress={() => actions.pass(line)} />
+      )}
+      {line.issueReason === 'priceExpired' && (
+        <Button compact label="Old price" aria-label={`Old price: ${name}`} onPress={() => actions.pass(line)} />
+      )}
+      <Button compact label={issue} aria-label={`${issue}: ${name}`} onPress={() => actions.raiseIssue(line)} />
+    </Inline>
+  );
+}
+
+interface LineRowProps {
+  line: BoxLine;
+  inReview: boolean;
+  selected: boolean;
+  /** Given where the caller may mark the box. */
+  actions?: LineActions;
+}
+
+export function LineRow({ line, inReview, selected, actions }: LineRowProps): ReactElement {
+  const styles = useStyles();
+  const wide = useWide();
+  const row = useRef<View>(null);
+  const wasSelected = useRef(selected);
+  const { qty, name, detail, condition, offerCents, revisedCents, issueNote, photoIds, lookalikes } = line;
+
+  useEffect(() => {
+    if (selected && !wasSelected.current) reveal(row.current);
+    wasSelected.current = selected;
+  }, [selected]);
+
+  const controls = (
+    <Inline wrap justify="space-between" style={wide && (actions ? styles.controls : styles.marks)}>
+      <Marks line={line} inReview={inReview} />
+      {actions && <Buttons line={line} actions={actions} />}
+    </Inline>
+  );
+
+  return (
+    <View ref={row} role="listitem" aria-current={selected} style={[styles.row, selected && styles.selected]}>
+      <Inline gap={3} wrap>
+        <ItemTile item={line} size={TARGET} />
+        <Stack gap={0} style={styles.words}>
+          <Text variant="smallLabel">
+            {qty} × {name}
+          </Text>
+          <Text variant="caption" tone="quiet">
+            <Text variant="tag">{CONDITION_NAMES[condition]}</Text>
+            {detail && ` · ${detail}`}
+          </Text>
+          {inReview && lookalikes.length > 0 && (
+            <Text variant="caption" tone="needsYou">
+              Same barcode as {lookalikes.join(', ')}
+            </Text>
+          )}
+        </Stack>
+        <Stack gap={0} align="flex-end">
+          {revisedCents !== null && offerCents > 0 && <Sticker struck cents={offerCents} />}
+          <Sticker size="small" cents={revisedCents ?? offerCents} />
+        </Stack>
+        {wide && controls}
+      </Inline>
+      {issueNote ? (
+        <Inline wrap style={wide && styles.finding}>
+          {photoIds.length > 0 && <PhotoStrip photoIds={photoIds} />}
+          <Text variant="small" style={styles.words}>
+            {issueNote}
+          </Text>
+        </Inline>
+      ) : null}
+      {!wide && controls}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  row: {
+    gap: space[2],
+    paddingVertical: space[2],
+    paddingLeft: GUTTER - 3,
+    paddingRight: GUTTER,
+    borderLeftWidth: 3,
+    borderLeftColor: 'transparent',
+    borderBottomWidth: 1,
+    borderBottomColor: colors.hairline,
+  },
+  selected: { borderLeftColor: colors.link, backgroundColor: colors.panel },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  controls: { minWidth: 280 },
+  marks: { minWidth: 200 },
+  finding: { paddingLeft: TARGET + space[3] },
+}));
