@@ -99,8 +99,8 @@ async function calm(world: World): Promise<void> {
       const { steps } = world.counts;
       await playRound(world);
       const acted = world.counts.steps > steps;
-      busy = letProvidersWork(world) || world.awake.size + world.webhooks.length + records.failingJobs().length > 0;
-      busy ||= acted && rounds < 3;
+      const left = [...world.awake, ...records.failingJobs(), ...records.dueJobs({ now: server.ctx.now() })];
+      busy = letProvidersWork(world) || left.length + world.webhooks.length > 0;
       server.skip(acted ? 7 * HOUR : 3 * DAY);
     }
   }

@@ -169,7 +169,7 @@ export class World {
       return judge(box);
     } catch (error) {
       const { stored, payments, checks, due } = box;
-      const cause = JSON.stringify({ due, payments, checks, stored }, null, 1);
+      const cause = JSON.stringify({ due, payments, checks, stored });
       throw new Error(`Seed ${this.seed}, step ${this.counts.steps}, ${stored.code}: ${error.message}`, { cause });
     }
   }
