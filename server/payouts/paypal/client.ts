@@ -1,3 +1,4 @@
+import type { Instant } from '@toyback/core/api/fields';
 import * as v from 'valibot';
 import type { Config } from '../../config/config';
 import { SECOND } from '../../time';
@@ -49,7 +50,8 @@ export class PaypalClient {
 
   constructor(
     readonly settings: PaypalSettings,
-    private readonly now: () => string,
+    private readonly now: () => Instant,
+    private readonly timeoutMs = TIMEOUT_MS,
   ) {}
 
   /** Callers at the same moment share one request. */
@@ -94,7 +96,7 @@ export class PaypalClient {
       body,
       headers: { authorization, 'content-type': 'application/json', ...headers },
       redirect: 'error',
-      signal: AbortSignal.timeout(TIMEOUT_MS),
+      signal: AbortSignal.timeout(this.timeoutMs),
     });
   }
 }

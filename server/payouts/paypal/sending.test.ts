@@ -2,6 +2,8 @@ import { expect, test } from 'vitest';
 import { DAY, HOUR, MINUTE } from '../../time';
 import { paypalShop } from '../testing/paying';
 import { refusal } from '../testing/paypal-accounts';
+import { PaypalClient } from './client';
+import { paypalProvider } from './provider';
 
 test("it is Paid only once the item succeeds, and PayPal's own fee is booked", async () => {
   const shop = await paypalShop();
@@ -32,6 +34,20 @@ test.each([
   await shop.editProfile({ paypalEmail: 'other@example.com' });
   expect((await shop.settled(shipment, MINUTE)).status).toBe('Paid');
   expect(shop.paypal.items).toMatchObject([{ receiver: shop.seller.email }]);
+});
+
+test('a reply that never comes times out, and the payment is found by its key', async () => {
+  const shop = await paypalShop();
+  const { ctx } = shop.server;
+  const patient = ctx.payoutProvider;
+  ctx.payoutProvider = paypalProvider(new PaypalClient(shop.paypal.env, ctx.now, 2000));
+  shop.paypal.beforeAnswer = async (_, { status }) => status === 201 && new Promise(() => {});
+  const shipment = await shop.settled(await shop.approved());
+  expect(await shop.attemptsOf(shipment)).toMatchObject([{ state: 'unanswered' }]);
+
+  ctx.payoutProvider = patient;
+  expect((await shop.settled(shipment, MINUTE)).status).toBe('Paid');
+  expect(shop.paypal.items).toHaveLength(1);
 });
 
 test('one token serves many calls, and is replaced when it expires or is revoked', async () => {
