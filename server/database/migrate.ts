@@ -11,6 +11,7 @@ import { createLedger } from './migrations/0008-ledger';
 import { createNotices } from './migrations/0009-notices';
 import { createCollection } from './migrations/0010-collection';
 import { createSearch } from './migrations/0011-search';
+import { createReports } from './migrations/0012-reports';
 import { isPostgres } from './open';
 import type { Database } from './tables';
 
@@ -27,6 +28,7 @@ const MIGRATIONS: ((db: Database) => Promise<void>)[] = [
   createNotices,
   createCollection,
   createSearch,
+  createReports,
 ];
 
 async function versionOf(db: Database): Promise<number> {

@@ -9,6 +9,7 @@ import type { LedgerTables } from '../ledger/tables';
 import type { MessageTables } from '../messages/tables';
 import type { NoticeTables } from '../notices/tables';
 import type { PayoutTables } from '../payouts/tables';
+import type { ReportTables } from '../reports/tables';
 import type { ReviewTables } from '../review/tables';
 import type { SearchTables } from '../search/tables';
 import type { ShipmentTables } from '../shipments/tables';
@@ -33,6 +34,7 @@ export interface Tables
     MessageTables,
     NoticeTables,
     PayoutTables,
+    ReportTables,
     ReviewTables,
     SearchTables,
     ShipmentTables {

@@ -17,15 +17,19 @@ const json = (schema: object): object => ({ content: { 'application/json': { sch
 
 function parametersOf({ path, query, idempotent }: Route): object[] {
   const text = { required: true, schema: { type: 'string' } };
-  const { properties = {}, required = [] } = query ? schemaOf(query) : {};
+  const described = query ? schemaOf(query) : {};
+  const parts = (described.allOf ?? [described]) as JsonSchema[];
+  const required = parts.flatMap((part) => part.required ?? []);
   return [
     ...[...path.matchAll(/:(\w+)/g)].map(([, name]) => ({ name, in: 'path', ...text })),
-    ...Object.entries(properties).map(([name, schema]) => ({
-      name,
-      in: 'query',
-      required: required.includes(name),
-      schema,
-    })),
+    ...parts
+      .flatMap((part) => Object.entries(part.properties ?? {}))
+      .map(([name, schema]) => ({
+        name,
+        in: 'query',
+        required: required.includes(name),
+        schema,
+      })),
     ...(idempotent ? [{ name: 'Idempotency-Key', in: 'header', ...text }] : []),
   ];
 }
