@@ -37,12 +37,12 @@ const linking: LinkingOptions<ParamListBase> = {
   },
 };
 
-function TabScreens(): ReactElement | null {
+function TabScreens(): ReactElement {
   const wide = useWide();
   const tabs = SCREENS.filter(({ name }) => isTab(name));
-  if (tabs.length === 0) return null;
   return (
     <Tabs.Navigator
+      initialRouteName="Sell"
       screenOptions={{ headerShown: false }}
       backBehavior="history"
       tabBar={({ state }) => !wide && <TabBar current={state.routes[state.index]?.name} />}
