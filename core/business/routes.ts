@@ -5,24 +5,23 @@ import { requiredLine, singleLine } from '../api/fields';
 import { route } from '../api/route';
 import { Terms } from './terms';
 
+export const TIME_ZONES = {
+  'America/New_York': 'Eastern',
+  'America/Chicago': 'Central',
+  'America/Denver': 'Mountain',
+  'America/Phoenix': 'Arizona',
+  'America/Los_Angeles': 'Pacific',
+  'America/Anchorage': 'Alaska',
+  'Pacific/Honolulu': 'Hawaii',
+};
+
 export const BusinessSettings = v.object({
   name: requiredLine('Business name', 60),
   warehouseAddress: Address,
   supportEmail: Email,
   supportPhone: singleLine('Support phone', 30),
   /** Days in queues, reports and notices are counted here. */
-  timeZone: v.picklist(
-    [
-      'America/New_York',
-      'America/Chicago',
-      'America/Denver',
-      'America/Phoenix',
-      'America/Los_Angeles',
-      'America/Anchorage',
-      'Pacific/Honolulu',
-    ],
-    'Choose a U.S. time zone.',
-  ),
+  timeZone: v.picklist(Object.keys(TIME_ZONES), 'Choose a U.S. time zone.'),
   servedStates: v.pipe(v.array(StateCode), v.nonEmpty('Serve at least one state.'), v.maxLength(62)),
   terms: Terms,
 });

@@ -1,9 +1,31 @@
+import Bell from 'lucide-react-native/icons/bell';
+import Mail from 'lucide-react-native/icons/mail';
 import type { Subject } from '../navigation/subject';
+import { PushKeeper } from './push-keeper';
 
 declare module '../navigation/subject' {
   interface ScreenParams {
     Notices: undefined;
+    Mail: undefined;
   }
 }
 
-export const notices: Subject = { screens: {} };
+export const notices: Subject = {
+  screens: {
+    Notices: {
+      path: '/notices',
+      title: 'Notices',
+      access: 'user',
+      menu: { in: 'account', icon: Bell },
+      load: async () => (await import('./notices-screen')).NoticesScreen,
+    },
+    Mail: {
+      path: '/staff/mail',
+      title: 'Outgoing mail',
+      access: 'staff',
+      menu: { in: 'staff', icon: Mail, detail: 'What the sandbox would have sent', sandboxOnly: true },
+      load: async () => (await import('./mail-screen')).MailScreen,
+    },
+  },
+  Background: PushKeeper,
+};

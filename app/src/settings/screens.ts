@@ -1,3 +1,29 @@
+import Settings from 'lucide-react-native/icons/settings';
+import Users from 'lucide-react-native/icons/users';
 import type { Subject } from '../navigation/subject';
 
-export const settings: Subject = { screens: {} };
+declare module '../navigation/subject' {
+  interface ScreenParams {
+    Settings: undefined;
+    Team: undefined;
+  }
+}
+
+export const settings: Subject = {
+  screens: {
+    Settings: {
+      path: '/staff/settings',
+      title: 'Settings',
+      access: 'staff',
+      menu: { in: 'staff', icon: Settings, detail: 'Name, warehouse, fees and periods' },
+      load: async () => (await import('./settings-screen')).SettingsScreen,
+    },
+    Team: {
+      path: '/staff/members',
+      title: 'Staff',
+      access: 'staff',
+      menu: { in: 'staff', icon: Users, detail: 'Add and remove people' },
+      load: async () => (await import('./team-screen')).TeamScreen,
+    },
+  },
+};

@@ -86,3 +86,15 @@ export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
     return useTheme().dark ? dark : light;
   };
 }
+
+/** For a chart's series, in order. Each has a contrast of 3 on both grounds, and none is the sticker's yellow. */
+export const SERIES_COLORS = [
+  '#3D6BF0',
+  '#D9622B',
+  '#1A9A78',
+  '#A55BD6',
+  '#D64B86',
+  '#2590B5',
+  '#7C8C1F',
+  '#7B84A3',
+] as const;

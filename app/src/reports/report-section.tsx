@@ -1,0 +1,57 @@
+import { useMutation } from '@tanstack/react-query';
+import type { DayRange } from '@toyback/core/reports/days';
+import { exportReport, REPORT_NAMES, type ReportName } from '@toyback/core/reports/routes';
+import Download from 'lucide-react-native/icons/download';
+import type { ReactElement, ReactNode } from 'react';
+import { saveDownload } from '../api/download';
+import { ErrorBanner } from '../ui/banner';
+import { IconButton } from '../ui/button';
+import { Inline, Stack } from '../ui/layout';
+import { Text } from '../ui/text';
+
+const DOWNLOAD_PATIENCE_MS = 300_000;
+
+interface Props {
+  report: ReportName;
+  range: DayRange;
+  /** The one figure to take away, and what it is. */
+  headline: [figure: string, meaning: string];
+  children?: ReactNode;
+}
+
+export function ReportSection({ report, range, headline: [figure, meaning], children }: Props): ReactElement {
+  const title = REPORT_NAMES[report];
+  const download = useMutation({
+    mutationFn: () =>
+      saveDownload(
+        exportReport,
+        { query: { ...range, report }, timeoutMs: DOWNLOAD_PATIENCE_MS },
+        `${report}-${range.from}-to-${range.to}.csv`,
+      ),
+  });
+  return (
+    <Stack inset>
+      <Inline align="flex-start">
+        <Stack grow gap={0}>
+          <Text level={2} variant="label" tone="quiet">
+            {title}
+          </Text>
+          <Text variant="title" tabular>
+            {figure}
+          </Text>
+          <Text variant="small" tone="quiet">
+            {download.isPending ? 'Preparing the file…' : meaning}
+          </Text>
+        </Stack>
+        <IconButton
+          icon={Download}
+          label={`Export ${title} as CSV`}
+          disabled={download.isPending}
+          onPress={() => download.mutate()}
+        />
+      </Inline>
+      <ErrorBanner error={download.error} />
+      {children}
+    </Stack>
+  );
+}
