@@ -10,7 +10,7 @@ export const ADDRESS = { line1: '418 Juniper St', city: 'Austin', state: 'TX', z
 const unique = () => randomUUID().slice(0, 8);
 
 /** Calls the API as one person. Each call returns the parsed answer, and throws unless it succeeded. */
-export function clientOf(server: Server, token?: string) {
+function clientOf(server: Server, token?: string) {
   const method =
     (name: string) =>
     async (path: string, body?: object, headers = {}) => {

@@ -36,7 +36,7 @@ interface LabelProps {
 }
 
 /** The yellow label of a price gun. */
-export function StickerLabel({ size = 'medium', style, children }: LabelProps & { children: ReactNode }): ReactElement {
+function StickerLabel({ size = 'medium', style, children }: LabelProps & { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const { variant, notch, padding } = SIZES[size];
   return (
