@@ -1,3 +1,4 @@
+import { formatDollars } from '@toyback/core/money/cents';
 import { unitsIn } from '@toyback/core/shipments/line';
 import type { Shipment } from '@toyback/core/shipments/shipment';
 import { ABANDONED } from '@toyback/core/shipments/status';
@@ -13,43 +14,53 @@ import { Sticker } from '../ui/sticker';
 import { Tappable } from '../ui/tappable';
 import { Text } from '../ui/text';
 import { GUTTER, makeStyles, space } from '../ui/theme';
+import { useTextScale } from '../ui/type-size';
 import { nextStep, StatusBadge } from './standing';
 
 export function ShipmentRow({ shipment }: { shipment: Shipment }): ReactElement {
   const styles = useStyles();
-  const { id, code, lines, status, unreadMessages } = shipment;
+  const { id, code, lines, status, payoutCents, unreadMessages } = shipment;
+  const lapsed = ABANDONED.includes(status);
   const [first] = lines;
-  const others = unitsIn(lines) - 1;
+  const others = unitsIn(lines.slice(1));
   const { who, title } = nextStep(shipment);
+  const flexBasis = 68 + 90 * useTextScale();
 
   return (
     <Tappable onPress={() => go('ShipmentDetail', { id })} style={styles.row}>
+      <Inline wrap justify="space-between">
+        <Text variant="caption" tone="quiet" tabular>
+          {formatDate(shipment.createdAt)} · {code}
+        </Text>
+        <StatusBadge shipment={shipment} />
+      </Inline>
       <Inline wrap justify="flex-end">
-        <Inline gap={3} style={styles.identity}>
+        <Inline gap={3} style={{ flexGrow: 1, flexShrink: 1, flexBasis }}>
           {first && <ItemTile item={first} />}
           <Stack grow gap={0}>
-            <Text variant="smallLabel" numberOfLines={2}>
+            <Text variant="smallLabel" numberOfLines={3}>
+              {first && first.qty > 1 && `${first.qty} × `}
               {first?.name}
               {others > 0 && ` and ${others} more`}
             </Text>
-            <Text variant="caption" tone="quiet">
-              {formatDate(shipment.createdAt)} · {code}
-            </Text>
+            {who !== 'nobody' && (
+              <Text variant="caption" tone={who === 'seller' ? 'needsYou' : 'quiet'}>
+                {title}
+              </Text>
+            )}
           </Stack>
         </Inline>
-        {status !== 'Returned' && <Sticker cents={shipment.payoutCents} struck={ABANDONED.includes(status)} />}
-      </Inline>
-      <Inline wrap>
-        <StatusBadge shipment={shipment} />
-        {unreadMessages > 0 && (
-          <Badge mood="needsYou" icon={MessageCircle} label={plural(unreadMessages, 'new message')} />
-        )}
-        {who !== 'nobody' && (
-          <Text variant="caption" tone={who === 'seller' ? 'ink' : 'quiet'}>
-            {title}
+        {payoutCents > 0 ? (
+          <Sticker cents={payoutCents} struck={lapsed} />
+        ) : (
+          <Text variant="label" tone="quiet">
+            {formatDollars(payoutCents)}
           </Text>
         )}
       </Inline>
+      {unreadMessages > 0 && (
+        <Badge mood="needsYou" icon={MessageCircle} label={plural(unreadMessages, 'new message')} />
+      )}
     </Tappable>
   );
 }
@@ -62,5 +73,4 @@ const useStyles = makeStyles((colors) => ({
     borderBottomWidth: 1,
     borderColor: colors.hairline,
   },
-  identity: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
 }));

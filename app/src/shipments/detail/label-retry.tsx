@@ -1,4 +1,3 @@
-import { TypedWeight } from '@toyback/core/cart/weight';
 import { retryLabel } from '@toyback/core/labels/routes';
 import type { Shipment } from '@toyback/core/shipments/shipment';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -9,12 +8,10 @@ import { call } from '../../api/client';
 import { go } from '../../navigation/go';
 import { Banner, ErrorBanner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { FormError, TextField } from '../../ui/form/fields';
-import { useSchemaForm } from '../../ui/form/use-form';
 import { Section } from '../../ui/panel';
 import { Row } from '../../ui/row';
-import { Sheet } from '../../ui/sheet';
 import { showShipment, useShipmentAction } from '../use-shipment';
+import { WeightSheet } from '../weight-sheet';
 
 export function RetryLabelButton({ shipment: { id } }: { shipment: Shipment }): ReactElement {
   const retry = useShipmentAction(retryLabel);
@@ -33,29 +30,16 @@ export function RetryLabelButton({ shipment: { id } }: { shipment: Shipment }): 
   );
 }
 
-function WeightSheet({ id, onClose }: { id: string; onClose: () => void }): ReactElement {
-  const { form, submit, busy } = useSchemaForm(TypedWeight, { pounds: '', ounces: '' }, async ({ weightOz }) => {
-    showShipment(await call(retryLabel, { params: { id }, body: { weightOz } }));
-    onClose();
-  });
-  const footer = <Button kind="primary" label="Retry with this weight" busy={busy} onPress={submit} />;
-  return (
-    <Sheet title="Weigh the packed box" onClose={onClose} footer={footer}>
-      <TextField form={form} name="pounds" label="Pounds" inputMode="decimal" autoFocus />
-      <TextField form={form} name="ounces" label="Ounces" inputMode="decimal" onSubmitEditing={submit} />
-      <FormError form={form} />
-    </Sheet>
-  );
-}
-
 /** What the seller can correct before a retry. */
 export function LabelFixes({ shipment }: { shipment: Shipment }): ReactElement {
   const [weighing, setWeighing] = useState(false);
+  const retry = async (weightOz: number): Promise<void> =>
+    showShipment(await call(retryLabel, { params: { id: shipment.id }, body: { weightOz } }));
   return (
     <Section title="Things to check">
       <Row icon={MapPin} title="Check your address" onPress={() => go('Address')} />
       <Row icon={Weight} title="Correct the weight" onPress={() => setWeighing(true)} />
-      {weighing && <WeightSheet id={shipment.id} onClose={() => setWeighing(false)} />}
+      {weighing && <WeightSheet action="Retry with this weight" onSave={retry} onClose={() => setWeighing(false)} />}
     </Section>
   );
 }

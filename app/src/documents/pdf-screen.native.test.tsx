@@ -1,0 +1,98 @@
+import { notifyManager, QueryClientProvider } from '@tanstack/react-query';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { printAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import Pdf from 'react-native-pdf';
+import { queryClient } from '../api/query-client';
+import { endSession, startSession } from '../session/session';
+import { answerWith, json, userNamed } from '../testing/fake-server';
+import { CopyKeeper } from './copy-keeper';
+import { forgetCopies, keptCopy } from './local-copy';
+import { PdfScreen } from './pdf-screen';
+
+jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-secure-store', () => ({ setItemAsync: jest.fn(), deleteItemAsync: jest.fn() }));
+jest.mock('react-native-pdf', () => ({ __esModule: true, default: jest.fn(() => null) }));
+
+notifyManager.setNotifyFunction(act);
+
+const LABEL = { path: '/api/shipments/shp_1/label.pdf', filename: 'label-TB-1.pdf', keep: true };
+const pdfOf = (text: string) => ({ ok: true, arrayBuffer: async () => new TextEncoder().encode(text).buffer });
+const SLOW = { timeout: 20_000 };
+
+function open(file = LABEL) {
+  if (screen.isDetached === false) screen.unmount();
+  queryClient.clear();
+  render(
+    <QueryClientProvider client={queryClient}>
+      <CopyKeeper />
+      <PdfScreen title="Shipping label" file={file} />
+    </QueryClientProvider>,
+  );
+}
+
+async function viewed(file = LABEL) {
+  open(file);
+  const { props } = await waitFor(() => screen.UNSAFE_getByType(Pdf), SLOW);
+  return { ...props, uri: props.source.uri, text: await new File(props.source.uri).text() };
+}
+
+const press = (name: string) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  await forgetCopies();
+  await startSession('token', userNamed('ada'));
+});
+
+test('a label is downloaded with the token, and that file is viewed, shared and printed', async () => {
+  const fetch = answerWith(() => pdfOf('%PDF one'));
+  const { uri, text, source, trustAllCerts } = await viewed();
+  expect(fetch.mock.calls[0][1].headers).toEqual({ authorization: 'Bearer token' });
+  expect([text, source.cache, trustAllCerts]).toEqual(['%PDF one', false, false]);
+  expect(uri).toMatch(/^file:.*\/label-TB-1\.pdf$/);
+
+  await press('Share');
+  await press('Print');
+  expect(shareAsync).toHaveBeenCalledWith(uri, expect.objectContaining({ mimeType: 'application/pdf' }));
+  expect(printAsync).toHaveBeenCalledWith({ uri });
+});
+
+test('closing the print dialog is no error, but a failed print is', async () => {
+  answerWith(() => pdfOf('%PDF'));
+  await viewed();
+  printAsync.mockRejectedValueOnce({ code: 'ERR_PRINT_INCOMPLETE' }).mockRejectedValueOnce(new Error('no printer'));
+  await press('Print');
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Print' })).not.toBeBusy(), SLOW);
+  expect(screen.queryByText(/went wrong/)).toBeNull();
+  await press('Print');
+  expect(await screen.findByText(/went wrong/, {}, SLOW)).toBeTruthy();
+});
+
+test("the server's file replaces an old copy, which is used only when the server can't be reached", async () => {
+  answerWith(() => pdfOf('%PDF old'));
+  await viewed();
+  answerWith(() => pdfOf('%PDF new'));
+  expect((await viewed()).text).toBe('%PDF new');
+  answerWith(() => Promise.reject(new TypeError('Network request failed')));
+  expect((await viewed()).text).toBe('%PDF new');
+});
+
+test('a label that was voided is deleted, not shown', async () => {
+  answerWith(() => pdfOf('%PDF'));
+  await viewed();
+  answerWith(() => json({ code: 'not_found', message: "We couldn't find that label." }, 404));
+  open();
+  expect(await screen.findByText("We couldn't find that label.", {}, SLOW)).toBeTruthy();
+  expect(await keptCopy(LABEL.filename)).toBeUndefined();
+});
+
+test('signing out deletes every copy', async () => {
+  answerWith(() => pdfOf('%PDF'));
+  const uris = [(await viewed()).uri, (await viewed({ ...LABEL, filename: 'receipt.pdf', keep: false })).uri];
+  answerWith(() => json({ code: 'signed_out', message: 'Sign in again.' }, 401));
+  await act(() => endSession('signedOut'));
+  expect(uris.map((uri) => new File(uri).exists)).toEqual([false, false]);
+});

@@ -1,0 +1,36 @@
+import type { Category } from '@toyback/core/catalog/categories';
+import { packingAdvice } from '@toyback/core/labels/packing';
+import type { ReactElement } from 'react';
+import { Inline, Stack } from '../ui/layout';
+import { Sheet } from '../ui/sheet';
+import { Text } from '../ui/text';
+
+interface PackingSheetProps {
+  lines: readonly { category: Category }[];
+  note?: string;
+  onClose: () => void;
+}
+
+export function PackingSheet({ lines, note, onClose }: PackingSheetProps): ReactElement {
+  return (
+    <Sheet title="How to pack" onClose={onClose}>
+      <Stack role="list">
+        {packingAdvice(lines).map((advice, index) => (
+          <Inline key={advice} role="listitem" gap={3} align="flex-start">
+            <Text variant="smallLabel" tabular>
+              {index + 1}
+            </Text>
+            <Text variant="small" style={{ flex: 1 }}>
+              {advice}
+            </Text>
+          </Inline>
+        ))}
+      </Stack>
+      {note ? (
+        <Text variant="small" tone="quiet">
+          {note}
+        </Text>
+      ) : null}
+    </Sheet>
+  );
+}

@@ -1,0 +1,266 @@
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { barcodesOn } from '../server/documents/testing/read-pdf';
+import { button, field, fill, heading, signOut, tab } from './support/account-screens';
+import { ADDRESS } from './support/api';
+import { enlargeText, expectAccessible, screenshot } from './support/looks';
+import { expectPdfSaying, review, shown } from './support/shipments';
+import { expect, test } from './support/test';
+
+const RANGER = { name: 'Harbor Ranger', sealed: '25.00' };
+const KART = { name: 'Turbo Kart Rally', category: 'videoGame', sealed: '41.50' };
+
+async function sellerWithBox(api) {
+  const seller = await api.seller();
+  const [ranger, kart] = await api.items(RANGER, KART);
+  return { seller, ranger, box: await api.shipment(seller, [{ item: ranger, qty: 2 }, { item: kart }]) };
+}
+
+test('Acceptance check 6: a submitted cart becomes a shipment with its label ready, and the PDF opens', async ({
+  page,
+  api,
+  openAs,
+}) => {
+  const seller = await api.seller();
+  const [item] = await api.items(RANGER);
+  await openAs(seller, `/items/${item.id}`);
+  await page.getByRole('button', { name: /^Add to cart/ }).click();
+  await page.goto('/cart');
+  await page.getByRole('checkbox', { name: 'This address is right' }).click();
+  await page.getByRole('button', { name: /^Submit/ }).click();
+  await expect(page.getByRole('heading', { name: /^Ship your box by/ })).toBeVisible();
+
+  const [box] = (await seller.get('/api/shipments')).shipments;
+  expect(box.status).toBe('LabelReady');
+  await page.goto('/shipments');
+  await page.getByRole('button', { name: new RegExp(`${box.code}.*Label ready`) }).click();
+  await button(page, 'Open label').click();
+  await expectPdfSaying(page, 'NOT POSTAGE');
+
+  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Download').click()]);
+  expect(download.suggestedFilename()).toBe(`label-${box.code}-letter.pdf`);
+  expect((await barcodesOn(await readFile(await download.path())))[0].text).toContain(box.trackingNumber);
+});
+
+test('a box gets ready to ship: advice, slip, QR code, and a label printed at its true size', async ({
+  page,
+  api,
+  openAs,
+}) => {
+  const { seller, box } = await sellerWithBox(api);
+  await openAs(seller, `/shipments/${box.id}`);
+  await expect(shown(page, '$83.51')).toBeVisible();
+  await expectAccessible(page);
+  await screenshot(page, 'label-ready', ['phone', 'dark', 'small', 'desk']);
+
+  await page.getByRole('button', { name: /^How to pack/ }).click();
+  await expect(page.getByRole('dialog')).toContainText('each disc is in its case');
+  await expectAccessible(page);
+  await screenshot(page, 'packing');
+  await button(page, 'Close').click();
+
+  await page.getByRole('button', { name: /^No printer/ }).click();
+  await expect(page.getByRole('img', { name: 'QR code for your label' })).toBeAttached();
+  await expectAccessible(page);
+  await screenshot(page, 'qr', ['dark']);
+  await button(page, 'Close').click();
+
+  await page.getByRole('button', { name: /^Packing slip/ }).click();
+  await expectPdfSaying(page, 'Turbo Kart Rally');
+  await button(page, 'Back').click();
+
+  await button(page, 'Open label').click();
+  await expectPdfSaying(page, 'Actual size');
+  await screenshot(page, 'letter', ['phone', 'desk']);
+  await page.getByRole('radio', { name: '4×6 label' }).click();
+  await expect(await expectPdfSaying(page, box.code)).toHaveJSProperty('naturalWidth', 4 * 192);
+  await expectAccessible(page);
+  await screenshot(page, 'label', ['dark', 'small']);
+
+  await page.evaluate(() =>
+    new MutationObserver(() => {
+      const view = document.querySelector('iframe')?.contentWindow;
+      if (view) view.print = () => document.body.setAttribute('data-printed', `${view.document.images[0]?.width}`);
+    }).observe(document.body, { childList: true }),
+  );
+  await button(page, 'Print').click();
+  await expect(page.locator('body')).toHaveAttribute('data-printed', `${4 * 96}`);
+
+  await page.reload();
+  await expect(page.getByRole('radio', { name: '4×6 label' })).toBeChecked();
+});
+
+test('a label that failed is retried with a corrected address and weight', async ({ page, api, openAs }) => {
+  const seller = await api.seller({ address: { ...ADDRESS, zip: '00000' } });
+  const [item] = await api.items(RANGER);
+  const lines = [{ catalogItemId: item.id, condition: 'sealed', qty: 1, quotedCents: 2500 }];
+  const box = await seller.post(
+    '/api/shipments',
+    { lines, payoutMethod: 'paypal' },
+    { 'idempotency-key': randomUUID() },
+  );
+  await openAs(seller, `/shipments/${box.id}`);
+  await button(page, 'Retry label').click();
+  await expect(page.getByRole('alert')).toContainText("That didn't work either");
+  await expectAccessible(page);
+  await screenshot(page, 'label-failed');
+
+  await button(page, 'Correct the weight').click();
+  await fill(page, { Pounds: '71' });
+  await button(page, 'Retry with this weight').click();
+  await expect(field(page, 'Pounds')).toHaveAttribute('aria-invalid', 'true');
+  await fill(page, { Pounds: '2', Ounces: '5' });
+  await button(page, 'Retry with this weight').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await seller.patch('/api/me', { address: ADDRESS, password: seller.password });
+  await button(page, 'Retry label').click();
+  await button(page, 'Open label').click();
+  await expectPdfSaying(page, '2 lb 5 oz');
+});
+
+test('cancelling asks first, voids the label and clears the dot', async ({ page, api, openAs }) => {
+  const { seller, box } = await sellerWithBox(api);
+  await openAs(seller, '/shipments');
+  await expect(tab(page, 'Shipments, needs you')).toBeVisible();
+  await page.getByRole('button', { name: box.code }).click();
+  await button(page, 'Cancel shipment').click();
+  await button(page, 'Yes, cancel it').click();
+  await expect(heading(page, 'You cancelled this shipment')).toBeVisible();
+
+  await button(page, 'Back').click();
+  await expect(page.getByRole('button', { name: box.code })).toContainText('Cancelled');
+  await expect(tab(page, 'Shipments')).toHaveAccessibleName('Shipments');
+  await page.goto(`/shipments/${box.id}/label`);
+  await expect(heading(page, 'You cancelled this shipment')).toBeVisible();
+});
+
+test('offline, the list is marked stale and an opened label still opens, until sign-out', async ({
+  page,
+  context,
+  api,
+  openAs,
+}) => {
+  const { seller, box } = await sellerWithBox(api);
+  const keptFiles = () =>
+    page.evaluate(async () => {
+      const done = (request) =>
+        new Promise((resolve) => request.addEventListener('success', () => resolve(request.result)));
+      const store = (await done(indexedDB.open('toyback.papers'))).transaction('files').objectStore('files');
+      return done(store.count());
+    });
+  await openAs(seller, '/shipments');
+  await page.getByRole('button', { name: box.code }).click();
+  await button(page, 'Open label').click();
+  await expectPdfSaying(page, 'NOT POSTAGE');
+  await expect.poll(keptFiles).toBe(3);
+  await button(page, 'Back').click();
+  await button(page, 'Back').click();
+
+  await context.setOffline(true);
+  await expect(shown(page, /You're offline. This may be out of date/)).toBeVisible();
+  await screenshot(page, 'offline');
+  await page.getByRole('button', { name: box.code }).click();
+  await button(page, 'Open label').click();
+  await page.getByRole('radio', { name: '4×6 label' }).click();
+  await expectPdfSaying(page, box.code);
+  await context.setOffline(false);
+
+  // The app starts again with the server out of reach.
+  await page.route('**/api/**', (route) => route.abort());
+  await page.reload();
+  await expectPdfSaying(page, box.code);
+  await page.goto('/shipments');
+  await expect(shown(page, /Couldn't refresh/)).toBeVisible();
+  await expect(page.getByRole('button', { name: box.code })).toBeVisible();
+
+  await signOut(page);
+  await expect.poll(keptFiles).toBe(0);
+});
+
+test('a message survives a lost answer, and the reply leads from the tab to the thread', async ({
+  page,
+  api,
+  openAs,
+}) => {
+  const { seller, box } = await sellerWithBox(api);
+  const staff = await api.staff();
+  await staff.post(`/api/staff/shipments/${box.id}/carrier-scan`, {});
+  await openAs(seller, `/shipments/${box.id}`);
+  await button(page, 'Message us').click();
+  await button(page, 'Send').click();
+  await expect(page.getByRole('alert')).toHaveText('A message is required.');
+
+  const question = 'I forgot the packing slip. Is that <b>OK</b>?';
+  await field(page, 'Your message').fill(question);
+  await page.route('**/messages', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await button(page, 'Send').click();
+  await expect(page.getByRole('alert')).toContainText("couldn't reach the server");
+  await button(page, 'Send').click();
+  await expect(field(page, 'Your message')).toHaveValue('');
+  await expect(page.getByRole('list', { name: 'Messages' }).getByRole('listitem')).toHaveCount(1);
+
+  const reply = { text: "That's fine. We find your box by its label." };
+  await staff.post(`/api/staff/shipments/${box.id}/messages`, reply, { 'idempotency-key': randomUUID() });
+  await page.goto('/shipments');
+  await expect(tab(page, 'Shipments, needs you')).toBeVisible();
+  await page.getByRole('button', { name: '1 new message' }).click();
+  await button(page, 'Read').click();
+  await expect(shown(page, question)).toBeVisible();
+  await expect(shown(page, reply.text)).toBeVisible();
+  await expectAccessible(page);
+  await screenshot(page, 'messages', ['phone', 'dark']);
+  await button(page, 'Back').click();
+  await button(page, 'Back').click();
+  await expect(tab(page, 'Shipments')).toHaveAccessibleName('Shipments');
+});
+
+test('the list starts empty, and later pages down to the oldest shipment', async ({ page, api, openAs }) => {
+  const seller = await api.seller();
+  await openAs(seller, '/shipments');
+  await expect(heading(page, 'No shipments yet — scan something to start.')).toBeVisible();
+  await expectAccessible(page);
+  await screenshot(page, 'empty');
+
+  const [ranger, kart] = await api.items(RANGER, KART);
+  const staff = await api.staff();
+  const oldest = await api.shipment(seller, [{ item: ranger }]);
+  for (let count = 0; count < 50; count++) {
+    await seller.post(`/api/shipments/${(await api.shipment(seller, [{ item: ranger }])).id}/cancel`, {});
+  }
+  await review(staff, await api.shipment(seller, [{ item: kart, qty: 4 }]));
+  await review(staff, await api.shipment(seller, [{ item: ranger, qty: 3 }]), { 0: { revisedCents: 1500 } });
+  await staff.post(`/api/staff/shipments/${(await api.shipment(seller, [{ item: kart }])).id}/carrier-scan`, {});
+  await page.reload();
+  await expect(shown(page, 'On its way to us')).toBeVisible();
+  await expectAccessible(page);
+  await screenshot(page, 'list', ['phone', 'dark', 'small', 'desk']);
+
+  await page.mouse.move(200, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(page.getByRole('button', { name: oldest.code })).toBeVisible({ timeout: 300 });
+  }).toPass();
+});
+
+test("another seller's shipment is not found", async ({ page, api, openAs }) => {
+  const { box } = await sellerWithBox(api);
+  await openAs(await api.seller(), `/shipments/${box.id}/label`);
+  await expect(heading(page, 'Not found')).toBeVisible();
+});
+
+test('a revised offer can be answered at 200% text', async ({ page, api, openAs }) => {
+  const { seller, box } = await sellerWithBox(api);
+  await review(await api.staff(), box, { 0: { revisedCents: 500 } });
+  await enlargeText(page);
+  await openAs(seller, '/shipments');
+  await expect(shown(page, 'Revised offer')).toBeVisible();
+  await screenshot(page, 'large-list');
+  await page.getByRole('button', { name: box.code }).click();
+  await button(page, 'Reject').scrollIntoViewIfNeeded();
+  await screenshot(page, 'large-revised');
+  await button(page, 'Reject').click();
+  await screenshot(page, 'large-reject');
+  await button(page, 'Confirm return').click();
+  await expect(heading(page, 'We paid you $33.51')).toBeVisible();
+});
