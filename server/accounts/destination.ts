@@ -3,6 +3,7 @@ import { POSTAL_AREAS } from '@toyback/core/accounts/states';
 import type { PayoutMethod } from '@toyback/core/accounts/user';
 import { invalidField } from '@toyback/core/api/refusal';
 import type { BusinessSettings } from '@toyback/core/business/routes';
+import type { UserRow } from './tables';
 
 export function checkStateServed({ state }: Address, { servedStates }: BusinessSettings): void {
   if (servedStates.includes(state)) return;
@@ -11,4 +12,11 @@ export function checkStateServed({ state }: Address, { servedStates }: BusinessS
 
 export function checkMethodOffered(method: PayoutMethod, offered: PayoutMethod[]): void {
   if (!offered.includes(method)) throw invalidField('payoutMethod', 'We pay by check only.', 'method_not_offered');
+}
+
+export function checkPayable(seller: UserRow, method: PayoutMethod, offered: PayoutMethod[]): void {
+  checkMethodOffered(method, offered);
+  if (method === 'paypal' && !seller.paypalEmail) {
+    throw invalidField('paypalEmail', 'Add your PayPal email, or choose a check.', 'paypal_email_required');
+  }
 }

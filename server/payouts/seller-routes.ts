@@ -1,7 +1,7 @@
 import type { PayoutMethod } from '@toyback/core/accounts/user';
 import { conflict, invalidField } from '@toyback/core/api/refusal';
 import { redirectPayout, retryPayout } from '@toyback/core/payouts/routes';
-import { checkMethodOffered } from '../accounts/destination';
+import { checkPayable } from '../accounts/destination';
 import type { UserRow } from '../accounts/tables';
 import { findUser } from '../accounts/users';
 import { payoutMethodsOf } from '../business/settings';
@@ -18,10 +18,7 @@ import { destinationOf } from './queue';
 function methodFor(ctx: Installation, seller: UserRow, chosen: PayoutMethod | undefined): PayoutMethod {
   const offered = payoutMethodsOf(ctx);
   const method = chosen ?? (offered.includes(seller.payoutMethod) ? seller.payoutMethod : 'check');
-  checkMethodOffered(method, offered);
-  if (method === 'paypal' && !seller.paypalEmail) {
-    throw invalidField('paypalEmail', 'Add your PayPal email, or choose a check.', 'paypal_email_required');
-  }
+  checkPayable(seller, method, offered);
   return method;
 }
 

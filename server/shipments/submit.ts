@@ -7,7 +7,7 @@ import { detailOf } from '@toyback/core/catalog/item';
 import { MAX_UNUSED_LABELS } from '@toyback/core/shipments/limits';
 import type { submitShipment } from '@toyback/core/shipments/routes';
 import { UNSHIPPED } from '@toyback/core/shipments/status';
-import { checkMethodOffered, checkStateServed } from '../accounts/destination';
+import { checkPayable, checkStateServed } from '../accounts/destination';
 import type { UserRow } from '../accounts/tables';
 import { findUser } from '../accounts/users';
 import { describeBusiness } from '../business/settings';
@@ -55,10 +55,7 @@ async function checkSeller(change: Change, seller: UserRow, method: PayoutMethod
     throw invalidField('address', 'Add your name and address first.', 'address_required');
   }
   checkStateServed(fromJson(seller.address), business);
-  checkMethodOffered(method, business.payoutMethods);
-  if (method === 'paypal' && !seller.paypalEmail) {
-    throw invalidField('paypalEmail', 'Add your PayPal email, or choose a check.', 'paypal_email_required');
-  }
+  checkPayable(seller, method, business.payoutMethods);
   if ((await countUnusedLabels(change.db, seller.id)) >= MAX_UNUSED_LABELS) {
     throw conflict(
       'too_many_labels',
