@@ -56,7 +56,7 @@ const revisedWords: Wording = ({ lines, answerBy }, { day, dayAndTime }) => {
   const open = lines.filter(({ lineState }) => lineState === 'revised').length;
   const deadline = answerBy ?? '';
   return {
-    title: `Answer ${plural(open, 'revised offer')} by ${day(deadline)}`,
+    title: `Answer ${plural(open, 'revised offer')} before ${day(deadline)}`,
     detail: `An offer with no answer on ${dayAndTime(deadline)} counts as accepted. We pay once you have answered.`,
   };
 };
@@ -72,7 +72,10 @@ const approvedWords: Wording = (shipment) => {
   const byCheck = (shipment.payout?.method ?? shipment.payoutMethod) === 'check';
   return {
     title: byCheck ? `We mail your check for ${amount} next` : `We send your ${amount} next`,
-    detail: 'That usually happens within one business day.',
+    detail:
+      shipment.payout?.waitingFor === 'staff'
+        ? 'It is delayed on our side, and still yours.'
+        : 'That usually happens within one business day.',
   };
 };
 
@@ -89,8 +92,9 @@ function returnWords(shipment: Shipment, { day }: Calendar): string | undefined 
 const WORDING: Record<Status, Wording> = {
   Submitted: labelWords,
   LabelReady: ({ shipBy }, { day, dayAndTime }) => ({
-    title: `Ship your box by ${day(shipBy)}`,
-    detail: `Print the label and hand the box to USPS. Your prices hold if it is scanned before ${dayAndTime(shipBy)}.`,
+    // The deadline may fall early in its day, before a post office opens.
+    title: `Ship your box before ${day(shipBy)}`,
+    detail: `Print the label and hand the box to USPS. Your prices hold if it is scanned by ${dayAndTime(shipBy)}.`,
   }),
   InTransit: transitWords,
   Received: reviewWords,

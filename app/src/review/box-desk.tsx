@@ -7,6 +7,7 @@ import CameraOff from 'lucide-react-native/icons/camera-off';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useRouteQuery } from '../api/queries';
+import { StaffPayoutPanel, StaffPayoutPanel } from '../payouts/staff-payout-panel';
 import { StatusBadge } from '../shipments/standing';
 import { Banner } from '../ui/banner';
 import { IconButton } from '../ui/button';
@@ -42,7 +43,7 @@ export function BoxDesk({ box, saver, query }: BoxDeskProps): ReactElement {
   const [wide, showsKeys, callout] = [useWide(), useShowsKeys(), useCallout(id)];
   const reviewing = canMark || (busy && IN_REVIEW.includes(box.status));
   const onClose = (): void => setSheet(undefined);
-  const actions: LineActions = { ...inspection, raiseIssue: (line) => setSheet({ kind: 'issue', line }) };
+  const actions: LineActions = { ...inspection, raiseIssue: controls.raiseIssue };
   const status = <StatusBadge shipment={box} />;
 
   function footer(): ReactNode {
@@ -103,6 +104,8 @@ export function BoxDesk({ box, saver, query }: BoxDeskProps): ReactElement {
           <Banner mood="neutral" message="We paid for this parcel as lost. If it has turned up, its items are ours." />
         )}
         <Waits box={box} waits={record.data?.waits ?? []} onOpen={(Sheet) => setSheet({ kind: 'action', Sheet })} />
+        {box.payout && <StaffPayoutPanel shipmentId={id} />}
+        {box.payout && <StaffPayoutPanel shipmentId={id} />}
       </Stack>
       <BoxLines
         box={box}
@@ -118,7 +121,9 @@ export function BoxDesk({ box, saver, query }: BoxDeskProps): ReactElement {
       <Columns
         main={main}
         sideWidth={340}
-        side={<QueryView query={record}>{(data) => <BoxSide box={box} record={data} />}</QueryView>}
+        side={
+          record.data ? <BoxSide box={box} record={record.data} /> : <QueryView query={record}>{() => null}</QueryView>
+        }
       />
       {sheet?.kind === 'issue' && <LineIssueSheet {...{ box, saver, onClose }} line={sheet.line} />}
       {sheet?.kind === 'extra' && <ExtraItemSheet {...{ box, saver, onClose }} code={sheet.code} />}

@@ -38,17 +38,15 @@ export function ChecksScreen(): ReactElement {
             )}
             {numbered.length > 0 && (
               <CheckList title="To print and mail" checks={numbered}>
-                {(ids) => (
-                  <MailActions checks={numbered.filter(({ attempt }) => ids.includes(attempt.id))} paused={!!pause} />
-                )}
+                {(run) => <MailActions checks={run} paused={!!pause} />}
               </CheckList>
             )}
             {unnumbered.length > 0 && (
               <CheckList title="To number" checks={unnumbered}>
-                {(ids) => (
+                {(run) => (
                   <NumberForm
                     key={nextCheckNumber}
-                    attemptIds={ids}
+                    attemptIds={run.map(({ id }) => id)}
                     nextNumber={nextCheckNumber}
                     primary={numbered.length === 0}
                     disabled={!!pause}

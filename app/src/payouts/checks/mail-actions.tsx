@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
+import type { Attempt } from '@toyback/core/payouts/attempt';
 import { exportChecks, mailChecks, printChecks } from '@toyback/core/payouts/check-routes';
-import { spoilCheck, type WaitingPayout } from '@toyback/core/payouts/staff-routes';
+import { spoilCheck } from '@toyback/core/payouts/staff-routes';
 import { plural } from '@toyback/core/text/plural';
 import Download from 'lucide-react-native/icons/download';
 import Printer from 'lucide-react-native/icons/printer';
@@ -16,11 +17,11 @@ import { toast } from '../../ui/toast';
 import { refreshStaffQueries } from '../staff-queries';
 
 /** What can be done with checks that have their numbers. */
-export function MailActions({ checks, paused }: { checks: WaitingPayout[]; paused: boolean }): ReactElement {
+export function MailActions({ checks, paused }: { checks: Attempt[]; paused: boolean }): ReactElement {
   const act = useMutation({ mutationFn: (step: () => Promise<unknown>) => step(), onSettled: refreshStaffQueries });
-  const attemptIds = checks.map(({ attempt }) => attempt.id);
+  const attemptIds = checks.map(({ id }) => id);
   const query = { attemptIds: attemptIds.join() };
-  const filename = `checks-${checks[0]?.attempt.checkNumber}`;
+  const filename = `checks-${checks[0]?.checkNumber}`;
   const counted = plural(checks.length, 'check');
   const idle = checks.length > 0 && !act.isPending;
   const disabled = !idle || paused;
@@ -43,7 +44,7 @@ export function MailActions({ checks, paused }: { checks: WaitingPayout[]; pause
     const message =
       'Do this only for checks that were never mailed or sent to the bank, and destroy them. New ones join the queue.';
     if (!(await confirm({ title: `Void ${counted}?`, message, action: `Void ${counted}`, danger: true }))) return;
-    for (const { attempt } of checks) {
+    for (const attempt of checks) {
       await call(spoilCheck, { params: { id: attempt.shipmentId }, body: { attemptId: attempt.id } });
     }
   }
