@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { Instant } from '../api/fields';
 import { Cents } from '../money/cents';
-import { PricingRule } from '../pricing/rules';
+import { areSameRules, PricingRule } from '../pricing/rules';
 import { plural } from '../text/plural';
 import { Condition } from './categories';
 
@@ -50,6 +50,7 @@ export const COUNTS = [
   'lowered',
   'started',
   'stopped',
+  /** Items with at least one. */
   'largeMoves',
   /** Offers in a buy list that replace what a rule or a person had set. */
   'overrides',
@@ -101,8 +102,7 @@ export const CatalogChange = v.object({
 export type CatalogChange = v.InferOutput<typeof CatalogChange>;
 
 export const changesNothing = ({ counts, rules }: Preview): boolean =>
-  counts.added + counts.changed + counts.removed === 0 &&
-  JSON.stringify(rules?.before) === JSON.stringify(rules?.after);
+  counts.added + counts.changed + counts.removed === 0 && areSameRules(rules?.before, rules?.after);
 
 /** "12 items added, 3 items changed". */
 export const outcomeOf = (counts: Counts): string =>

@@ -44,6 +44,9 @@ export const editItem = route({
   answer: StaffItem,
 });
 
+/** The longer side of a stored photo. */
+export const ITEM_PHOTO_SIDE = 1000;
+
 export const setItemPhoto = route({
   method: 'POST',
   path: '/api/staff/catalog/items/:id/photo',
@@ -88,6 +91,14 @@ export const ExportQuery = v.object({
   category: v.optional(Category),
 });
 export type ExportQuery = v.InferOutput<typeof ExportQuery>;
+
+export const EXPORT_TYPES = {
+  csv: 'text/csv',
+  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+};
+
+export const exportNameOf = ({ content, category, format }: ExportQuery): string =>
+  `${content === 'market' ? 'market-values' : 'buy-list'}${category ? `-${category}` : ''}.${format}`;
 
 export const exportCatalog = route({
   method: 'GET',

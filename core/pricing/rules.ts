@@ -56,6 +56,9 @@ export const PricingRules = v.pipe(
   v.maxLength(MAX_RULES, `There can be at most ${MAX_RULES} rules.`),
 );
 
+export const areSameRules = (some?: PricingRule[], others?: PricingRule[]): boolean =>
+  JSON.stringify(some) === JSON.stringify(others);
+
 export const fits = (rule: PricingRule, category: Category, condition: Condition, market: Cents): boolean =>
   (rule.category ?? category) === category &&
   (rule.condition ?? condition) === condition &&

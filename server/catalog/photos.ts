@@ -1,11 +1,11 @@
 import { notFound } from '@toyback/core/api/refusal';
 import { pathOf } from '@toyback/core/api/route';
 import { getItemPhoto } from '@toyback/core/catalog/routes';
+import { ITEM_PHOTO_SIDE } from '@toyback/core/catalog/staff-routes';
 import type { Installation } from '../context';
 import { newId } from '../database/ids';
 import { cleanPhoto } from '../photos/clean';
 
-const SIDE = 1000;
 const ID = /^img_\w{23}$/;
 
 /** Apart from the photos of issues, which are private. */
@@ -18,7 +18,7 @@ export const isOwnPhoto = (url: string): boolean => url.startsWith(urlOf('')) &&
 /** Returns the `imageUrl`. A replaced photo is kept, since an undo or an older export may name it again. */
 export async function storeItemPhoto({ files }: Installation, bytes: Uint8Array): Promise<string> {
   const id = newId('img');
-  await files.put(keyOf(id), await cleanPhoto(bytes, SIDE));
+  await files.put(keyOf(id), await cleanPhoto(bytes, ITEM_PHOTO_SIDE));
   return urlOf(id);
 }
 

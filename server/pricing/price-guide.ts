@@ -54,7 +54,7 @@ async function readGuide(draft: Draft, sheet: Sheet): Promise<{ guide: Guide; pr
     for (const row of rows) {
       const cell = (name: keyof typeof NAMES): string => row.cells[places.get(name) ?? -1] ?? '';
       const entry: Entry = { line: row.line };
-      let message = shiftIn(sheet, row);
+      let message = shiftIn(sheet, row) ?? (cell('product-name') ? undefined : 'The product-name is missing.');
       for (const [condition, name] of PRICE_COLUMNS.filter(([, each]) => places.has(each))) {
         const price = readDollars(cell(name), sheet.separator);
         if (price instanceof Fault) message ??= `${name} ${quote(cell(name))} ${price.reason}.`;

@@ -51,16 +51,18 @@ function ruleOf(cellIn: (name: string) => string, separator: string): PricingRul
   return isFraction ? `percent ${quote(cellIn('percent'))} could be a fraction. Write half as 50 or 50%.` : output;
 }
 
-/** One bad rule or unknown column refuses the file: without it, the others would price what they were not meant to. */
+/** One bad rule or misspelt column refuses the file: without it, the others would price what they were not meant to. */
 export async function readRules(file: Uint8Array): Promise<PricingRule[]> {
   const isHeader = (keys: string[]): boolean => keys.includes('percent');
   const sheet = await openSheet(file, { isHeader, expected: 'a "percent" column', maxRows: MAX_RULES });
   const names = COLUMNS.map(([name]) => name);
   const places = placesOf(sheet, Object.fromEntries(names.map((name) => [name, []])));
-  const unknown = sheet.header.find(
-    (name, at) => name && ![...places.values()].includes(at) && !/^notes?$/i.test(name),
-  );
-  if (unknown) throw invalid('unknown_column', `The column ${quote(unknown)} isn't one of ${names.join(', ')}, notes.`);
+  const unknown = sheet.header.find((name, at) => name && ![...places.values()].includes(at));
+  const missing = names.filter((name) => !places.has(name));
+  if (unknown && missing.length > 0) {
+    const advice = `If it is meant as one of ${missing.join(', ')}, rename it. If not, add those columns, even empty.`;
+    throw invalid('unknown_column', `We don't know the column ${quote(unknown)}. ${advice}`);
+  }
 
   const rules: PricingRule[] = [];
   for await (const rows of sheet.batches()) {

@@ -1,3 +1,48 @@
+import Tags from 'lucide-react-native/icons/tags';
 import type { Subject } from '../navigation/subject';
 
-export const catalog: Subject = { screens: {} };
+declare module '../navigation/subject' {
+  interface ScreenParams {
+    Catalog: undefined;
+    NewCatalogItem: { name?: string; barcode?: string };
+    CatalogItem: { id: string };
+    BuyList: undefined;
+    CatalogChange: { id: string };
+  }
+}
+
+export const catalog: Subject = {
+  screens: {
+    Catalog: {
+      path: '/staff/catalog',
+      title: 'Catalog',
+      access: 'staff',
+      menu: { in: 'staff', icon: Tags, detail: 'Items, offers, imports and pricing rules' },
+      load: async () => (await import('./catalog-screen')).CatalogScreen,
+    },
+    NewCatalogItem: {
+      path: '/staff/catalog/new',
+      title: 'New item',
+      access: 'staff',
+      load: async () => (await import('./item/new-item-screen')).NewItemScreen,
+    },
+    CatalogItem: {
+      path: '/staff/catalog/items/:id',
+      title: 'Edit item',
+      access: 'staff',
+      load: async () => (await import('./item/edit-item-screen')).EditItemScreen,
+    },
+    BuyList: {
+      path: '/staff/catalog/import',
+      title: 'Import and export',
+      access: 'staff',
+      load: async () => (await import('./buy-list-screen')).BuyListScreen,
+    },
+    CatalogChange: {
+      path: '/staff/catalog/changes/:id',
+      title: 'Change',
+      access: 'staff',
+      load: async () => (await import('./changes/change-screen')).ChangeScreen,
+    },
+  },
+};

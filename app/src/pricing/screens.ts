@@ -1,3 +1,18 @@
 import type { Subject } from '../navigation/subject';
 
-export const pricing: Subject = { screens: {} };
+declare module '../navigation/subject' {
+  interface ScreenParams {
+    Pricing: undefined;
+  }
+}
+
+export const pricing: Subject = {
+  screens: {
+    Pricing: {
+      path: '/staff/catalog/pricing',
+      title: 'Pricing rules',
+      access: 'staff',
+      load: async () => (await import('./pricing-screen')).PricingScreen,
+    },
+  },
+};

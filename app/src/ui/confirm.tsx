@@ -40,3 +40,6 @@ export function ConfirmHost(): ReactElement | null {
     </Sheet>
   );
 }
+
+export const confirmDiscard = (): Promise<boolean> =>
+  confirm({ title: 'Discard your changes?', action: 'Discard', cancel: 'Keep editing', danger: true });

@@ -15,8 +15,6 @@ import { advanceChange, expireChange, sweepDraft } from './jobs';
 import { progressHere } from './progress';
 import { draftedChange, findChange, nameOf, pageOfChanges, presentChange, undoableChange } from './records';
 
-const XLSX_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
-
 /** Hands a previewed change back to the worker. Asking twice does no more than asking once. */
 async function resume(
   ctx: Context,
@@ -83,7 +81,7 @@ export function changeRoutes(api: Api): void {
 
   api.handle(routes.exportCatalog, async ({ ctx: { threads, config }, query }) => ({
     content: await threads.run('exportCatalogItems', { config, query }),
-    filename: `${query.content === 'market' ? 'market-values' : 'buy-list'}.${query.format}`,
-    type: query.format === 'xlsx' ? XLSX_TYPE : undefined,
+    filename: routes.exportNameOf(query),
+    type: routes.EXPORT_TYPES[query.format],
   }));
 }

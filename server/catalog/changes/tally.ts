@@ -39,12 +39,12 @@ export class Tally {
       else if (to === null) this.counts.stopped++;
       else {
         this.counts[to > from ? 'raised' : 'lowered']++;
-        if (!isLargeMove(from, to)) continue;
-        this.counts.largeMoves++;
-        size = Math.max(size, Math.abs(to - from));
+        if (isLargeMove(from, to)) size = Math.max(size, Math.abs(to - from));
       }
     }
-    if (size > 0 && this.#largest.push({ item, diff, size }) > 10 * MAX_LARGE_MOVES) this.#keepLargest();
+    if (size === 0) return;
+    this.counts.largeMoves++;
+    if (this.#largest.push({ item, diff, size }) > 10 * MAX_LARGE_MOVES) this.#keepLargest();
   }
 
   preview(): Preview {

@@ -1,0 +1,63 @@
+import { type CatalogChange, changesNothing } from '@toyback/core/catalog/changes';
+import { applyChange, discardChange, getChange, listChanges, undoChange } from '@toyback/core/catalog/staff-routes';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactElement } from 'react';
+import { refresh, useRouteMutation } from '../../api/queries';
+import { goBack } from '../../navigation/go';
+import { ErrorBanner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { Inline } from '../../ui/layout';
+import { openChange, rememberChange } from './open-change';
+
+const GROW = { flexGrow: 1, flexShrink: 1 };
+
+function Undo({ id }: CatalogChange): ReactElement {
+  const undo = useRouteMutation(undoChange, { onSuccess: openChange });
+  return (
+    <>
+      <ErrorBanner error={undo.error} />
+      <Button
+        icon={Undo2}
+        label="Preview an undo"
+        busy={undo.isPending}
+        onPress={() => undo.mutate({ params: { id } })}
+      />
+    </>
+  );
+}
+
+function ApplyOrDiscard({ id, state, preview }: CatalogChange): ReactElement {
+  const apply = useRouteMutation(applyChange, { onSuccess: rememberChange, onError: () => refresh(getChange) });
+  const discard = useRouteMutation(discardChange, { refreshes: [listChanges], onSuccess: goBack });
+  const canApply = state === 'ready' && preview && !changesNothing(preview);
+  const skipBadRows = Boolean(preview?.counts.badRows);
+  return (
+    <>
+      <ErrorBanner error={apply.error ?? discard.error} />
+      <Inline wrap>
+        <Button
+          label="Discard"
+          style={!canApply && GROW}
+          busy={discard.isPending}
+          onPress={() => discard.mutate({ params: { id } })}
+        />
+        {canApply && (
+          <Button
+            kind="primary"
+            label={skipBadRows ? 'Apply the good rows' : 'Apply'}
+            style={GROW}
+            busy={apply.isPending}
+            onPress={() => apply.mutate({ params: { id }, body: { skipBadRows } })}
+          />
+        )}
+      </Inline>
+    </>
+  );
+}
+
+/** What can be done with a change now, if anything. */
+export function actionsFor(change: CatalogChange): ReactElement | undefined {
+  if (change.state === 'applying') return undefined;
+  if (change.state !== 'applied') return <ApplyOrDiscard key={change.id} {...change} />;
+  return change.undoneBy || change.kind === 'undo' ? undefined : <Undo {...change} />;
+}

@@ -1,0 +1,85 @@
+import { editItem, getStaffItem, type StaffItem } from '@toyback/core/catalog/staff-routes';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { call } from '../../api/client';
+import { isRefusal } from '../../api/errors';
+import { useRouteQuery } from '../../api/queries';
+import type { ScreenProps } from '../../navigation/subject';
+import { useLeaveGuard } from '../../navigation/use-leave-guard';
+import { Button } from '../../ui/button';
+import { FormError } from '../../ui/form/fields';
+import { useSchemaForm } from '../../ui/form/use-form';
+import { Columns } from '../../ui/layout';
+import { QueryView, StaleMark } from '../../ui/query-view';
+import { Screen } from '../../ui/screen';
+import { toast } from '../../ui/toast';
+import { BuyingFields, DetailFields, OfferFields } from './fields';
+import { editFrom, ItemSchema, typedFrom } from './item-form';
+import { ItemHistory } from './item-history';
+import { ItemPhoto } from './item-photo';
+import { ReleasePrice, UnitsBought } from './quick-actions';
+import { rememberItem } from './remember-item';
+
+function Editor({ item, children }: { item: StaffItem; children: ReactNode }): ReactElement {
+  const { id } = item;
+  const { form, submit, busy } = useSchemaForm(ItemSchema, typedFrom(item), async (checked): Promise<void> => {
+    const saved = await call(editItem, { params: { id }, body: editFrom(checked, item) });
+    form.reset(typedFrom(saved));
+    rememberItem(saved);
+    toast('Saved');
+  });
+  useLeaveGuard(Object.keys(form.formState.dirtyFields).length > 0);
+
+  // A newer copy, from another person's change too, fills every field that hasn't been typed in.
+  useEffect(() => form.reset(typedFrom(item), { keepDirtyValues: true, keepErrors: true }), [form, item]);
+
+  return (
+    <Screen
+      width="wide"
+      footer={
+        <>
+          <FormError form={form} />
+          <Button kind="primary" label="Save" busy={busy} onPress={submit} />
+        </>
+      }
+    >
+      {children}
+      <Columns
+        main={
+          <>
+            <ItemPhoto item={item} />
+            <OfferFields
+              form={form}
+              prices={item.prices}
+              actionFor={(price) => <ReleasePrice id={id} price={price} />}
+            />
+            <DetailFields form={form} />
+          </>
+        }
+        side={
+          <>
+            <BuyingFields form={form}>
+              <UnitsBought {...item} />
+            </BuyingFields>
+            <ItemHistory id={id} />
+          </>
+        }
+      />
+    </Screen>
+  );
+}
+
+export function EditItemScreen({ params: { id } }: ScreenProps<'CatalogItem'>): ReactElement {
+  const query = useRouteQuery(getStaffItem, { params: { id } });
+  if (query.data && !isRefusal(query.error, 'not_found')) {
+    return (
+      <Editor key={id} item={query.data}>
+        <StaleMark query={query} />
+      </Editor>
+    );
+  }
+  return (
+    <Screen>
+      <QueryView query={query}>{() => null}</QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,101 @@
+import { CONDITION_NAMES, type Condition, conditionsOf } from '@toyback/core/catalog/categories';
+import type { ExplainedPrice } from '@toyback/core/pricing/price';
+import type { ReactElement, ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { ChoiceField, DollarsField, SwitchField, TextField } from '../../ui/form/fields';
+import { Stack } from '../../ui/layout';
+import { Section } from '../../ui/panel';
+import { Text } from '../../ui/text';
+import { CATEGORY_OPTIONS } from '../choices';
+import { SideBySide } from '../side-by-side';
+import type { ItemForm } from './item-form';
+
+export function DetailFields({ form, isNew }: { form: ItemForm; isNew?: boolean }): ReactElement {
+  const plain = { form, autoComplete: 'off', autoCorrect: false } as const;
+  return (
+    <Section inset title="Details">
+      <TextField {...plain} name="name" label="Name" />
+      <SideBySide>
+        <ChoiceField form={form} name="category" label="Category" options={CATEGORY_OPTIONS} />
+        <TextField {...plain} name="brand" label="Brand" />
+      </SideBySide>
+      <TextField {...plain} name="series" label="Series" hint="The product line, card set or platform." />
+      <SideBySide>
+        <TextField {...plain} name="number" label="Number" />
+        <TextField {...plain} name="year" label="Year" inputMode="numeric" />
+      </SideBySide>
+      <TextField {...plain} name="barcodes" label="Barcodes" hint="UPC or EAN. Put commas between several." />
+      <TextField
+        {...plain}
+        name="weightOz"
+        label="Weight in ounces"
+        hint="Only where it is far from the category's usual weight."
+        inputMode="decimal"
+      />
+      {isNew && (
+        <TextField
+          {...plain}
+          name="sku"
+          label="SKU"
+          hint="Leave it empty, and we make one up."
+          autoCapitalize="characters"
+        />
+      )}
+    </Section>
+  );
+}
+
+interface OfferFieldsProps {
+  form: ItemForm;
+  prices?: ExplainedPrice[];
+  /** Below an offer's field. */
+  actionFor?: (price: ExplainedPrice) => ReactNode;
+}
+
+export function OfferFields({ form, prices = [], actionFor }: OfferFieldsProps): ReactElement {
+  const category = useWatch({ control: form.control, name: 'category' });
+  const priceOf = (condition: Condition): ExplainedPrice | undefined =>
+    prices.find((each) => each.condition === condition);
+  return (
+    <Section inset title="Offers">
+      <Text variant="small" tone="quiet">
+        A price that you type wins over the rules. Leave one empty, and we don't buy that condition.
+      </Text>
+      {conditionsOf(category).map((condition) => {
+        const price = priceOf(condition);
+        return (
+          <Stack key={condition} gap={1}>
+            <DollarsField
+              form={form}
+              name={`handPrices.${condition}`}
+              label={CONDITION_NAMES[condition]}
+              hint={price?.why}
+            />
+            {price && actionFor?.(price)}
+          </Stack>
+        );
+      })}
+    </Section>
+  );
+}
+
+export function BuyingFields({ form, children }: { form: ItemForm; children?: ReactNode }): ReactElement {
+  return (
+    <Section inset title="Buying">
+      <SwitchField
+        form={form}
+        name="active"
+        label="We buy this item"
+        detail="When off, sellers can't find or add it."
+      />
+      <TextField
+        form={form}
+        name="buyLimit"
+        label="Buy limit"
+        hint="The most units, across open and completed shipments. Empty for no limit."
+        inputMode="numeric"
+      />
+      {children}
+    </Section>
+  );
+}

@@ -1,0 +1,36 @@
+import { CHANGE_NAMES } from '@toyback/core/catalog/changes';
+import { getItemHistory } from '@toyback/core/catalog/staff-routes';
+import type { ReactElement } from 'react';
+import { useRoutePages } from '../../api/queries';
+import { go } from '../../navigation/go';
+import { MoreButton } from '../../ui/more-button';
+import { Section } from '../../ui/panel';
+import { QueryView } from '../../ui/query-view';
+import { Row } from '../../ui/row';
+import { bylineOf } from '../changes/change-list';
+import { Moves } from '../changes/moves';
+
+export function ItemHistory({ id }: { id: string }): ReactElement {
+  const query = useRoutePages(getItemHistory, { params: { id } });
+  return (
+    <Section title="History">
+      <QueryView query={query}>
+        {({ pages }) =>
+          pages
+            .flatMap(({ entries }) => entries)
+            .map(({ change, ...moves }) => (
+              <Row
+                key={change.id}
+                title={`${CHANGE_NAMES[change.kind]}${change.undoneBy ? ' (undone)' : ''}`}
+                detail={bylineOf(change)}
+                onPress={() => go('CatalogChange', { id: change.id })}
+              >
+                <Moves {...moves} />
+              </Row>
+            ))
+        }
+      </QueryView>
+      <MoreButton query={query} />
+    </Section>
+  );
+}

@@ -1,0 +1,74 @@
+import { useMutation } from '@tanstack/react-query';
+import { ITEM_PHOTO_SIDE, removeItemPhoto, type StaffItem, setItemPhoto } from '@toyback/core/catalog/staff-routes';
+import Camera from 'lucide-react-native/icons/camera';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import { type ReactElement, useState } from 'react';
+import { call, type UploadFile } from '../../api/client';
+import { useRouteMutation } from '../../api/queries';
+import { choosePhotos, takePhoto } from '../../photos/device-photos';
+import { Webcam } from '../../photos/webcam';
+import { ErrorBanner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { ItemTile } from '../../ui/item-tile';
+import { Inline, Stack } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { toast } from '../../ui/toast';
+import { rememberItem } from './remember-item';
+
+/** The item as sellers see it. A photo is saved as soon as it is chosen. */
+export function ItemPhoto({ item }: { item: StaffItem }): ReactElement {
+  const params = { id: item.id };
+  const [filming, setFilming] = useState(false);
+  const removal = useRouteMutation(removeItemPhoto, { onSuccess: rememberItem });
+  const upload = useMutation({
+    async mutationFn(photos: Promise<UploadFile[]>) {
+      const [file] = await photos;
+      if (!file) return;
+      rememberItem(await call(setItemPhoto, { params, file }));
+      setFilming(false);
+      toast('Photo saved');
+    },
+  });
+
+  return (
+    <Stack inset>
+      <Inline gap={4}>
+        <ItemTile item={item} size={96} />
+        <Stack grow gap={1}>
+          <Text level={2} variant="heading">
+            {item.name}
+          </Text>
+          <Text variant="small" tone="quiet" selectable>
+            SKU {item.sku}
+          </Text>
+        </Stack>
+      </Inline>
+      {Webcam && filming && <Webcam onPhoto={(photo) => upload.mutate(Promise.all([photo]))} />}
+      <Inline wrap>
+        <Button
+          compact
+          icon={ImagePlus}
+          label="Choose photo"
+          busy={upload.isPending}
+          onPress={() => upload.mutate(choosePhotos(1, ITEM_PHOTO_SIDE))}
+        />
+        <Button
+          compact
+          icon={Camera}
+          label={filming ? 'Close the camera' : 'Camera'}
+          onPress={() => (Webcam ? setFilming(!filming) : upload.mutate(takePhoto(ITEM_PHOTO_SIDE)))}
+        />
+        {item.imageUrl !== '' && (
+          <Button
+            compact
+            kind="plain"
+            label="Remove photo"
+            busy={removal.isPending}
+            onPress={() => removal.mutate({ params })}
+          />
+        )}
+      </Inline>
+      <ErrorBanner error={upload.error ?? removal.error} />
+    </Stack>
+  );
+}

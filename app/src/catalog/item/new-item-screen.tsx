@@ -1,0 +1,41 @@
+import { createItem } from '@toyback/core/catalog/staff-routes';
+import type { ReactElement } from 'react';
+import { call } from '../../api/client';
+import { replace } from '../../navigation/go';
+import type { ScreenProps } from '../../navigation/subject';
+import { useLeaveGuard } from '../../navigation/use-leave-guard';
+import { Button } from '../../ui/button';
+import { FormError } from '../../ui/form/fields';
+import { useSchemaForm } from '../../ui/form/use-form';
+import { Screen } from '../../ui/screen';
+import { toast } from '../../ui/toast';
+import { BuyingFields, DetailFields, OfferFields } from './fields';
+import { editFrom, ItemSchema, typedFrom } from './item-form';
+import { rememberItem } from './remember-item';
+
+export function NewItemScreen({ params }: ScreenProps<'NewCatalogItem'>): ReactElement {
+  const start = typedFrom({ name: params.name, barcodes: params.barcode ? [params.barcode] : [] });
+  const { form, submit, busy } = useSchemaForm(ItemSchema, start, async (checked) => {
+    const { sku, name, category } = checked;
+    const item = await call(createItem, { body: { ...editFrom(checked, {}), sku, name, category } });
+    rememberItem(item);
+    toast('Added to the catalog');
+    replace('CatalogItem', { id: item.id });
+  });
+  useLeaveGuard(form.formState.isDirty);
+
+  return (
+    <Screen
+      footer={
+        <>
+          <FormError form={form} />
+          <Button kind="primary" label="Add item" busy={busy} onPress={submit} />
+        </>
+      }
+    >
+      <DetailFields isNew form={form} />
+      <OfferFields form={form} />
+      <BuyingFields form={form} />
+    </Screen>
+  );
+}

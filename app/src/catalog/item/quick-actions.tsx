@@ -1,0 +1,67 @@
+import { editItem, resetBuyLimit, type StaffItem } from '@toyback/core/catalog/staff-routes';
+import { formatDollars } from '@toyback/core/money/cents';
+import type { ExplainedPrice } from '@toyback/core/pricing/price';
+import { formatCount, plural } from '@toyback/core/text/plural';
+import type { ReactElement } from 'react';
+import { useRouteMutation } from '../../api/queries';
+import { ErrorBanner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { confirm } from '../../ui/confirm';
+import { formatDate } from '../../ui/dates';
+import { Panel } from '../../ui/panel';
+import { ProgressBar } from '../../ui/progress-bar';
+import { Text } from '../../ui/text';
+import { rememberItem } from './remember-item';
+
+// These take effect at once, apart from the form's Save.
+
+const START = { alignSelf: 'flex-start' } as const;
+
+/** Hands a price that was set by hand back to the rules and the buy list. */
+export function ReleasePrice({ id, price }: { id: string; price: ExplainedPrice }): ReactElement | null {
+  const { condition, source, automaticCents } = price;
+  const release = useRouteMutation(editItem, { onSuccess: rememberItem });
+  if (source !== 'hand') return null;
+  const label = automaticCents ? `Go back to ${formatDollars(automaticCents)}` : 'Leave it to the rules';
+  return (
+    <>
+      <Button
+        compact
+        label={label}
+        aria-label={`${label}, ${condition}`}
+        style={START}
+        busy={release.isPending}
+        onPress={() => release.mutate({ params: { id }, body: { handPrices: { [condition]: null } } })}
+      />
+      <ErrorBanner error={release.error} />
+    </>
+  );
+}
+
+export function UnitsBought({ id, unitsBought, buyLimit, buyLimitResetAt }: StaffItem): ReactElement {
+  const reset = useRouteMutation(resetBuyLimit, { onSuccess: rememberItem });
+  const count =
+    buyLimit === null ? plural(unitsBought, 'unit') : `${formatCount(unitsBought)} of ${formatCount(buyLimit)}`;
+  const isReached = buyLimit !== null && unitsBought >= buyLimit;
+
+  async function askAndReset(): Promise<void> {
+    const message = 'Shipments submitted so far will no longer count towards the limit.';
+    if (await confirm({ title: 'Count from zero?', message, action: 'Reset' })) reset.mutate({ params: { id } });
+  }
+
+  return (
+    <Panel>
+      <Text variant="small">
+        {count} bought{buyLimitResetAt && ` since ${formatDate(buyLimitResetAt)}`}.
+        {isReached && " The limit is reached, so sellers can't send more."}
+      </Text>
+      {buyLimit ? (
+        <ProgressBar label="Bought of the limit" value={unitsBought / buyLimit} tone={isReached ? 'needsYou' : 'ink'} />
+      ) : null}
+      {unitsBought > 0 && (
+        <Button compact label="Reset the count" style={START} busy={reset.isPending} onPress={askAndReset} />
+      )}
+      <ErrorBanner error={reset.error} />
+    </Panel>
+  );
+}
