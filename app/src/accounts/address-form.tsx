@@ -2,15 +2,15 @@ import { Address } from '@toyback/core/accounts/address';
 import { PersonName } from '@toyback/core/accounts/user';
 import type { AddressVerdict } from '@toyback/core/labels/routes';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import * as v from 'valibot';
 import { useLeaveGuard } from '../navigation/use-leave-guard';
 import { useUser } from '../session/session';
 import { Button } from '../ui/button';
 import { FormError, PasswordField, TextField } from '../ui/form/fields';
 import { useSchemaForm } from '../ui/form/use-form';
-import { Inline, Stack } from '../ui/layout';
+import { Stack } from '../ui/layout';
 import { AddressDoubt, doubtAbout } from './address-doubt';
+import { AddressFields } from './address-fields';
 import { type ProfileFormProps, useSaveProfile } from './save-profile';
 
 const Profile = v.object({ name: PersonName, address: Address, password: v.string() });
@@ -45,21 +45,17 @@ export function AddressForm({ submitLabel = 'Save', onSaved }: ProfileFormProps)
     setChecked({ typed: JSON.stringify(form.getValues('address')) });
   }
 
-  const field = { form, autoCapitalize: 'words', onSubmitEditing: submit } as const;
   return (
     <Stack gap={4}>
-      <TextField {...field} name="name" label="Full name" autoComplete="name" />
-      <TextField {...field} name="address.line1" label="Street address" autoComplete="address-line1" />
-      <TextField {...field} name="address.line2" label="Apartment or suite (optional)" autoComplete="address-line2" />
-      <TextField {...field} name="address.city" label="City" textContentType="addressCity" />
-      <Inline gap={3} align="flex-start">
-        <View style={styles.half}>
-          <TextField {...field} name="address.state" label="State" textContentType="addressState" autoCorrect={false} />
-        </View>
-        <View style={styles.half}>
-          <TextField {...field} name="address.zip" label="ZIP code" inputMode="numeric" autoComplete="postal-code" />
-        </View>
-      </Inline>
+      <TextField
+        form={form}
+        name="name"
+        label="Full name"
+        autoComplete="name"
+        autoCapitalize="words"
+        onSubmitEditing={submit}
+      />
+      <AddressFields form={form} name="address" onSubmit={submit} />
       {doubt && <AddressDoubt verdict={doubt} onTake={take} />}
       {needsPassword && (
         <PasswordField form={form} name="password" label="Password" autoFocus onSubmitEditing={submit} />
@@ -69,5 +65,3 @@ export function AddressForm({ submitLabel = 'Save', onSaved }: ProfileFormProps)
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({ half: { flex: 1 } });
