@@ -9,7 +9,7 @@ const UNREACHABLE = "Couldn't reach your collection service; try again.";
 const SHELF = `Title,Platform,UPC,Qty,Condition,Status
 Space Ranger,,012345678905,2,Sealed,
 Batman,,400000144009,1,Complete,
-Final Fantasy 7 (PAL),PS1,,1,CIB,
+Final Fantasy 7,PS1,,1,CIB,
 Silent Hill 2,Sony PlayStation 2,,1,Loose,
 Kingdom Hearts,PS2,,1,,
 Super Mario 64,N64,,1,Cart only,
@@ -113,7 +113,7 @@ test('a file goes from choosing and searching to the cart', async ({ page, api, 
   await button(page, 'Close').click();
   await button(page, 'Close').click();
 
-  await page.getByRole('checkbox', { name: 'To choose 2' }).click();
+  await page.getByRole('checkbox', { name: 'To choose · 2' }).click();
   await button(page, 'Choose Batman').click();
   const candidates = dialog(page).getByRole('radio');
   await expect(candidates).toHaveText([/^Batman(?! \[)/, /^Batman \[Chase\]/]);
@@ -122,7 +122,7 @@ test('a file goes from choosing and searching to the cart', async ({ page, api, 
   await expectAccessible(page);
   await candidates.last().click();
 
-  await page.getByRole('checkbox', { name: 'No match 1' }).click();
+  await page.getByRole('checkbox', { name: 'No match · 1' }).click();
   await button(page, 'Find Little potted tree').click();
   await expect(dialog(page).getByText(/damaged by a spreadsheet/)).toBeVisible();
   await page.getByRole('searchbox', { name: 'Search the catalog' }).fill('bonsai');
@@ -172,7 +172,7 @@ test('columns that cannot be guessed are asked for, and a guess can be corrected
   await expect(button(page, 'Choose Space Ranger')).toBeVisible();
 
   await page.reload();
-  await button(page, 'Check columns').click();
+  await button(page, 'Columns').click();
   await assign('Code', 'Barcode');
   await assign('Anzahl', 'Quantity');
   await pickFile(page, content, 'Choose the same file again');

@@ -49,6 +49,7 @@ export const SKIP_REASONS = {
   proxy: 'Proxies and reproductions',
   packaging_only: 'Only a box or a manual',
   bad_quantity: "A quantity that isn't a whole number up to 9,999",
+  total: 'Totals',
   no_name: 'No name, number or barcode',
 } as const;
 export type SkipReason = keyof typeof SKIP_REASONS;

@@ -16,6 +16,7 @@ import {
   parseQuantity,
   plainWords,
   SKIPS,
+  TOTAL,
   UNGRADED,
   YES,
 } from './vocabulary';
@@ -24,6 +25,7 @@ import {
 export type Cells = Partial<Record<Field | 'id', string[]>>;
 
 export const MAX_CELL_LENGTH = 400;
+const MAX_BARCODES = 10;
 
 const stated = (cells: string[] = []): string[] => cells.filter((cell) => !NO.test(cell));
 
@@ -40,6 +42,7 @@ function quantityOf({ quantity, owned }: Cells): number | undefined {
 }
 
 function skipReason(cells: Cells, qty: number | undefined, customs: Customs): SkipReason | undefined {
+  if (TOTAL.test(cells.name?.[0] ?? '')) return 'total';
   const notes = cells.name?.[0]?.match(/(?<=[[(])(digital|proxy|repro(duction)?|(box|manual) only)(?=[\])])/gi) ?? [];
   const reasons = stated([cells.status, cells.condition, cells.kind, notes].flatMap((each) => each ?? [])).map((cell) =>
     meaningOf(SKIPS, plainWords(cell)),
@@ -80,13 +83,19 @@ function variantOf(cells: Cells, { ordinary = [] }: Customs): string {
   ].join(', ');
 }
 
+const isRounded = (cell: string): boolean => /\de[+-]?\d/i.test(cell);
+
+/** A spreadsheet takes a code for a number, and may group its digits or give it decimals. */
+function codesIn(cell: string): string[] {
+  if (isRounded(cell)) return [cell];
+  const text = cell.normalize('NFKC').replace(/^[='"]+|"$|[.,]0{1,2}$/g, '');
+  return /^\d{1,3}([,.']\d{3})+$/.test(text) ? [text.replace(/\D/g, '')] : text.split(/\s*[,;|/]\s*/);
+}
+
 /** A code that a spreadsheet rounded is never guessed at. */
 function barcodesOf(cells: string[] = []): Pick<Holding, 'barcodes' | 'warning'> {
-  const isRounded = (cell: string): boolean => /\de[+-]?\d/i.test(cell);
-  const codes = cells.flatMap((cell) =>
-    isRounded(cell) ? [cell] : cell.replace(/^[='"]+|"$|[.,]0+$/g, '').split(/\s*[,;|/]\s*/),
-  );
-  const barcodes = codes.filter((code) => gtinsOf(code).length > 0);
+  const codes = cells.flatMap(codesIn);
+  const barcodes = codes.filter((code) => gtinsOf(code).length > 0).slice(0, MAX_BARCODES);
   const [damaged] = barcodes.length > 0 ? [] : stated(codes);
   if (!damaged) return { barcodes };
   const fault = isRounded(damaged) ? 'was damaged by a spreadsheet' : 'is not a valid UPC or EAN';
@@ -112,7 +121,7 @@ export function readRow(record: number, cells: Cells, customs: Customs): Rows<Ho
   const name = cells.name?.[0] ?? '';
   const qty = quantityOf(cells);
   const label = name || number || cells.barcode?.[0] || '';
-  const reason = label ? skipReason(cells, qty, customs) : 'no_name';
+  const reason = /[\p{L}\p{N}]/u.test(label) ? skipReason(cells, qty, customs) : 'no_name';
   if (reason) return { items: [], skipped: [{ record, name: label, reason }] };
 
   const series = cells.series?.[0] ?? '';
@@ -125,9 +134,9 @@ export function readRow(record: number, cells: Cells, customs: Customs): Rows<Ho
     number,
     series,
     category,
-    variant: variantOf(cells, customs),
+    variant: variantOf(cells, customs).slice(0, MAX_CELL_LENGTH),
     namesVariants: customs.namesVariants ?? Boolean(cells.variant?.length),
-    region: cells.region?.join(' ') ?? '',
+    region: cells.region?.join(' ').slice(0, MAX_CELL_LENGTH) ?? '',
     usByDefault: customs.usByDefault ?? false,
     doubtful: DOUBTS.test(cells.notes?.join(' ') ?? ''),
     year: Number(/\b(19|20)\d\d\b/.exec(cells.year?.[0] ?? '')?.[0]) || undefined,

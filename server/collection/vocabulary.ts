@@ -14,6 +14,8 @@ export const meaningOf = <Meaning>(vocabulary: Vocabulary<Meaning>, words: strin
 export const YES = /^(y|yes|true|x|1|[✓✔☑✅]\ufe0f?)$/iu;
 export const NO = /^(n|no|false|0|0[.,]0+)$/i;
 
+export const TOTAL = /^((grand |sub-?)?totals?|sum):?$/i;
+
 /** What services write for a value that they don't have. */
 export const BLANK = /^([-–—?]|n\/a|none|null|\(null\)|unknown|missing field)?$/i;
 
@@ -68,9 +70,10 @@ export const CATEGORIES: Vocabulary<Category> = [
 
 const MAX_QUANTITY = 9999;
 
-/** Reads "2", "2.0", "x2" and "1,200". Anything else, "1.200" too, gives nothing. */
+/** Reads "2", "2.0", "2E+00", "x2" and "1,200". Anything else, "1.200" too, gives nothing. */
 export function parseQuantity(cell: string): number | undefined {
-  const digits = /^x?\s*(\d[, ']\d{3}|\d+)(?:[.,](?:0{1,2}|0{4,}))?\s*(?:x|pcs?)?$/i.exec(cell)?.[1];
-  const quantity = Number(digits?.replace(/\D/, ''));
-  return quantity <= MAX_QUANTITY ? quantity : undefined;
+  const text = cell.normalize('NFKC');
+  const digits = /^x?\s*(\d[, ']\d{3}|\d+)(?:[.,](?:0{1,2}|0{4,}))?\s*(?:x|pcs?)?$/i.exec(text)?.[1];
+  const quantity = /^\d(\.\d+)?e\+?\d+$/i.test(text) ? Number(text) : Number(digits?.replace(/\D/, ''));
+  return Number.isInteger(quantity) && quantity <= MAX_QUANTITY ? quantity : undefined;
 }

@@ -79,9 +79,9 @@ export class CatalogIndex {
     return this.open(this.searchSlots(text, options));
   }
 
-  /** Candidates for a name from another catalog, best first. They may lack some of its words. */
-  similar(text: string, options: SearchOptions & { maxSkips?: number } = {}): CatalogItem[] {
-    return this.open(this.finder.similar(text, kindsIn(options), options.limit ?? MAX_RESULTS, options.maxSkips));
+  /** The items that have every word as it is written, best first. Far quicker than a search that finds nothing. */
+  containing(text: string, options: SearchOptions = {}): CatalogItem[] {
+    return this.open(this.finder.containing(text, kindsIn(options), options.limit ?? MAX_RESULTS));
   }
 
   /** Cheapest first, so that a chase figure never stands before its common twin. */
@@ -89,7 +89,7 @@ export class CatalogIndex {
     return this.open(this.barcodeSlots(code, kindsIn(options)).slice(0, options.limit));
   }
 
-  /** Every active item with this set, box or card number. A low number has thousands: use `similar` for those. */
+  /** Every active item with this set, box or card number. A low number has thousands: use `containing` for those. */
   byNumber(number: string, category?: Category): CatalogItem[] {
     const kinds = kindsIn({ category });
     const words = numberWords(number);

@@ -148,9 +148,9 @@ test('a search that repeats itself over thousands of like items still answers', 
 });
 
 describe('candidates for an imported row', () => {
-  test('may lack some of its words', () => {
-    expect(skus(index.similar('Millennium Falcon Ultimate Collector 75192'))[0]).toBe('falcon');
-    expect(index.similar('Lightning Bolt')).toEqual([]);
+  test('have every word, as it is written', () => {
+    expect(skus(index.containing('Millennium Falcon 75192'))[0]).toBe('falcon');
+    expect(index.containing('Milennium Falcon')).toEqual([]);
   });
 
   test('are found by number, however it is written', () => {

@@ -41,8 +41,11 @@ export function numberKey(number: string): string {
     .replace(/(?<!\d)0+(?=\d)/g, '');
 }
 
+/** `letters` are significant words, run together. */
+export const keyWith = (letters: string, number: string): string => `${letters}#${number}`;
+
 export const titleKey = (name: string, number: string): string =>
-  `${significantWords(name.replace(OPTIONAL_OPENING, '').replace(NUMBER_IN_NAME, ' ')).join('')}#${number}`;
+  keyWith(significantWords(name.replace(OPTIONAL_OPENING, '').replace(NUMBER_IN_NAME, ' ')).join(''), number);
 
 /** An item is found under its whole name and, with its variants, under the name without what is in brackets. */
 export function titleKeysOf({ name, number, category }: CatalogItem): string[] {

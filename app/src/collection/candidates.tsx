@@ -43,12 +43,12 @@ export function Candidates({ label, items, chosenId, condition, onChoose }: Cand
                 {detailOf(item)}
               </Text>
             </Stack>
-            <Inline wrap>
-              {offer && <Sticker cents={offer.cents} />}
+            <Stack gap={1}>
               <Text variant="caption" tone="quiet">
                 {offer ? CONDITION_NAMES[offer.condition] : 'No offer in this condition'}
               </Text>
-            </Inline>
+              {offer && <Sticker cents={offer.cents} />}
+            </Stack>
           </Tappable>
         );
       })}

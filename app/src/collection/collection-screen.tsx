@@ -35,12 +35,7 @@ export function CollectionScreen({ params: { code, state, link } }: ScreenProps<
   return (
     <>
       {status.data?.import ? (
-        <ImportedScreen
-          key={status.data.import.id}
-          summary={status.data.import}
-          status={status.data}
-          {...{ importer, onLink }}
-        />
+        <ImportedScreen summary={status.data.import} status={status.data} {...{ importer, onLink }} />
       ) : (
         <Screen actions={<CartButton />}>
           <QueryView query={status}>

@@ -65,7 +65,7 @@ export function EntryList({ entries: { all, selectedKeys, select }, header, onOp
           .map(({ name, label, count }) => (
             <Chip
               key={name}
-              label={`${label} ${formatCount(count)}`}
+              label={`${label} · ${formatCount(count)}`}
               selected={name === filter}
               onPress={() => setFilter(name)}
             />

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ImportedItem, ImportSummary } from '@toyback/core/collection/import';
-import Import from 'lucide-react-native/icons/import';
+import { plural } from '@toyback/core/text/plural';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
@@ -27,6 +27,7 @@ import { useRows } from './use-rows';
 
 const NO_ROWS: ImportedItem[] = [];
 const SIDE_WIDTH = 340;
+const LINK = { compact: true, kind: 'plain' } as const;
 
 type ImportedScreenProps = Omit<SourcesProps, 'services'> & { summary: ImportSummary; status: Status };
 
@@ -52,28 +53,27 @@ export function ImportedScreen({
     if (importer.busy) setSheet(undefined);
   }, [importer.busy]);
 
+  const skipped = query.data?.skipped ?? [];
   const overview = (
-    <Stack inset style={{ paddingVertical: space[2] }}>
-      {query.data && (
-        <Summary summary={summary} entries={entries.all} skipped={query.data.skipped.length} onOpen={setSheet} />
-      )}
-      <Inline wrap>
+    <Stack inset gap={2} style={{ paddingVertical: space[2] }}>
+      {query.data && <Summary summary={summary} entries={entries.all} />}
+      <Inline wrap gap={0} style={{ columnGap: space[2], marginLeft: -space[2] }}>
         {refreshable && (
           <Button
-            compact
+            {...LINK}
             icon={RefreshCw}
             label="Refresh"
             disabled={importer.busy}
             onPress={() => importer.fromService(refreshable)}
           />
         )}
-        <Button
-          compact
-          icon={Import}
-          label="Import another"
-          disabled={importer.busy}
-          onPress={() => setSheet('sources')}
-        />
+        {skipped.length > 0 && (
+          <Button {...LINK} label={`${plural(skipped.length, 'row')} skipped`} onPress={() => setSheet('skipped')} />
+        )}
+        {summary.filename !== null && (
+          <Button {...LINK} label="Columns" disabled={importer.busy} onPress={() => setSheet('columns')} />
+        )}
+        <Button {...LINK} label="Import another" disabled={importer.busy} onPress={() => setSheet('sources')} />
       </Inline>
       <ImportState importer={importer} />
     </Stack>
@@ -94,6 +94,7 @@ export function ImportedScreen({
     >
       <Inline grow align="stretch" gap={4}>
         <Stack grow gap={0}>
+          {!wide && !query.data && query.error && overview}
           <QueryView query={query} loading={loading}>
             {() => <EntryList entries={entries} header={!wide && overview} onOpen={setOpenKey} />}
           </QueryView>
@@ -113,7 +114,7 @@ export function ImportedScreen({
         />
       )}
       {sheet === 'sources' && <SourcesSheet {...{ services, importer, onLink }} onClose={close} />}
-      {sheet === 'skipped' && <SkippedSheet skipped={query.data?.skipped ?? []} onClose={close} />}
+      {sheet === 'skipped' && <SkippedSheet skipped={skipped} onClose={close} />}
       {sheet === 'columns' && (
         <ColumnsSheet
           columns={summary.columns}

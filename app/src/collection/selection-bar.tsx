@@ -51,12 +51,14 @@ export function SelectionBar({
   return (
     <Inline wrap>
       <Button
+        compact
         label="Condition"
         aria-label="Set condition"
         style={{ flexGrow: 1 }}
         onPress={() => setSettingCondition(true)}
       />
       <Button
+        compact
         kind="primary"
         label={`Add ${plural(unitsIn(additions), 'item')} · ${formatDollars(total)}`}
         style={{ flexGrow: 4 }}

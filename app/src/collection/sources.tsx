@@ -125,7 +125,7 @@ export function Sources({ services, importer, onLink }: SourcesProps): ReactElem
         <FilePicker
           label="Choose a file"
           kind="primary"
-          hint="CSV or xlsx, up to 100,000 rows or 50 MB."
+          hint="CSV or xlsx, up to 50 MB."
           busy={importer.busy}
           onFile={(file) => importer.fromFile(file)}
         />

@@ -200,6 +200,12 @@ describe('any other sheet', () => {
     expect(items).toMatchObject([{ barcodes: [], warning: expect.stringContaining('8.89698E+11 was damaged') }]);
   });
 
+  test('reads numbers as a spreadsheet dresses them, and skips its total', async () => {
+    const { items, skipped } = await readFile('Name;UPC;Qty\nA;889,698,470,971;2E+00\nB;889698470971.0;２\nTotal;;4');
+    expect(items).toMatchObject(Array(2).fill({ barcodes: ['889698470971'], qty: 2 }));
+    expect(skipped).toEqual([{ record: 3, name: 'Total', reason: 'total' }]);
+  });
+
   test('may be bare barcodes with no heading', async () => {
     expect((await readFile('012345678905\n042100005264')).items.map(({ barcodes }) => barcodes)).toEqual([
       ['012345678905'],

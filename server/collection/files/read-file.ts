@@ -7,7 +7,7 @@ import { MAX_COLUMNS } from '../../sheets/sheet';
 import type { Report } from '../../threads/tasks';
 import { type HoldingPages, PageWriter } from '../pages';
 import { type Cells, MAX_CELL_LENGTH } from '../read-row';
-import { BLANK, YES } from '../vocabulary';
+import { BLANK, TOTAL, YES } from '../vocabulary';
 import { fieldsIn, recognise } from './formats';
 
 interface FileOrder {
@@ -68,6 +68,7 @@ function describeColumns(header: string[], rows: string[][], fields: (Field | nu
 function cellReader(columns: Column[]): (row: string[]) => Cells {
   const read = columns.flatMap(({ header, field }, at) => (field ? { header, field, at } : []));
   return (row) => {
+    if (TOTAL.test(row[0] ?? '')) return { name: row.slice(0, 1) };
     const cells: Cells = {};
     for (const { header, field, at } of read) {
       const cell = row[at]?.slice(0, MAX_CELL_LENGTH) ?? '';

@@ -12,7 +12,8 @@ import {
 import type { Holding } from '../holding';
 import { CATEGORIES, meaningOf, plainWords } from '../vocabulary';
 import { platformNamed } from './platforms';
-import { type Region, regionNamed, splitRegionTag, splitSeriesRegion } from './regions';
+import { type Region, regionNamed, splitRegionTag } from './regions';
+import { readSeries } from './series';
 
 /** A seller's row or a catalog item, in the terms in which the two are compared. */
 export interface Description {
@@ -31,17 +32,6 @@ export interface Description {
   year?: number;
 }
 
-/** Words that say nothing of which series it is. */
-const SERIES_FILLER = new Set(['funko', 'vinyl', 'pop', 'lego', 'pokemon', 'set', 'unlimited', 'cards', 'series']);
-
-function seriesWords(series: string): string[] {
-  const words = significantWords(series.replace(/^[A-Z]{2,4}[\d.]{0,4}(:| -) /, '')).filter(
-    (word) => !SERIES_FILLER.has(word),
-  );
-  // "Scarlet & Violet Base Set" is "Scarlet & Violet", but "Base Set 2" is not "2".
-  return words.length > 1 && words.at(-1) === 'base' ? words.slice(0, -1) : words;
-}
-
 interface Facts {
   name: string;
   variant?: string;
@@ -53,9 +43,9 @@ interface Facts {
 }
 
 function describe(facts: Facts): Description {
-  const [series, seriesRegion] = splitSeriesRegion(facts.series);
+  const series = readSeries(facts.series, (facts.category ?? 'videoGame') === 'videoGame');
   const [tagless, nameRegion] = splitRegionTag(facts.name.replace(OPTIONAL_OPENING, ''));
-  let platform = facts.category && facts.category !== 'videoGame' ? undefined : platformNamed(series);
+  let { platform } = series;
   let number = numberKey(facts.number);
 
   const unnumbered = tagless.replace(
@@ -77,11 +67,11 @@ function describe(facts: Facts): Description {
     title,
     marks,
     words: new Set([...title, ...marks]),
-    series: seriesWords(platform ?? series),
+    series: platform && !series.platform ? readSeries(platform, true).words : series.words,
     platform,
     number,
     category: facts.category ?? (platform ? 'videoGame' : undefined),
-    region: nameRegion ?? seriesRegion,
+    region: nameRegion ?? series.region,
     gtins: facts.barcodes.flatMap(gtinsOf),
     year: facts.year ?? undefined,
   };

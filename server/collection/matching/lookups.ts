@@ -1,13 +1,12 @@
 import type { CatalogItem } from '@toyback/core/catalog/item';
 import type { CatalogIndex } from '../../search/catalog-index';
-import { BRACKETS, titleKey } from '../../search/titles';
+import { BRACKETS, keyWith, NUMBER_IN_NAME, OPTIONAL_OPENING, titleKey } from '../../search/titles';
 import type { Holding } from '../holding';
 import type { Description } from './description';
 
 const SEARCH_LIMIT = 10;
 
-/** "Doom 3: Limited Collectors Edition" may be listed as "Doom 3 [Collectors Edition]". */
-const MAX_TITLE_WORDS_DROPPED = 3;
+const MAX_WORDS_DROPPED = 3;
 
 /** By barcode, and a set by its number. */
 export function byCodes(catalog: CatalogIndex, { barcodes, number }: Holding, row: Description): CatalogItem[] {
@@ -27,15 +26,22 @@ export const byWholeName = (catalog: CatalogIndex, { name, variant }: Holding, r
 export const byTitle = (catalog: CatalogIndex, name: string, number: string): CatalogItem[] =>
   [...new Set([number, ''])].flatMap((each) => catalog.byTitle(titleKey(name.replace(BRACKETS, ' '), each)));
 
-/** Near misses, for the seller to judge. */
-export function bySearch(catalog: CatalogIndex, { name }: Holding, row: Description): CatalogItem[] {
+/** The title without a few words at either end, or without any one. At least half of it stays. */
+function shortenings(title: string[]): Set<string> {
+  const most = Math.min(MAX_WORDS_DROPPED, title.length >> 1);
+  const atEnds = Array.from({ length: most }, (_, at) => [title.slice(at + 1), title.slice(0, -at - 1)]).flat();
+  const anyOne = most > 0 ? title.map((_, at) => title.toSpliced(at, 1)) : [];
+  return new Set([...atEnds, ...anyOne].map((words) => words.join('')));
+}
+
+/** Near misses, for the seller to judge: longer titles, and shorter ones. */
+export function byNearTitle(catalog: CatalogIndex, { name }: Holding, row: Description): CatalogItem[] {
   const { title, number, platform = '', category } = row;
   if (title.length === 0) return [];
-  const text = `${name.replace(BRACKETS, ' ')} ${platform} ${category === 'buildingSet' ? '' : number}`;
-  const maxSkips = number ? 0 : 1;
-  const shortened = title.slice(-MAX_TITLE_WORDS_DROPPED).map((_, dropped) => title.slice(0, -dropped - 1).join(' '));
+  const words = name.replace(OPTIONAL_OPENING, '').replace(BRACKETS, ' ').replace(NUMBER_IN_NAME, ' ');
+  const anchor = platform || (category !== 'buildingSet' && /^\d+$/.test(number) ? number : '');
   return [
-    ...catalog.similar(text, { category, inactive: true, limit: SEARCH_LIMIT, maxSkips }),
-    ...shortened.flatMap((start) => (start ? catalog.byTitle(titleKey(start, number)) : [])),
+    ...catalog.containing(`${words} ${anchor}`, { category, inactive: true, limit: SEARCH_LIMIT }),
+    ...[...shortenings(title)].flatMap((shorter) => catalog.byTitle(keyWith(shorter, number))),
   ];
 }

@@ -1,9 +1,10 @@
 import type { CatalogItem } from '@toyback/core/catalog/item';
 import type { CatalogIndex } from '../../search/catalog-index';
+import { keyWith } from '../../search/titles';
 import type { Holding } from '../holding';
 import { type Description, describeHolding, describeItem } from './description';
 import { isAnchored, likeness, type Row, sameName, sameSeries, sharesBarcode, type Verdict, weigh } from './evidence';
-import { byCodes, bySearch, byTitle, byWholeName } from './lookups';
+import { byCodes, byNearTitle, byTitle, byWholeName } from './lookups';
 
 export interface Match {
   exact: boolean;
@@ -74,16 +75,23 @@ export class Matcher {
   /** From the surest and cheapest look-up to the loosest, and no further than needed. */
   private candidatesFor(row: Row, holding: Holding): Candidate[] {
     const { catalog } = this;
-    let found = this.weighed(row, byCodes(catalog, holding, row));
+    const found: Candidate[] = [];
+    const seen = new Set<string>();
     const add = (items: CatalogItem[]): void => {
-      found = this.weighed(row, [...found.map(({ item }) => item), ...items]);
+      for (const item of items.filter(({ id }) => !seen.has(id) && seen.add(id))) {
+        const described = this.describe(item);
+        const verdict = weigh(row, described);
+        if (verdict) found.push({ item, described, verdict });
+      }
     };
+
+    add(byCodes(catalog, holding, row));
     const lead = found.find(isOpen);
     if (lead) return row.namesVariants ? found : [...found, ...this.unlistedChases(lead)];
     if (row.marks.length > 0) add(byWholeName(catalog, holding, row));
     if (!row.namesVariants || !found.some(isOpen)) add(byTitle(catalog, holding.name, row.number));
-    if (!row.namesVariants && row.number) add(byTitle(catalog, `${holding.name} chase`, row.number));
-    if (!found.some(({ described }) => isAnchored(row, described))) add(bySearch(catalog, holding, row));
+    if (!row.namesVariants && row.number) add(catalog.byTitle(keyWith(`${row.title.join('')}chase`, row.number)));
+    if (!found.some(({ described }) => isAnchored(row, described))) add(byNearTitle(catalog, holding, row));
     return found;
   }
 
@@ -94,14 +102,6 @@ export class Matcher {
       const described = this.describe(twin);
       const isTwin = twin.barcodes.length === 0 && described.number === common.number && described.words.has('chase');
       return isTwin && twin.id !== item.id ? { item: twin, described, verdict: 'possible' as const } : [];
-    });
-  }
-
-  private weighed(row: Row, items: CatalogItem[]): Candidate[] {
-    return [...new Map(items.map((item) => [item.id, item])).values()].flatMap((item) => {
-      const described = this.describe(item);
-      const verdict = weigh(row, described);
-      return verdict ? { item, described, verdict } : [];
     });
   }
 

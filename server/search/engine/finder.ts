@@ -14,7 +14,6 @@ import type { WordIndex } from './word-index';
 /** Worse than a short name with one typo would be. */
 const POOR_FIT = COST.typo + COST.untypedName;
 const FEWEST_WORDS_TO_SKIP_ONE = 3;
-const MAX_SKIPS_IN_SIMILAR = 4;
 
 const maskWhere = (words: QueryWord[], holds: (word: QueryWord) => boolean): number =>
   words.reduce((mask, word, at) => (holds(word) ? mask | (1 << at) : mask), 0);
@@ -63,12 +62,11 @@ export class Finder {
     return this.rank(words, trusting, kinds, limit, { skippable, maxSkips: 1, needsWholeName: true }).slots;
   }
 
-  /** For a finished name from another catalog: an item may lack up to half of its words. */
-  similar(text: string, kinds: number, limit: number, mostSkips = MAX_SKIPS_IN_SIMILAR): number[] {
+  /** For a finished name from another catalog, which has no typos to repair. */
+  containing(text: string, kinds: number, limit: number): number[] {
     const words = queryWords(text, this.index.vocabulary, this.phrasebook);
-    const maxSkips = Math.min(countNeeded(words) >> 1, mostSkips);
-    const readings = this.reader.read(words, { doubtful: false, typing: false });
-    return this.rank(words, readings, kinds, limit, { skippable: maskWhere(words, () => true), maxSkips }).slots;
+    const readings = this.reader.read(words, { doubtful: false, typing: false, literal: true });
+    return this.rank(words, readings, kinds, limit).slots;
   }
 
   private rank(

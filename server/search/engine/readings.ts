@@ -25,7 +25,7 @@ const SHORTEST_STEM = 3;
 
 const isLetter = (numeral: string): boolean => numeral.length === 1 && !isDigits(numeral);
 
-/** Lists what each word of a search may mean. `doubtful` also questions the words that look right. */
+/** Lists what each word of a search may mean. `doubtful` also questions the words that look right, and `literal` none. */
 export class Reader {
   private readonly completions: Completions;
   private readings: Reading[] = [];
@@ -39,7 +39,10 @@ export class Reader {
     this.completions = new Completions(vocabulary);
   }
 
-  read(words: QueryWord[], { doubtful, typing }: { doubtful: boolean; typing: boolean }): Reading[] {
+  read(
+    words: QueryWord[],
+    { doubtful, typing, literal }: { doubtful: boolean; typing: boolean; literal?: true },
+  ): Reading[] {
     this.readings = [];
     for (let from = 0; from < words.length; from++) {
       let joined = '';
@@ -50,19 +53,19 @@ export class Reader {
         const isOpen = typing && to === words.length;
         this.readMeanings(this.phrasebook.meaningsOf(joined), COST.nickname);
         if (isOpen && doubtful) this.readMeanings(this.phrasebook.meaningsBegunBy(joined), COST.unfinishedMidway);
-        if (to === from + 1) this.readWord(joined, isOpen, doubtful);
+        if (to === from + 1) this.readWord(joined, isOpen, doubtful, literal);
         else if (!isDigits(joined)) this.readJoined(joined, isOpen, doubtful);
       }
     }
     return this.readings;
   }
 
-  private readWord(word: string, isOpen: boolean, doubtful: boolean): void {
+  private readWord(word: string, isOpen: boolean, doubtful: boolean, literal?: true): void {
     const before = this.readings.length;
     this.addTerm(this.vocabulary.termOf(word), 0);
     this.addNumerals(word);
     if (isOpen) this.addCompletions(word, COST.unfinished);
-    if (isDigits(word)) return;
+    if (isDigits(word) || literal) return;
 
     const isUnknown = this.readings.length === before && this.phrasebook.meaningsOf(word).length === 0;
     const thorough = doubtful || isUnknown;
