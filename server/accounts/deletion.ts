@@ -2,13 +2,11 @@ import type { DeletionBlocked } from '@toyback/core/accounts/routes';
 import { conflict } from '@toyback/core/api/refusal';
 import { FINISHED, STATUS_NAMES } from '@toyback/core/shipments/status';
 import type { Context } from '../context';
-import { eraseFreedPages } from '../database/open';
 import type { Database } from '../database/tables';
 import { transact } from '../database/transact';
 import { enqueue } from '../jobs/enqueue';
-import type { JobHandler } from '../jobs/kind';
-import { after, MINUTE } from '../time';
 import { NO_AUTHENTICATOR } from './authenticator';
+import { scrubDatabase } from './scrub';
 import { endSessions } from './sessions';
 import { isLastMemberOfStaff } from './staff';
 import { updateUser } from './users';
@@ -30,11 +28,6 @@ async function blockersOf(db: Database, userId: string): Promise<DeletionBlocked
   const lastOfStaff = { shipmentId: null, reason: 'You are the last member of staff.' };
   return (await isLastMemberOfStaff(db, userId)) ? [...shipments, lastOfStaff] : shipments;
 }
-
-export const scrubDatabase: JobHandler = {
-  kind: { name: 'accounts.scrub', title: "Overwriting a deleted account's data" },
-  run: async (ctx) => ((await eraseFreedPages(ctx.db)) ? undefined : after(ctx.now(), MINUTE)),
-};
 
 export const deleteAccount = (ctx: Context, userId: string): Promise<void> =>
   transact(ctx, async (change) => {

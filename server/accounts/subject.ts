@@ -4,9 +4,9 @@ import type { Subject } from '../subject';
 import { after, HOUR } from '../time';
 import { staffCommands } from './commands';
 import { authenticatorRoutes, emailRoutes, passwordRoutes } from './credential-routes';
-import { scrubDatabase } from './deletion';
 import { privacyPage } from './privacy-page';
 import { accountRoutes, teamRoutes } from './routes';
+import { scrubDatabase } from './scrub';
 
 const sweep: JobHandler = {
   kind: { name: 'accounts.sweep', title: 'Clearing out expired sessions' },

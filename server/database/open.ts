@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { Kysely, sql } from 'kysely';
+import { Kysely } from 'kysely';
 import type { Config } from '../config/config';
 import { postgresDialect } from './postgres';
 import { sqliteDialect } from './sqlite';
@@ -14,13 +14,3 @@ export const openDatabase = ({ DATA_DIR, DATABASE_URL }: DatabasePlace): Databas
   new Kysely({ dialect: DATABASE_URL ? postgresDialect(DATABASE_URL) : sqliteDialect(sqliteFile(DATA_DIR)) });
 
 export const isPostgres = (db: Database): boolean => db.getExecutor().adapter.supportsTransactionalDdl;
-
-/**
- * SQLite zeroes what is deleted, but its log keeps old pages until it is emptied. Returns false while a reader
- * prevents that. PostgreSQL reclaims old rows by its own vacuum.
- */
-export async function eraseFreedPages(db: Database): Promise<boolean> {
-  if (isPostgres(db)) return true;
-  const { rows } = await sql<{ busy: number }>`pragma wal_checkpoint(truncate)`.execute(db);
-  return rows[0]?.busy === 0;
-}

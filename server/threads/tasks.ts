@@ -17,6 +17,7 @@ export const QUICK_TASKS = {
 
 /** May take seconds, like reading a large file. These have threads of their own, so that labels never wait for them. */
 export const LONG_TASKS = {
+  rewriteSqlite: async () => (await import('../database/rewrite')).rewriteSqlite,
   checkCatalogChange: async () => (await import('../catalog/changes/tasks')).checkCatalogChange,
   commitCatalogChange: async () => (await import('../catalog/changes/tasks')).commitCatalogChange,
   exportCatalogDiffs: async () => (await import('../catalog/changes/tasks')).exportCatalogDiffs,
