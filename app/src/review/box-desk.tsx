@@ -7,7 +7,7 @@ import CameraOff from 'lucide-react-native/icons/camera-off';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useRouteQuery } from '../api/queries';
-import { StaffPayoutPanel, StaffPayoutPanel } from '../payouts/staff-payout-panel';
+import { StaffPayoutPanel } from '../payouts/staff-payout-panel';
 import { StatusBadge } from '../shipments/standing';
 import { Banner } from '../ui/banner';
 import { IconButton } from '../ui/button';
@@ -104,7 +104,6 @@ export function BoxDesk({ box, saver, query }: BoxDeskProps): ReactElement {
           <Banner mood="neutral" message="We paid for this parcel as lost. If it has turned up, its items are ours." />
         )}
         <Waits box={box} waits={record.data?.waits ?? []} onOpen={(Sheet) => setSheet({ kind: 'action', Sheet })} />
-        {box.payout && <StaffPayoutPanel shipmentId={id} />}
         {box.payout && <StaffPayoutPanel shipmentId={id} />}
       </Stack>
       <BoxLines

@@ -5,10 +5,10 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ComponentProps, ReactElement } from 'react';
 import { useRoutePages } from '../../api/queries';
 import { formatDateTime } from '../../ui/dates';
+import { MoreButton } from '../../ui/more-button';
 import { QueryView } from '../../ui/query-view';
 import { EmptyState } from '../../ui/states';
 import { type Column, Table } from '../../ui/table';
-import { MoreButton } from '../more-button';
 
 const WHEN = { title: 'When', width: 140, cell: ({ at }: { at: string }) => formatDateTime(at) };
 
