@@ -1,4 +1,5 @@
 import { notFound } from '@toyback/core/api/refusal';
+import type { Category } from '@toyback/core/catalog/categories';
 import type { CatalogItem } from '@toyback/core/catalog/item';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import { isPostgres } from '../database/open';
@@ -58,20 +59,26 @@ export async function findItem(db: Database, key: { id: string } | { sku: string
   return row;
 }
 
+export async function countItems(db: Database, category?: Category): Promise<number> {
+  const { total } = await db
+    .selectFrom('catalog')
+    .select(db.fn.countAll<number>().as('total'))
+    .where((eb) => eb.and({ removed: 0, category }))
+    .executeTakeFirstOrThrow();
+  return total;
+}
+
 const PAGE_ROWS = 2000;
 
 /** The whole catalog in the order in which it was added, with the share that has been read after each page. */
 export async function* catalogPages(db: Database): AsyncGenerator<{ rows: CatalogRow[]; share: number }> {
-  const { total } = await db
-    .selectFrom('catalog')
-    .select(db.fn.countAll<number>().as('total'))
-    .executeTakeFirstOrThrow();
+  const total = await countItems(db);
   for (let after = '', read = 0; ; ) {
     const rows = await rowsOf(db, db.selectFrom('catalog').where('id', '>', after).orderBy('id').limit(PAGE_ROWS));
     const last = rows.at(-1);
     if (!last) return;
     after = last.id;
     read += rows.length;
-    yield { rows: rows.filter((row) => !row.removed), share: read / total };
+    yield { rows: rows.filter((row) => !row.removed), share: read / (total || 1) };
   }
 }

@@ -22,7 +22,9 @@ function variantOf(name: string, series: string): string {
 const barcodeKeys = (codes: string[], name: string, series: string): string[] =>
   codes.flatMap((code) => gtinsOf(code.trim())).map((gtin) => `${gtin} ${variantOf(name, series)}`);
 
-const nameKey = (series: string, name: string): string => `${keyOf(series)}/${keyOf(name.replaceAll('+', 'plus'))}`;
+/** Punctuation is dropped, but "Racer 1 #44" is not "Racer #144", nor "Racer+" "Racer". */
+const nameKey = (series: string, name: string): string =>
+  `${keyOf(series)}/${keyOf(name.replaceAll('+', 'plus').replaceAll('#', 'no'))}`;
 
 export function keysOfProduct({ console, name, upc }: Product): string[] {
   const setNumber = /^LEGO\b/i.test(console) && !name.includes('[') && /#(\d+)$/.exec(name)?.[1];

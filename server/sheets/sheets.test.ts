@@ -69,18 +69,18 @@ test('reads the numbers, dates, formulas and shared texts of the first worksheet
     'xl/_rels/workbook.xml.rels': `<r>${relation('a', 'worksheet', 'a.xml')}${relation('b', 'worksheet', '/xl/b.xml')}
       ${relation('c', 'styles', 'styles.xml')}${relation('d', 'sharedStrings', 'texts.xml')}</r>`,
     'xl/styles.xml': `<s><numFmt numFmtId="164" formatCode="000"/>
-      <cellXfs><xf numFmtId="0"/><xf numFmtId="14"/><xf numFmtId="164"/></cellXfs></s>`,
+      <cellXfs><xf numFmtId="0"/><xf numFmtId="14"/><xf numFmtId="164"/><xf numFmtId="9"/></cellXfs></s>`,
     'xl/texts.xml':
       '<sst><si><t>Name</t></si><si><r><t>R&amp;</t></r><r><t>&#128512;</t></r><rPh><t>x</t></rPh></si></sst>',
     'xl/a.xml': '<w><row><c t="inlineStr"><is><t>Notes</t></is></c></row></w>',
     'xl/b.xml': `<x:w><x:row r="2"><x:c t="s"><x:v>0</x:v></x:c></x:row><row r="5"><c t="s"><v>1</v></c>
       <c r="C5"><v>8.89698470971E11</v></c><c><f>A1*2</f><v>12.100000000000001</v></c><c s="1"><v>46447</v></c>
-      <c s="2"><v>3</v></c><c t="b"><v>1</v></c><c t="e"><v>#N/A</v></c><c><f>A1</f></c></row></x:w>`,
+      <c s="2"><v>3</v></c><c t="b"><v>1</v></c><c t="e"><v>#N/A</v></c><c><f>A1</f></c><c s="3"><v>0.57</v></c></row></x:w>`,
   };
   const file = zipSync(Object.fromEntries(Object.entries(parts).map(([path, xml]) => [path, strToU8(xml)])));
   expect(await read(file)).toMatchObject({
     lines: [5],
-    cells: [['R&😀', '', '889698470971', '12.1', '2027-03-01', '003', 'TRUE', '#N/A', '=A1']],
+    cells: [['R&😀', '', '889698470971', '12.1', '2027-03-01', '003', 'TRUE', '#N/A', '=A1', '57%']],
   });
 });
 

@@ -22,7 +22,7 @@ export interface Parts {
   read(path: string, listener: XmlListener): Promise<void>;
 }
 
-export const damagedWorkbook = () =>
+const damagedWorkbook = () =>
   unreadable('That xlsx file is damaged or incomplete. Save or download it again, and try again.');
 
 const withoutPrefix = (tag: string): string => tag.slice(tag.indexOf(':') + 1);

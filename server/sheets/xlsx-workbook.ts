@@ -1,6 +1,6 @@
 import { posix } from 'node:path';
 import { decodeXML } from 'entities';
-import { format, isDateFormat } from 'numfmt';
+import { format, isDateFormat, isPercentFormat } from 'numfmt';
 import { unreadable } from './sheet';
 import type { Parts } from './xlsx-parts';
 
@@ -15,7 +15,16 @@ export interface Workbook {
 
 const DAYS_FROM_1900_TO_1904 = 1462;
 
-const isBuiltInDate = (id: number): boolean => (id >= 14 && id <= 22) || (id >= 45 && id <= 47);
+/** What a number format does to a number's meaning: "date", "percent", zeros that pad a code, or nothing. */
+function meaningOf(id: number, pattern: string | undefined): string | undefined {
+  if (pattern ? isDateFormat(pattern) : (id >= 14 && id <= 22) || (id >= 45 && id <= 47)) return 'date';
+  if (pattern ? isPercentFormat(pattern) : id === 9 || id === 10) return 'percent';
+  return pattern?.match(/^0{2,}$/)?.[0];
+}
+
+/** A spreadsheet keeps 15 digits. Beyond them is noise, or a long code whose end it has lost. */
+const withoutNoise = (number: number): string =>
+  Math.abs(number) >= 1e15 ? number.toExponential() : String(Number(number.toPrecision(15)));
 
 /** Characters that XML can't hold are written as _x000D_. */
 export const unescapeCell = (text: string): string =>
@@ -45,7 +54,7 @@ async function readSharedTexts(parts: Parts, path: string): Promise<string[]> {
   return texts;
 }
 
-/** By style: "date", a pattern of zeros that pads a code, or nothing where the bare number will do. */
+/** The `meaningOf` each style. */
 async function readStyles(parts: Parts, path: string): Promise<(string | undefined)[]> {
   const patterns = new Map<number, string>();
   const styles: (string | undefined)[] = [];
@@ -56,9 +65,7 @@ async function readStyles(parts: Parts, path: string): Promise<(string | undefin
       inCellStyles ||= tag === 'cellXfs';
       if (tag === 'numFmt') patterns.set(Number(numFmtId), decodeXML(formatCode));
       if (tag !== 'xf' || !inCellStyles) return;
-      const pattern = patterns.get(Number(numFmtId));
-      const isDate = pattern ? isDateFormat(pattern) : isBuiltInDate(Number(numFmtId));
-      styles.push(isDate ? 'date' : pattern?.match(/^0{2,}$/)?.[0]);
+      styles.push(meaningOf(Number(numFmtId), patterns.get(Number(numFmtId))));
     },
     close(tag) {
       inCellStyles &&= tag !== 'cellXfs';
@@ -98,10 +105,9 @@ export async function readWorkbook(parts: Parts): Promise<Workbook> {
       const pattern = styles[style];
       const number = Number(value);
       if (pattern === 'date') return format(number % 1 ? 'yyyy-mm-dd hh:mm:ss' : 'yyyy-mm-dd', number + epoch);
+      if (pattern === 'percent') return `${withoutNoise(number * 100)}%`;
       if (pattern && Number.isInteger(number)) return format(pattern, number);
-      if (value.length < 15 && !/e/i.test(value)) return String(number);
-      // A spreadsheet keeps 15 digits. Beyond them is noise, or a long code whose end it has lost.
-      return Math.abs(number) >= 1e15 ? number.toExponential() : String(Number(number.toPrecision(15)));
+      return value.length < 15 && !/e/i.test(value) ? String(number) : withoutNoise(number);
     },
   };
 }

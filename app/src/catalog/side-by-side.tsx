@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { Inline } from '../ui/layout';
 import { useTextScale } from '../ui/type-size';
 
-/** Short fields on one line, for as long as each has room. */
-export function SideBySide({ children }: { children: ReactNode }): ReactElement {
-  const flexBasis = 150 * useTextScale();
+/** Short fields on one line, for as long as each has its `least` width. */
+export function SideBySide({ least = 150, children }: { least?: number; children: ReactNode }): ReactElement {
+  const flexBasis = least * useTextScale();
   return (
     <Inline wrap gap={3} align="flex-start">
       {Children.map(children, (child) => (

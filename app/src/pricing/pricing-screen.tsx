@@ -2,13 +2,13 @@ import { getRules, importMarketValues, proposeRules } from '@toyback/core/pricin
 import { areSameRules, type PricingRule } from '@toyback/core/pricing/rules';
 import { type ReactElement, useState } from 'react';
 import { useRouteMutation, useRouteQuery } from '../api/queries';
+import { ActionBar } from '../catalog/action-bar';
 import { openChange } from '../catalog/changes/open-change';
 import { ExportButtons } from '../catalog/export-buttons';
 import { Upload } from '../catalog/upload';
 import { useLeaveGuard } from '../navigation/use-leave-guard';
 import { ErrorBanner } from '../ui/banner';
-import { Button } from '../ui/button';
-import { Columns, Inline, Stack } from '../ui/layout';
+import { Columns, Stack } from '../ui/layout';
 import { Panel, Section } from '../ui/panel';
 import { QueryView } from '../ui/query-view';
 import { Screen } from '../ui/screen';
@@ -39,16 +39,14 @@ export function PricingScreen(): ReactElement {
   const footer = draft && (
     <>
       <ErrorBanner error={proposal.error} />
-      <Inline wrap>
-        <Button label="Revert" onPress={() => setDraft(undefined)} />
-        <Button
-          kind="primary"
-          label="Preview new prices"
-          style={{ flexGrow: 1, flexShrink: 1 }}
-          busy={proposal.isPending}
-          onPress={() => proposal.mutate({ body: { rules: draft } })}
-        />
-      </Inline>
+      <ActionBar
+        other={{ label: 'Revert', onPress: () => setDraft(undefined) }}
+        main={{
+          label: 'Preview new prices',
+          busy: proposal.isPending,
+          onPress: () => proposal.mutate({ body: { rules: draft } }),
+        }}
+      />
     </>
   );
 

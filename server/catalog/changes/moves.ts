@@ -18,7 +18,7 @@ const WORDINGS: Partial<Record<Field, Wording>> = {
   number: ['Number'],
   year: ['Year'],
   barcodes: ['Barcodes', (codes) => String(codes).replaceAll('|', ', ')],
-  imageUrl: ['Photo', (url) => (String(url).startsWith('/') ? `upload ${String(url).slice(-4)}` : String(url))],
+  imageUrl: ['Photo', (url) => (String(url).startsWith('/') ? 'uploaded' : String(url))],
   active: ['Buying', (active) => (active ? 'yes' : 'no')],
   buyLimit: ['Buy limit'],
   buyLimitResetAt: ['Buy limit counted from', (instant) => `${String(instant).slice(0, 16).replace('T', ' ')} UTC`],
@@ -50,7 +50,7 @@ export function offerMovesOf(diff: Diff): PriceMove[] {
 const repeatsOffer = (diff: Diff, field: Field): boolean =>
   Object.values(PRICE_FIELDS).some(
     ({ offer, list, hand }) =>
-      (field === list || field === hand) && diff[offer] !== undefined && diff[offer][1] === diff[field]?.[1],
+      (field === list || field === hand) && diff[offer] !== undefined && diff[offer][1] === (diff[field]?.[1] || null),
   );
 
 function detailsOf(diff: Diff): FieldMove[] {

@@ -45,6 +45,7 @@ test('each bad row is reported with its line and cause', async () => {
     ['RANGER,Again,vinylFigure,,1', /also on line 11/],
     ['8.89698E+11,Name,doll,,1', /SKU was shortened/],
     ['42,Zero Hero,doll,,1', /looks like 0042/],
+    ['I,"Open,doll,,1\nJ,Doll 12",doll,,1', /closed only on a later one/],
   ];
   const file = ['sku,name,category,year,offer_sealed', ...rows.map(([row]) => row)].join('\n');
   const { preview } = await desk.preview.buyList(file);

@@ -4,18 +4,19 @@ import { fromJson } from '../../database/columns';
 import type { Database } from '../../database/tables';
 import type { Cell } from '../../sheets/cells';
 import { writeCsv } from '../../sheets/write-csv';
-import { writeXlsx } from '../../sheets/write-xlsx';
+import { MAX_XLSX_ROWS, tooLongForXlsx, writeXlsx } from '../../sheets/write-xlsx';
 import { diffsIn, rangesOf } from '../changes/diffs';
 import { movesOf } from '../changes/moves';
-import { catalogPages, catalogRowsById } from '../items';
+import { catalogPages, catalogRowsById, countItems } from '../items';
 import { BUY_LIST, MARKET_VALUES } from './columns';
 
 /** Give it a snapshot, so that a change made meanwhile is either whole in the file or not in it. */
-export function exportItems(
+export async function* exportItems(
   db: Database,
   { content, format, category }: ExportQuery,
   options?: { forProgram: boolean },
 ): AsyncGenerator<Uint8Array> {
+  if (format === 'xlsx' && (await countItems(db, category)) > MAX_XLSX_ROWS) throw tooLongForXlsx();
   const columns = content === 'market' ? MARKET_VALUES : BUY_LIST;
   async function* batches(): AsyncGenerator<Cell[][]> {
     for await (const { rows } of catalogPages(db)) {
@@ -24,7 +25,7 @@ export function exportItems(
     }
   }
   const header = columns.map(({ name }) => name);
-  return format === 'xlsx' ? writeXlsx(columns, batches()) : writeCsv(header, batches(), options);
+  yield* format === 'xlsx' ? writeXlsx(columns, batches()) : writeCsv(header, batches(), options);
 }
 
 async function* diffRows(db: Database, draftId: string): AsyncGenerator<Cell[][]> {

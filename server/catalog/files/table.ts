@@ -42,11 +42,15 @@ export function warnOfOtherColumns({ tally }: Draft, sheet: Sheet, places: Map<s
   });
 }
 
-/** In text, a separator too many shifts every cell after it. A worksheet's stray cell is only a note. */
-export const shiftIn = ({ header, separator }: Sheet, { cells }: Row): string | undefined =>
-  separator && cells.length > header.length
-    ? `It has ${cells.length} cells, and the header ${header.length}. Put quotation marks around text that holds a "${separator}".`
-    : undefined;
+/** In text, a stray separator or quotation mark shifts the cells after it. A worksheet's stray cell is only a note. */
+export function shiftIn({ header, separator }: Sheet, { cells }: Row): string | undefined {
+  if (!separator) return undefined;
+  if (cells.some((cell) => cell.includes('\n') && cell.split(separator).length >= header.length)) {
+    return 'A quotation mark on this line is closed only on a later one, so the rows between are lost in one cell.';
+  }
+  if (cells.length <= header.length) return undefined;
+  return `It has ${cells.length} cells, and the header ${header.length}. Put quotation marks around text that holds a "${separator}".`;
+}
 
 export interface SkuRow extends Row {
   sku: string;

@@ -5,22 +5,21 @@ import type { ReactElement } from 'react';
 import { refresh, useRouteMutation } from '../../api/queries';
 import { goBack } from '../../navigation/go';
 import { ErrorBanner } from '../../ui/banner';
-import { Button } from '../../ui/button';
-import { Inline } from '../../ui/layout';
+import { ActionBar } from '../action-bar';
 import { openChange, rememberChange } from './open-change';
-
-const GROW = { flexGrow: 1, flexShrink: 1 };
 
 function Undo({ id }: CatalogChange): ReactElement {
   const undo = useRouteMutation(undoChange, { onSuccess: openChange });
   return (
     <>
       <ErrorBanner error={undo.error} />
-      <Button
-        icon={Undo2}
-        label="Preview an undo"
-        busy={undo.isPending}
-        onPress={() => undo.mutate({ params: { id } })}
+      <ActionBar
+        other={{
+          icon: Undo2,
+          label: 'Preview an undo',
+          busy: undo.isPending,
+          onPress: () => undo.mutate({ params: { id } }),
+        }}
       />
     </>
   );
@@ -31,26 +30,18 @@ function ApplyOrDiscard({ id, state, preview }: CatalogChange): ReactElement {
   const discard = useRouteMutation(discardChange, { refreshes: [listChanges], onSuccess: goBack });
   const canApply = state === 'ready' && preview && !changesNothing(preview);
   const skipBadRows = Boolean(preview?.counts.badRows);
+  const main = {
+    label: skipBadRows ? 'Apply the good rows' : 'Apply',
+    busy: apply.isPending,
+    onPress: () => apply.mutate({ params: { id }, body: { skipBadRows } }),
+  };
   return (
     <>
       <ErrorBanner error={apply.error ?? discard.error} />
-      <Inline wrap>
-        <Button
-          label="Discard"
-          style={!canApply && GROW}
-          busy={discard.isPending}
-          onPress={() => discard.mutate({ params: { id } })}
-        />
-        {canApply && (
-          <Button
-            kind="primary"
-            label={skipBadRows ? 'Apply the good rows' : 'Apply'}
-            style={GROW}
-            busy={apply.isPending}
-            onPress={() => apply.mutate({ params: { id }, body: { skipBadRows } })}
-          />
-        )}
-      </Inline>
+      <ActionBar
+        other={{ label: 'Discard', busy: discard.isPending, onPress: () => discard.mutate({ params: { id } }) }}
+        main={canApply ? main : undefined}
+      />
     </>
   );
 }

@@ -28,7 +28,7 @@ function OfferMove({ condition, from, to }: PriceMove): ReactElement {
 }
 
 function wordsFor({ from, to }: FieldMove): string {
-  if (from === '') return to;
+  if (from === '' || from === to) return to;
   return `${to || 'none'} (was ${from})`;
 }
 

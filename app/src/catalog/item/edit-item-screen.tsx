@@ -5,13 +5,13 @@ import { isRefusal } from '../../api/errors';
 import { useRouteQuery } from '../../api/queries';
 import type { ScreenProps } from '../../navigation/subject';
 import { useLeaveGuard } from '../../navigation/use-leave-guard';
-import { Button } from '../../ui/button';
 import { FormError } from '../../ui/form/fields';
 import { useSchemaForm } from '../../ui/form/use-form';
 import { Columns } from '../../ui/layout';
 import { QueryView, StaleMark } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { toast } from '../../ui/toast';
+import { ActionBar } from '../action-bar';
 import { BuyingFields, DetailFields, OfferFields } from './fields';
 import { editFrom, ItemSchema, typedFrom } from './item-form';
 import { ItemHistory } from './item-history';
@@ -38,7 +38,7 @@ function Editor({ item, children }: { item: StaffItem; children: ReactNode }): R
       footer={
         <>
           <FormError form={form} />
-          <Button kind="primary" label="Save" busy={busy} onPress={submit} />
+          <ActionBar main={{ label: 'Save', busy, onPress: submit }} />
         </>
       }
     >

@@ -61,20 +61,22 @@ export function OfferFields({ form, prices = [], actionFor }: OfferFieldsProps):
       <Text variant="small" tone="quiet">
         A price that you type wins over the rules. Leave one empty, and we don't buy that condition.
       </Text>
-      {conditionsOf(category).map((condition) => {
-        const price = priceOf(condition);
-        return (
-          <Stack key={condition} gap={1}>
-            <DollarsField
-              form={form}
-              name={`handPrices.${condition}`}
-              label={CONDITION_NAMES[condition]}
-              hint={price?.why}
-            />
-            {price && actionFor?.(price)}
-          </Stack>
-        );
-      })}
+      <SideBySide least={190}>
+        {conditionsOf(category).map((condition) => {
+          const price = priceOf(condition);
+          return (
+            <Stack key={condition} gap={1}>
+              <DollarsField
+                form={form}
+                name={`handPrices.${condition}`}
+                label={CONDITION_NAMES[condition]}
+                hint={price?.why}
+              />
+              {price && actionFor?.(price)}
+            </Stack>
+          );
+        })}
+      </SideBySide>
     </Section>
   );
 }

@@ -2,13 +2,14 @@ import { useMutation } from '@tanstack/react-query';
 import { ITEM_PHOTO_SIDE, removeItemPhoto, type StaffItem, setItemPhoto } from '@toyback/core/catalog/staff-routes';
 import Camera from 'lucide-react-native/icons/camera';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, useState } from 'react';
 import { call, type UploadFile } from '../../api/client';
 import { useRouteMutation } from '../../api/queries';
 import { choosePhotos, takePhoto } from '../../photos/device-photos';
 import { Webcam } from '../../photos/webcam';
 import { ErrorBanner } from '../../ui/banner';
-import { Button } from '../../ui/button';
+import { Button, IconButton } from '../../ui/button';
 import { ItemTile } from '../../ui/item-tile';
 import { Inline, Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -59,11 +60,10 @@ export function ItemPhoto({ item }: { item: StaffItem }): ReactElement {
           onPress={() => (Webcam ? setFilming(!filming) : upload.mutate(takePhoto(ITEM_PHOTO_SIDE)))}
         />
         {item.imageUrl !== '' && (
-          <Button
-            compact
-            kind="plain"
+          <IconButton
+            icon={Trash2}
             label="Remove photo"
-            busy={removal.isPending}
+            disabled={removal.isPending}
             onPress={() => removal.mutate({ params })}
           />
         )}

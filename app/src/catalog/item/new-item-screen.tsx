@@ -4,11 +4,11 @@ import { call } from '../../api/client';
 import { replace } from '../../navigation/go';
 import type { ScreenProps } from '../../navigation/subject';
 import { useLeaveGuard } from '../../navigation/use-leave-guard';
-import { Button } from '../../ui/button';
 import { FormError } from '../../ui/form/fields';
 import { useSchemaForm } from '../../ui/form/use-form';
 import { Screen } from '../../ui/screen';
 import { toast } from '../../ui/toast';
+import { ActionBar } from '../action-bar';
 import { BuyingFields, DetailFields, OfferFields } from './fields';
 import { editFrom, ItemSchema, typedFrom } from './item-form';
 import { rememberItem } from './remember-item';
@@ -29,7 +29,7 @@ export function NewItemScreen({ params }: ScreenProps<'NewCatalogItem'>): ReactE
       footer={
         <>
           <FormError form={form} />
-          <Button kind="primary" label="Add item" busy={busy} onPress={submit} />
+          <ActionBar main={{ label: 'Add item', busy, onPress: submit }} />
         </>
       }
     >
