@@ -28,7 +28,7 @@ test('Acceptance check 6: a submitted cart becomes a shipment with its label rea
   await page.goto('/cart');
   await page.getByRole('checkbox', { name: 'This address is right' }).click();
   await page.getByRole('button', { name: /^Submit/ }).click();
-  await expect(page.getByRole('heading', { name: /^Ship your box by/ })).toBeVisible();
+  await expect(page.getByRole('heading', { name: /^Ship your box before/ })).toBeVisible();
 
   const [box] = (await seller.get('/api/shipments')).shipments;
   expect(box.status).toBe('LabelReady');
@@ -241,6 +241,21 @@ test('the list starts empty, and later pages down to the oldest shipment', async
     await page.mouse.wheel(0, 3000);
     await expect(page.getByRole('button', { name: oldest.code })).toBeVisible({ timeout: 300 });
   }).toPass();
+});
+
+test('a long shipment shows its first lines, and the rest on request', async ({ page, api, openAs }) => {
+  const seller = await api.seller();
+  const items = await api.items(
+    ...Array.from({ length: 9 }, (_, index) => ({ name: `Ranger ${index + 1}`, sealed: '5.00' })),
+  );
+  const box = await api.shipment(
+    seller,
+    items.map((item) => ({ item })),
+  );
+  await openAs(seller, `/shipments/${box.id}`);
+  await expect(shown(page, /^Ranger \d$/)).toHaveCount(6);
+  await button(page, 'Show 3 more').click();
+  await expect(shown(page, /^Ranger \d$/)).toHaveCount(9);
 });
 
 test("another seller's shipment is not found", async ({ page, api, openAs }) => {

@@ -16,7 +16,7 @@ test("the packing slip's barcode holds the shipment's code, and its advice fits 
 
   expect(await barcodesOn(slip)).toMatchObject([{ text: box.code }]);
   expect(textOf(slip)).toMatch(/3 ?× +Fire Lizard +\$75\.00/);
-  expect(textOf(slip)).toContain('Ship by March 22, 2027');
+  expect(textOf(slip)).toContain('Ship before March 22, 2027');
   expect(textOf(slip)).toContain('top loader');
   expect(textOf(slip)).not.toContain('bricks');
 });

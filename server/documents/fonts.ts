@@ -6,15 +6,16 @@ import type { Pdf } from './pdf';
 /** What the fonts that every PDF reader has can show. They need no embedding, which keeps labels quick. */
 const WESTERN = /^[\n\x20-\x7e\xa0-\xff€‘’“”•–—…™]*$/;
 
-const RUBIK = '@expo-google-fonts/rubik/400Regular/Rubik_400Regular.ttf';
-const RUBIK_BOLD = '@expo-google-fonts/rubik/700Bold/Rubik_700Bold.ttf';
+const require = createRequire(import.meta.url);
+const RUBIK = require.resolve('@expo-google-fonts/rubik/400Regular/Rubik_400Regular.ttf');
+const RUBIK_BOLD = require.resolve('@expo-google-fonts/rubik/700Bold/Rubik_700Bold.ttf');
 /** Plain to look at, but it has nearly every script in one small file. */
-const UNIFONT = '@fontsource/unifontex/files/unifontex-latin-400-normal.woff';
+const UNIFONT = require.resolve('@fontsource/unifontex/files/unifontex-latin-400-normal.woff');
 
 const opened = new Map<string, Font>();
 
 function open(file: string): Font {
-  const font = opened.get(file) ?? (create(readFileSync(createRequire(import.meta.url).resolve(file))) as Font);
+  const font = opened.get(file) ?? (create(readFileSync(file)) as Font);
   opened.set(file, font);
   return font;
 }

@@ -13,7 +13,7 @@ export function drawPackingSlip(paper: ShipmentPaper): Promise<Uint8Array> {
   const { shipment, business } = paper;
   return drawPdf({ title: `Packing slip ${shipment.code}`, size: LETTER }, (pdf) => {
     const sheet = new Sheet(pdf, paper);
-    sheet.title('Packing slip', `Put this in the box. Ship by ${dayIn(business, shipment.shipBy)}.`);
+    sheet.title('Packing slip', `Put this in the box. Ship before ${dayIn(business, shipment.shipBy)}.`);
     drawBarcode(pdf, { text: shipment.code }, { ...CODE_BOX, y: 54, height: 48 });
     writeLine(pdf, shipment.code, { ...CODE_BOX, y: 108, size: 12, bold: true, align: 'center' });
     sheet.parties('FROM', 'TO');

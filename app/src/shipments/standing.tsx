@@ -10,7 +10,7 @@ import type { Mood } from '../ui/theme';
 export const nextStep = (shipment: Shipment): NextStep =>
   nextStepOf(shipment, { day: formatDay, dayAndTime: formatDateTime });
 
-export function moodOf(shipment: Shipment): Mood {
+function moodOf(shipment: Shipment): Mood {
   const { status, payoutCents } = shipment;
   if (status === 'PayoutFailed') return 'bad';
   if (waitsOnSeller(shipment)) return 'needsYou';

@@ -6,7 +6,7 @@ import { diagnoseEasyPost } from './diagnose';
 const TYPED = { line1: '12 Main Street', city: 'Austin', state: 'Texas', zip: '78701' };
 
 test('an address check suggests only a real correction, and says when the carrier is out of reach', async () => {
-  const { server, easyPost } = await startLiveServer();
+  const { server, easyPost } = await startLiveServer({ env: { LOG_LEVEL: 'silent' } });
   const seller = await server.addSeller();
   const check = (changes) => seller.post('/api/addresses/check', { address: { ...TYPED, ...changes } });
 

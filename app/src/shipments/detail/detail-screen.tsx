@@ -1,4 +1,3 @@
-import { unitsIn } from '@toyback/core/shipments/line';
 import type { Shipment } from '@toyback/core/shipments/shipment';
 import { ABANDONED } from '@toyback/core/shipments/status';
 import { plural } from '@toyback/core/text/plural';
@@ -17,8 +16,8 @@ import { Screen } from '../../ui/screen';
 import { AcceptAllButton, openOffersOf, RevisedOffers } from '../revisions/revised-offers';
 import { Timeline } from '../timeline';
 import { useShipment } from '../use-shipment';
+import { Items } from './items';
 import { LabelFixes, RetryLabelButton } from './label-retry';
-import { LineRow } from './line-row';
 import { More } from './more';
 import { NextStepPanel } from './next-step-panel';
 import { ShipIt } from './ship-it';
@@ -34,9 +33,7 @@ function mainActionOf(shipment: Shipment): ReactNode {
 }
 
 function Details({ shipment }: { shipment: Shipment }): ReactElement {
-  const { id, status, lines, unreadMessages } = shipment;
-  const settled = lines.filter(({ lineState }) => lineState !== 'revised');
-  const lapsed = ABANDONED.includes(status);
+  const { id, status, unreadMessages } = shipment;
 
   const main = (
     <>
@@ -52,18 +49,12 @@ function Details({ shipment }: { shipment: Shipment }): ReactElement {
       {status === 'Submitted' && shipment.labelFailure && <LabelFixes shipment={shipment} />}
       {status === 'LabelReady' && <ShipIt shipment={shipment} />}
       <RevisedOffers shipment={shipment} />
-      {settled.length > 0 && (
-        <Section title={plural(unitsIn(settled), settled.length < lines.length ? 'other item' : 'item')}>
-          {settled.map((line) => (
-            <LineRow key={line.id} line={line} lapsed={lapsed} />
-          ))}
-        </Section>
-      )}
+      <Items shipment={shipment} />
     </>
   );
   const side = (
     <>
-      {!lapsed && <Totals shipment={shipment} />}
+      {!ABANDONED.includes(status) && <Totals shipment={shipment} />}
       <Tracking shipment={shipment} />
       <Section title="Timeline" inset>
         <Timeline shipment={shipment} />
