@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { type Tone, useTheme } from './theme';
 
@@ -7,7 +7,7 @@ import { type Tone, useTheme } from './theme';
 export type Glyph = LucideIcon;
 
 /** Decoration. The words or the button beside it carry the meaning. */
-export function Icon({
+export const Icon = memo(function Icon({
   glyph: Shape,
   tone = 'ink',
   size = 20,
@@ -21,4 +21,4 @@ export function Icon({
       <Shape color={useTheme().colors[tone]} size={size} />
     </View>
   );
-}
+});

@@ -1,10 +1,26 @@
 import type { Category } from '@toyback/core/catalog/categories';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { Image, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import { urlOf } from '../api/request';
 import { CATEGORY_ART } from './category-art';
 import { radius, useTheme } from './theme';
+
+/** A list that refills its rows mostly keeps their category, and need not draw it again. */
+const Drawing = memo(function Drawing({ category, size }: { category: Category; size: number }): ReactElement {
+  const { colors } = useTheme();
+  const art = CATEGORY_ART[category];
+  return (
+    <Svg width={size} height={size} viewBox="-2 -2 52 52">
+      <G stroke={colors.ink} strokeWidth={size > 96 ? 1.2 : 1.8} strokeLinecap="round" strokeLinejoin="round">
+        {art.body.split(/ (?=M)/).map((shape) => (
+          <Path key={shape} d={shape} fill={colors.ground} />
+        ))}
+        <Path d={art.lines} fill="none" />
+      </G>
+    </Svg>
+  );
+});
 
 interface ItemTileProps {
   item: { category: Category; imageUrl?: string };
@@ -13,7 +29,7 @@ interface ItemTileProps {
 
 /** The item's photo. Where it has none, or the photo won't load, a drawing of its category. */
 export function ItemTile({ item: { category, imageUrl }, size = 56 }: ItemTileProps): ReactElement {
-  const { colors, dark } = useTheme();
+  const { dark } = useTheme();
   const [broken, setBroken] = useState<string>();
   const art = CATEGORY_ART[category];
   const square = { width: size, height: size };
@@ -29,14 +45,7 @@ export function ItemTile({ item: { category, imageUrl }, size = 56 }: ItemTilePr
           style={square}
         />
       ) : (
-        <Svg {...square} viewBox="-2 -2 52 52">
-          <G stroke={colors.ink} strokeWidth={size > 96 ? 1.2 : 1.8} strokeLinecap="round" strokeLinejoin="round">
-            {art.body.split(/ (?=M)/).map((shape) => (
-              <Path key={shape} d={shape} fill={colors.ground} />
-            ))}
-            <Path d={art.lines} fill="none" />
-          </G>
-        </Svg>
+        <Drawing category={category} size={size} />
       )}
     </View>
   );

@@ -55,7 +55,7 @@ function OpenSheet({
     >
       <KeyboardRoom style={styles.scrim}>
         <View style={[styles.stage, wide && styles.wideStage, { paddingTop: top + space[6] }]}>
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={[StyleSheet.absoluteFill, styles.ringless]} />
           <View
             onAccessibilityEscape={onClose}
             style={[
@@ -111,6 +111,7 @@ const useStyles = makeStyles((colors) => ({
   },
   dialog: { borderRadius: radius.sheet },
   fill: { flex: 1 },
+  ringless: { outlineWidth: 0, boxShadow: 'none' },
   header: { padding: space[2], paddingLeft: GUTTER },
   footer: { paddingTop: space[4] },
 }));

@@ -1,5 +1,5 @@
 import { type Cents, formatDollars } from '@toyback/core/money/cents';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { BOLD } from './fonts';
@@ -14,7 +14,7 @@ const SIZES = {
 type Size = keyof typeof SIZES;
 
 /** A short side of the label. The notch is a real hole, so the sticker sits on any ground. */
-function NotchedEnd({ notch, flipped }: { notch: number; flipped?: boolean }): ReactElement {
+const NotchedEnd = memo(function NotchedEnd({ notch, flipped }: { notch: number; flipped?: boolean }): ReactElement {
   const styles = useStyles();
   const { sticker } = useTheme().colors;
   const width = notch + radius.sticker;
@@ -28,7 +28,7 @@ function NotchedEnd({ notch, flipped }: { notch: number; flipped?: boolean }): R
       <View style={[styles.paper, styles.bottomCorner]} />
     </View>
   );
-}
+});
 
 interface LabelProps {
   size?: Size;
