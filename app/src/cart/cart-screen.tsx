@@ -3,13 +3,12 @@ import { unitsHeld } from '@toyback/core/cart/cart';
 import { emptied } from '@toyback/core/cart/lines';
 import type { Sale } from '@toyback/core/cart/quotes';
 import { plural } from '@toyback/core/text/plural';
-import ListX from 'lucide-react-native/icons/list-x';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import { type ReactElement, useEffect, useMemo } from 'react';
 import { useOnline } from '../api/online';
 import { go } from '../navigation/go';
-import { Button, IconButton } from '../ui/button';
+import { Button } from '../ui/button';
 import { confirm } from '../ui/confirm';
 import { Screen } from '../ui/screen';
 import { EmptyState, Loading } from '../ui/states';
@@ -62,7 +61,7 @@ export function CartScreen(): ReactElement {
   return (
     <CheckoutScreen
       title={count > 0 ? `Cart · ${plural(count, 'item')}` : 'Cart'}
-      actions={count > 0 && <IconButton icon={ListX} label="Empty cart" onPress={emptyCart} />}
+      actions={count > 0 && <Button compact kind="plain" label="Empty" aria-label="Empty cart" onPress={emptyCart} />}
       plan={plan}
       submits={plan.boxes.length <= 1}
       rows={rows}

@@ -18,6 +18,19 @@ function rowOf(itemId: string): number {
   return sum % ITEM_ROWS;
 }
 
+type Row = string | null | undefined;
+
+/** A cart that was never stored, or that something else has damaged, is empty. */
+function parse(head: Row, itemRows: Row[]): { revision: string; cart: Cart; described: Cart['items'] } {
+  const read = (row: Row): object => JSON.parse(row ?? '{}');
+  try {
+    const { revision, ...cart } = v.parse(Stored, { ...read(head), items: Object.assign({}, ...itemRows.map(read)) });
+    return { revision, cart: tidied(cart), described: cart.items };
+  } catch {
+    return { revision: '', cart: EMPTY_CART, described: {} };
+  }
+}
+
 /**
  * One owner's cart on this device. All that is counted lives in one row, so a change is stored whole or not at all.
  * Descriptions are written before that row, and dropped one save after it stops naming them.
@@ -26,39 +39,49 @@ export class CartStorage {
   /** Differs after every save. */
   revision = '';
   private readonly headKey: string;
-  private readonly itemKeys: string[];
-  private rows = new Map<string, string | null>();
-  private items: Cart['items'] = {};
+  /** The counted row as it was last read or written, and the items that it names. */
+  private head?: string | null;
+  private named: CartItem[] = [];
+  /** What the rows of descriptions hold. */
+  private described = new Map<string, CartItem>();
 
   constructor(private readonly owner: string) {
     this.headKey = prefixOf(owner) + FORMAT;
-    this.itemKeys = Array.from({ length: ITEM_ROWS }, (_, row) => `${this.headKey}.items.${row}`);
   }
 
   /** The stored cart, unless it is the one that was last read or written here. */
   async readIfChanged(): Promise<Cart | undefined> {
-    if ((await AsyncStorage.getItem(this.headKey)) === this.rows.get(this.headKey)) return undefined;
-    this.rows = new Map(await AsyncStorage.multiGet([this.headKey, ...this.itemKeys]));
-    const { revision, ...cart } = this.parse();
+    if ((await AsyncStorage.getItem(this.headKey)) === this.head) return undefined;
+    const itemKeys = Array.from({ length: ITEM_ROWS }, (_, row) => this.itemKey(row));
+    const [head, ...itemRows] = (await AsyncStorage.multiGet([this.headKey, ...itemKeys])).map(([, text]) => text);
+    const { revision, cart, described } = parse(head, itemRows);
+    this.head = head;
     this.revision = revision;
-    this.items = cart.items;
+    this.named = Object.values(cart.items);
+    this.described = new Map(Object.entries(described));
     return cart;
   }
 
   async write({ items, ...counted }: Cart): Promise<void> {
-    const spread = this.itemKeys.map((): Record<string, CartItem> => ({}));
-    for (const item of Object.values({ ...this.items, ...items })) {
-      (spread[rowOf(item.id)] as Cart['items'])[item.id] = item;
+    const kept = new Map([...this.named, ...Object.values(items)].map((item) => [item.id, item]));
+    const changed = new Map<number, Cart['items']>();
+    for (const [id, item] of kept) if (this.described.get(id) !== item) changed.set(rowOf(id), {});
+    for (const id of this.described.keys()) if (!kept.has(id)) changed.set(rowOf(id), {});
+    for (const [id, item] of changed.size > 0 ? kept : []) {
+      const row = changed.get(rowOf(id));
+      if (row) row[id] = item;
     }
-    const changed = this.itemKeys
-      .map((key, row): [string, string] => [key, JSON.stringify(spread[row])])
-      .filter(([key, text]) => text !== (this.rows.get(key) ?? '{}'));
-    const revision = `${Date.now()}-${Math.random()}`;
+    if (changed.size > 0) {
+      await AsyncStorage.multiSet([...changed].map(([row, held]) => [this.itemKey(row), JSON.stringify(held)]));
+      this.described = kept;
+    }
 
-    if (changed.length > 0) await this.put(changed);
-    await this.put([[this.headKey, JSON.stringify({ revision, ...counted })]]);
+    const revision = `${Date.now()}-${Math.random()}`;
+    const head = JSON.stringify({ revision, ...counted });
+    await AsyncStorage.multiSet([[this.headKey, head]]);
+    this.head = head;
     this.revision = revision;
-    this.items = items;
+    this.named = Object.values(items);
   }
 
   /** In every format. The counted row goes first, so that no line outlives its description. */
@@ -68,20 +91,7 @@ export class CartStorage {
     if (keys.length > 0) await AsyncStorage.multiRemove(keys);
   }
 
-  private async put(rows: [string, string][]): Promise<void> {
-    await AsyncStorage.multiSet(rows);
-    for (const [key, text] of rows) this.rows.set(key, text);
-  }
-
-  /** A cart that was never stored, or that something else has damaged, is empty. */
-  private parse(): v.InferOutput<typeof Stored> {
-    const read = (key: string): object => JSON.parse(this.rows.get(key) ?? '{}');
-    try {
-      const items = Object.assign({}, ...this.itemKeys.map(read));
-      const { revision, ...cart } = v.parse(Stored, { ...read(this.headKey), items });
-      return { revision, ...tidied(cart) };
-    } catch {
-      return { revision: '', ...EMPTY_CART };
-    }
+  private itemKey(row: number): string {
+    return `${this.headKey}.items.${row}`;
   }
 }

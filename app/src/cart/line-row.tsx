@@ -1,5 +1,5 @@
 import type { Terms } from '@toyback/core/business/terms';
-import { keyOf, withItems } from '@toyback/core/cart/cart';
+import { withItems } from '@toyback/core/cart/cart';
 import { changeCondition, removeLine, stepQty, withLines } from '@toyback/core/cart/lines';
 import type { Sale } from '@toyback/core/cart/quotes';
 import { CONDITION_NAMES } from '@toyback/core/catalog/categories';
@@ -47,9 +47,9 @@ function remove({ key, line, item }: Sale): void {
 }
 
 function LineRowView({ sale, terms }: { sale: Sale; terms: Terms }): ReactElement {
-  const [choosing, setChoosing] = useState(false);
-  const { line, item, qty, offerCents } = sale;
-  const key = keyOf(line);
+  // By key, since the list may hand this row another line.
+  const [choosingFor, setChoosingFor] = useState<string>();
+  const { key, line, item, qty, offerCents } = sale;
   const condition = CONDITION_NAMES[line.condition];
   const notes = [priceNote(sale), holdNote(sale, terms)].filter(Boolean).join(' ');
 
@@ -72,7 +72,7 @@ function LineRowView({ sale, terms }: { sale: Sale; terms: Terms }): ReactElemen
             icon={ChevronDown}
             label={condition}
             aria-label={`${condition}: change the condition of ${item.name}`}
-            onPress={() => setChoosing(true)}
+            onPress={() => setChoosingFor(key)}
             style={{ flexDirection: 'row-reverse' }}
           />
         </Stack>
@@ -84,13 +84,13 @@ function LineRowView({ sale, terms }: { sale: Sale; terms: Terms }): ReactElemen
         />
         <IconButton icon={Trash} tone="quiet" label={`Remove ${item.name}`} onPress={() => remove(sale)} />
       </Inline>
-      {choosing && (
-        <Sheet title={item.name} onClose={() => setChoosing(false)}>
+      {choosingFor === key && (
+        <Sheet title={item.name} onClose={() => setChoosingFor(undefined)}>
           <ConditionChoice
             item={item}
             value={line.condition}
             onChange={(chosen) => {
-              setChoosing(false);
+              setChoosingFor(undefined);
               changeCart((cart) => changeCondition(cart, key, chosen));
             }}
           />

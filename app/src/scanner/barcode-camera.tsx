@@ -1,11 +1,12 @@
 import { productCode } from '@toyback/core/cart/scans';
-import { type BarcodeScanningResult, type BarcodeType, CameraView } from 'expo-camera';
+import { type BarcodeType, CameraView } from 'expo-camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/states';
 import { CameraSettingsButton } from './camera-settings';
+import { lookAgain, type Sighting } from './decoder';
 import { FrameGate, TICK_MS } from './frame-gate';
 import { useCamera } from './use-camera';
 import { Viewfinder } from './viewfinder';
@@ -13,7 +14,8 @@ import { Viewfinder } from './viewfinder';
 export const PRODUCT_BARCODES: BarcodeType[] = ['upc_a', 'upc_e', 'ean13', 'ean8'];
 
 /** iOS names some types in its own way, such as "org.gs1.EAN-13". */
-const isProductType = (type: string): boolean => /upc|ean/i.test(type);
+const codeIn = ({ type, data }: Sighting): string | undefined =>
+  data && /upc|ean/i.test(type) ? productCode(data) : data?.trim();
 
 interface BarcodeCameraProps {
   /** Called once for each showing of a barcode. A UPC or EAN comes in one spelling, whatever the device read. */
@@ -35,6 +37,7 @@ interface LensProps extends Pick<BarcodeCameraProps, 'onRead' | 'paused'> {
 
 function Lens({ types, torch, onBroken, ...reader }: LensProps): ReactElement {
   const [gate] = useState(() => new FrameGate());
+  const camera = useRef<View>(null);
   // In a browser, expo-camera keeps the first callback that it is given.
   const latest = useRef(reader);
   latest.current = reader;
@@ -44,20 +47,31 @@ function Lens({ types, torch, onBroken, ...reader }: LensProps): ReactElement {
     return () => clearInterval(timer);
   }, [gate]);
 
-  function see({ type, data }: BarcodeScanningResult): void {
-    const code = data && isProductType(String(type)) ? productCode(data) : data?.trim();
-    if (code && gate.see(code) && !latest.current.paused) latest.current.onRead(code);
+  function count(code: string | undefined): void {
+    // The second look may end after the camera has closed.
+    if (code && camera.current && gate.see(code) && !latest.current.paused) latest.current.onRead(code);
+  }
+
+  async function see(sighting: Sighting): Promise<void> {
+    const code = codeIn(sighting);
+    const isNew = code && !gate.isInView(code);
+    count(code);
+    if (!isNew) return;
+    const again = await lookAgain(camera.current, sighting.type).catch(() => []);
+    if (again.some((each) => codeIn(each) === code)) count(code);
   }
 
   return (
-    <CameraView
-      facing="back"
-      enableTorch={torch}
-      barcodeScannerSettings={{ barcodeTypes: types }}
-      onBarcodeScanned={see}
-      onMountError={onBroken}
-      style={StyleSheet.absoluteFill}
-    />
+    <View ref={camera} style={StyleSheet.absoluteFill}>
+      <CameraView
+        facing="back"
+        enableTorch={torch}
+        barcodeScannerSettings={{ barcodeTypes: types }}
+        onBarcodeScanned={(sighting) => void see(sighting)}
+        onMountError={onBroken}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
   );
 }
 

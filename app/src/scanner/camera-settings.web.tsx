@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { Sheet } from '../ui/sheet';
 import { Text } from '../ui/text';
@@ -16,6 +17,9 @@ export function CameraSettingsButton(): ReactElement {
     <>
       <Button kind="primary" label="Open settings" onPress={() => setOpen(true)} />
       <Sheet open={open} title="Allow the camera in your browser" onClose={() => setOpen(false)}>
+        {!window.isSecureContext && (
+          <Banner mood="needsYou" message="A browser lends its camera only to https pages, and this one isn't." />
+        )}
         {STEPS.map((step, at) => (
           <Text key={step}>
             {at + 1}. {step}

@@ -17,6 +17,10 @@ export class FrameGate {
     return frames === 2;
   }
 
+  isInView(code: string): boolean {
+    return this.inView.has(code);
+  }
+
   tick(): void {
     for (const [code, sighting] of this.inView) {
       if (++sighting.unseenTicks > GONE_AFTER_TICKS) this.inView.delete(code);

@@ -50,7 +50,7 @@ function allow(granted) {
   Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted });
 }
 
-let appStateListeners;
+let appStateListeners = [];
 const moveApp = (state) => act(async () => appStateListeners.map((listener) => listener(state)));
 
 beforeEach(() => {

@@ -27,7 +27,9 @@ interface OfferRowProps {
 
 /** An item with its offer in each condition, and a button that adds it. */
 export function OfferRow({ item, named, note, addLabel = 'Add', onAdd, onOpen }: OfferRowProps): ReactElement {
-  const [picked, setPicked] = useState<Condition>();
+  // A list may hand this row another item, to which the choice does not carry over.
+  const [choice, setChoice] = useState<{ id: string; condition: Condition }>();
+  const picked = choice?.id === item.id ? choice.condition : undefined;
   const { colors } = useTheme();
   const offered = offeredConditions(item);
   const condition = offered.find((each) => each === (picked ?? named)) ?? modestCondition(item);
@@ -52,7 +54,7 @@ export function OfferRow({ item, named, note, addLabel = 'Add', onAdd, onOpen }:
               detail: formatDollars(offerIn(value)),
             }))}
             value={condition}
-            onChange={setPicked}
+            onChange={(chosen) => setChoice({ id: item.id, condition: chosen })}
           />
         </View>
         <Button

@@ -36,6 +36,38 @@ const Result = memo(function Result({ item, inCart }: { item: CatalogItem; inCar
   );
 });
 
+const ResultList = memo(function ResultList({ items }: { items: CatalogItem[] }): ReactElement {
+  const inCart = useUnitsInCart();
+  const list = useRef<LegendListRef>(null);
+
+  // A new search starts at its best match.
+  useEffect(() => {
+    if (list.current?.getState().scroll) void list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [items]);
+
+  return (
+    <List
+      ref={list}
+      data={items}
+      extraData={inCart}
+      // Each search refills the same rows, which is far quicker than drawing new ones.
+      keyExtractor={(_, place) => String(place)}
+      recycleItems
+      drawDistance={100}
+      renderItem={({ item }) => <Result item={item} inCart={inCart.get(item.id)} />}
+      estimatedItemSize={136}
+      keyboardDismissMode="on-drag"
+      ListFooterComponent={
+        items.length < MAX_RESULTS ? undefined : (
+          <Text variant="small" tone="quiet" align="center" style={{ padding: GUTTER }}>
+            Not here? Add a word, such as the series, the platform or the number on the box.
+          </Text>
+        )
+      }
+    />
+  );
+});
+
 interface ResultsProps {
   q: string;
   category?: Category;
@@ -45,37 +77,13 @@ interface ResultsProps {
 /** Each keystroke searches, and the last answer stays until the next is in. */
 export function Results({ q, category, onAnyCategory }: ResultsProps): ReactElement {
   const online = useOnline();
-  const inCart = useUnitsInCart();
-  const list = useRef<LegendListRef>(null);
   const { data, error, refetch } = useRouteQuery(
     searchCatalog,
     { query: { q, category } },
     { enabled: online, placeholderData: keepPreviousData, gcTime: 30_000 },
   );
 
-  // A new search starts at its best match.
-  useEffect(() => void list.current?.scrollToOffset({ offset: 0, animated: false }), [q, category]);
-
-  if (online && data?.items.length) {
-    return (
-      <List
-        ref={list}
-        data={data.items}
-        extraData={inCart}
-        keyExtractor={(item) => item.id}
-        renderItem={({ item }) => <Result item={item} inCart={inCart.get(item.id)} />}
-        estimatedItemSize={136}
-        keyboardDismissMode="on-drag"
-        ListFooterComponent={
-          data.items.length < MAX_RESULTS ? undefined : (
-            <Text variant="small" tone="quiet" align="center" style={{ padding: GUTTER }}>
-              Not here? Add a word, such as the series, the platform or the number on the box.
-            </Text>
-          )
-        }
-      />
-    );
-  }
+  if (online && data?.items.length) return <ResultList items={data.items} />;
   return (
     <Scroller>
       {!online ? (

@@ -55,9 +55,9 @@ export function WeightRow({ boxes, at }: { boxes: Box[]; at: number }): ReactEle
       <Row
         icon={Weight}
         title={weightOf(box)}
-        detail={`In a ${lengthIn} × ${widthIn} × ${heightIn} in carton.`}
+        detail={`Fits a ${lengthIn} × ${widthIn} × ${heightIn} inch carton.`}
         trailing={
-          <Button compact kind="plain" label="Correct" aria-label="Correct the weight" onPress={() => setOpen(true)} />
+          <Button compact kind="plain" label="Edit" aria-label="Edit the weight" onPress={() => setOpen(true)} />
         }
       />
       <Sheet open={open} title="Weigh the packed box" onClose={() => setOpen(false)}>

@@ -13,6 +13,7 @@ import type { Plan } from '../use-boxes';
 import { CartNews } from './cart-news';
 import { CheckoutBar } from './checkout-bar';
 import { Destination, DestinationForms } from './destination';
+import { OutgoingLines } from './outgoing-lines';
 import { Promises } from './promises';
 import { TotalsPanel } from './totals-panel';
 import { useCheckout } from './use-checkout';
@@ -65,10 +66,12 @@ export function CheckoutScreen<Row>(props: CheckoutScreenProps<Row>): ReactEleme
           keyExtractor={keyOf}
           renderItem={({ item, index }) => renderRow(item, index)}
           estimatedItemSize={132}
+          recycleItems
           ListHeaderComponent={
             <>
               <CartNews plan={plan} busy={checkout.busy} />
               {intro}
+              <OutgoingLines />
               <TrayRow />
               {rows.length === 0 && whenEmpty}
             </>

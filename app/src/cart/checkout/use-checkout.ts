@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { addressLines } from '@toyback/core/accounts/address';
 import { Refusal } from '@toyback/core/api/refusal';
 import { getShipment } from '@toyback/core/shipments/routes';
+import type { Shipment } from '@toyback/core/shipments/shipment';
 import { plural } from '@toyback/core/text/plural';
 import { useState } from 'react';
 import { setAnswer } from '../../api/queries';
@@ -9,7 +10,7 @@ import { useBusiness } from '../../business/use-business';
 import { go, replace, signInThen } from '../../navigation/go';
 import { useUser } from '../../session/session';
 import { toast } from '../../ui/toast';
-import { currentCart } from '../cart';
+import { currentCart, useCart } from '../cart';
 import { type Sending, sendOutbox } from '../send-outbox';
 import type { Plan } from '../use-boxes';
 import { submitCart } from './submit-cart';
@@ -38,7 +39,12 @@ interface Views {
   showAddress: () => void;
 }
 
-function moveOn({ shipments }: Sending): void {
+function tellOfPart({ length }: Shipment[]): void {
+  if (length === 0) return;
+  toast(`${plural(length, 'box', 'boxes')} submitted so far.`, { label: 'View', onPress: () => go('Shipments') });
+}
+
+function moveOn(shipments: Shipment[]): void {
   const [only, another] = shipments;
   if (!only) return;
   if (another) {
@@ -63,24 +69,22 @@ export function useCheckout(plan: Plan, { showLines, showAddress }: Views): Chec
   const payoutReady =
     !!user && methods?.includes(user.payoutMethod) !== false && (user.payoutMethod === 'check' || !!user.paypalEmail);
 
-  const { mutate, isPending, error } = useMutation({
-    async mutationFn(send: () => Promise<Sending>) {
-      const sending = await send();
-      const trouble = sending.refusal ?? sending.failure;
-      if (!trouble) return sending;
-      if (sending.shipments.length > 0) {
-        const done = plural(sending.shipments.length, 'box', 'boxes');
-        toast(`${done} submitted so far.`, { label: 'View', onPress: () => go('Shipments') });
-      }
-      throw trouble;
-    },
-  });
+  const { mutate, isPending, data, error } = useMutation({ mutationFn: (send: () => Promise<Sending>) => send() });
+  const unanswered = useCart().outbox.length > 0;
+
+  function showTrouble(trouble: unknown): void {
+    if (trouble instanceof Refusal && ABOUT_LINES.includes(trouble.code)) showLines();
+  }
 
   // These callbacks, unlike the mutation's own, are dropped once the screen has gone.
   const run = (send: () => Promise<Sending>): void =>
     mutate(send, {
-      onSuccess: moveOn,
-      onError: (trouble) => trouble instanceof Refusal && ABOUT_LINES.includes(trouble.code) && showLines(),
+      onSuccess({ shipments, refusal, failure }) {
+        if (refusal || failure) tellOfPart(shipments);
+        else moveOn(shipments);
+        showTrouble(refusal);
+      },
+      onError: showTrouble,
     });
 
   function submit(): void {
@@ -105,6 +109,6 @@ export function useCheckout(plan: Plan, { showLines, showAddress }: Views): Chec
     submit,
     resend: () => run(() => sendOutbox(currentCart())),
     busy: isPending,
-    error,
+    error: error ?? data?.refusal ?? (unanswered ? data?.failure : undefined),
   };
 }
