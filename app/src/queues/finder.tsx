@@ -30,7 +30,8 @@ export function FindField({ onScan, onEnter, ...field }: FindFieldProps): ReactE
     <SearchField
       label="Seller, tracking number or item"
       {...field}
-      onChange={({ timeStamp }) => {
+      onKeyPress={({ timeStamp, nativeEvent: { key } }) => {
+        if (key.length > 1) return;
         const { keys, lastAt } = burst.current;
         burst.current = { keys: timeStamp - lastAt < SCAN_GAP_MS ? keys + 1 : 1, lastAt: timeStamp };
       }}

@@ -5,7 +5,6 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactElement, useState } from 'react';
 import { useRoutePages } from '../api/queries';
 import { go } from '../navigation/go';
-import { useOpenPath } from '../navigation/links';
 import { RetryJobButton } from '../review/actions/action-button';
 import { Button } from '../ui/button';
 import { formatDateTime, formatDay } from '../ui/dates';
@@ -30,16 +29,13 @@ function noteOn(entry: QueueEntry): string {
 
 export function QueueList({ queue, onStray }: { queue: Queue; onStray: (id: string) => void }): ReactElement {
   const wide = useWide();
-  const openPath = useOpenPath();
   const [unfolded, setUnfolded] = useState(false);
   const focused = useIsFocused();
   const query = useRoutePages(listQueue, { query: { queue } }, { enabled: focused, refetchInterval: QUEUE_POLL_MS });
   const entries = query.data?.pages.flatMap((page) => page.entries) ?? [];
   const shown = wide || unfolded ? entries : entries.slice(0, FIRST_ON_A_PHONE);
   const showMore = (): unknown => (shown.length < entries.length ? setUnfolded(true) : query.fetchNextPage());
-  const printing = queue === 'checks' && (
-    <Button compact label="Print checks" onPress={() => openPath('/staff/checks')} />
-  );
+  const printing = queue === 'checks' && <Button compact label="Print checks" onPress={() => go('Checks')} />;
 
   function row(entry: QueueEntry): ReactElement {
     const { wait, key, since, overdue, shipment } = entry;

@@ -17,7 +17,7 @@ import { choicesOf } from './inspect/inspection-bar';
 import type { BoxSaver } from './inspect/use-box';
 import { type Inspection, useInspection } from './inspect/use-inspection';
 
-export type OpenSheet =
+type OpenSheet =
   | { kind: 'issue'; line: BoxLine }
   | { kind: 'extra'; code?: string }
   | { kind: 'lastLook' }
@@ -33,6 +33,7 @@ interface BoxControls {
   setSheet(sheet: OpenSheet | undefined): void;
   scan(code: string): Promise<void>;
   receive(): Promise<void>;
+  raiseIssue(line: BoxLine): void;
   addItem(): void;
   /** Completes a clean box, and asks first about one with revised offers. */
   finish(): void;
@@ -78,6 +79,11 @@ export function useBoxControls(box: Box, saver: BoxSaver): BoxControls {
       if (received) callOutReceived(received);
     });
 
+  function raiseIssue(line: BoxLine): void {
+    setSheet({ kind: 'issue', line });
+    inspection.dropQuestion();
+  }
+
   function addItem(): void {
     setSheet({ kind: 'extra', code: question?.kind === 'extra' ? question.code : undefined });
     inspection.dropQuestion();
@@ -102,7 +108,7 @@ export function useBoxControls(box: Box, saver: BoxSaver): BoxControls {
     const chosen = choicesOf(box, inspection)[Number(key) - 1];
     const letter = key.toUpperCase();
     if (chosen) inspection.tick(chosen);
-    else if (letter === 'I') setSheet({ kind: 'issue', line: selected });
+    else if (letter === 'I') raiseIssue(selected);
     else if (letter === 'O' && selected.lineState === 'pending') inspection.pass(selected);
     else if (letter === 'U') void inspection.undo(selected);
     else if (letter === '+') addItem();
@@ -128,6 +134,7 @@ export function useBoxControls(box: Box, saver: BoxSaver): BoxControls {
     setSheet,
     scan,
     receive,
+    raiseIssue,
     addItem,
     finish,
     send,

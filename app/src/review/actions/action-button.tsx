@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { Refusal } from '@toyback/core/api/refusal';
+import { conflict } from '@toyback/core/api/refusal';
 import { retryJob } from '@toyback/core/queues/routes';
 import type { ReactElement } from 'react';
 import { call } from '../../api/client';
@@ -26,7 +26,7 @@ export function ActionButton({
 export function RetryJobButton({ jobKey }: { jobKey: string }): ReactElement {
   async function retry(): Promise<void> {
     const { error } = await call(retryJob, { body: { key: jobKey } });
-    if (error) throw new Refusal(502, { code: 'failed_again', message: error });
+    if (error) throw conflict('failed_again', error);
     toast('It went through.');
   }
   return <ActionButton label="Retry now" act={retry} />;

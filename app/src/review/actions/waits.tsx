@@ -1,3 +1,4 @@
+import { conflict } from '@toyback/core/api/refusal';
 import { dismissReturnTrouble, retryLabelAsStaff } from '@toyback/core/labels/staff-routes';
 import { WAITS } from '@toyback/core/queues/queues';
 import type { Waiting } from '@toyback/core/queues/routes';
@@ -5,7 +6,7 @@ import type { Box } from '@toyback/core/review/box';
 import { recordCarrierScan } from '@toyback/core/shipments/routes';
 import type { ComponentType, ReactElement, ReactNode } from 'react';
 import { call } from '../../api/client';
-import { useOpenPath } from '../../navigation/links';
+import { go } from '../../navigation/go';
 import { detailOfWait } from '../../queues/words';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
@@ -20,13 +21,17 @@ interface WaitProps {
   onOpen: (sheet: ComponentType<ActionSheetProps>) => void;
 }
 
+async function retryLabel({ id, reviewedAt }: Box): Promise<void> {
+  const { labelUrl, returnLabel } = await call(retryLabelAsStaff, { params: { id } });
+  if (!(reviewedAt ? returnLabel : labelUrl)) throw conflict('failed_again', 'The carrier has not made it yet.');
+}
+
 function Remedy({ box, waiting, onOpen }: WaitProps): ReactNode {
-  const openPath = useOpenPath();
   const onBox = { params: { id: box.id } };
   switch (waiting.wait) {
     case 'unlabelled':
     case 'labelFailed':
-      return <ActionButton label="Retry the label" act={() => call(retryLabelAsStaff, onBox)} />;
+      return <ActionButton label="Retry the label" act={() => retryLabel(box)} />;
     case 'unshipped':
       return <ActionButton label="Record a carrier scan" act={() => call(recordCarrierScan, onBox)} />;
     case 'inTransit':
@@ -38,10 +43,8 @@ function Remedy({ box, waiting, onOpen }: WaitProps): ReactNode {
       return <Button compact label="Close the dispute" onPress={() => onOpen(DisputeSheet)} />;
     case 'answers':
       return box.bin && <Button compact label={`Change bin ${box.bin}`} onPress={() => onOpen(BinSheet)} />;
-    case 'check':
-      return <Button compact label="Print checks" onPress={() => openPath('/staff/checks')} />;
     case 'payoutLate':
-      return <Button compact label="Open payouts" onPress={() => openPath('/staff/payouts')} />;
+      return <Button compact label="Open payouts" onPress={() => go('Payouts')} />;
     case 'jobFailing':
       return <RetryJobButton jobKey={waiting.key} />;
     default:

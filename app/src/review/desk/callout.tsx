@@ -26,6 +26,11 @@ const calloutAtom = atom<Callout | null>(null);
 export const hush = (): void => store.set(calloutAtom, null);
 onSessionEnd(hush);
 
+/** What was said of a box is old news once its screen has closed. */
+export function hushAbout(place: string): void {
+  if (store.get(calloutAtom)?.place === place) hush();
+}
+
 export function callOut(callout: Callout): void {
   play(callout.sound);
   store.set(calloutAtom, callout);

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type FieldValues, useFormState } from 'react-hook-form';
-import { confirm } from '../../ui/confirm';
+import { confirmDiscard } from '../../ui/confirm';
 import { FormError } from '../../ui/form/fields';
 import type { Form } from '../../ui/form/use-form';
 import { Sheet } from '../../ui/sheet';
@@ -31,8 +31,7 @@ export function FormSheet<Values extends FieldValues, Output>({
   useCommandKeys({ F9: submit });
 
   async function close(): Promise<void> {
-    const question = { title: 'Discard your changes?', action: 'Discard', cancel: 'Keep editing', danger: true };
-    if (!isDirty || (await confirm(question))) onClose();
+    if (!isDirty || (await confirmDiscard())) onClose();
   }
 
   const footer = (

@@ -25,6 +25,12 @@ export function KeyButton({ keyName, ...button }: ButtonProps & { keyName: strin
   return <Button aria-keyshortcuts={keyName} trailing={<KeyCap name={keyName} />} {...button} />;
 }
 
+/** At a desk it takes only its key or a click. With the focus, a space or an Enter from the scanner would press it. */
+export function GuardedKeyButton(button: ButtonProps & { keyName: string }): ReactElement {
+  const guard: Partial<ButtonProps> = { tabIndex: -1, onFocus: ({ currentTarget }) => currentTarget.blur() };
+  return <KeyButton {...(useShowsKeys() && guard)} {...button} />;
+}
+
 /** `keys` holds what each does, by its name. */
 export function KeyLegend({ keys }: { keys: Record<string, string> }): ReactElement | null {
   if (!useShowsKeys()) return null;

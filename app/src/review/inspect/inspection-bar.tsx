@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '../../ui/banner';
 import { Inline, useWide } from '../../ui/layout';
 import { CalloutBanner } from '../desk/callout';
-import { KeyButton, KeyLegend } from '../desk/keys';
+import { GuardedKeyButton, KeyButton, KeyLegend } from '../desk/keys';
 import { type Inspection, nameOf } from './use-inspection';
 
 const KEYS = { '↑↓': 'Line', O: 'OK', I: 'Issue', U: 'Undo', '+': 'Add an item' };
@@ -58,7 +58,7 @@ export function InspectionBar({
         <KeyLegend keys={KEYS} />
         <Inline wrap justify="flex-end" style={{ flexGrow: 1, flexShrink: 1 }}>
           {(wide || unmarked > 0) && (
-            <KeyButton
+            <GuardedKeyButton
               keyName="F2"
               label="The rest are OK"
               disabled={unmarked === 0}
@@ -67,7 +67,7 @@ export function InspectionBar({
             />
           )}
           {(wide || unmarked === 0) && (
-            <KeyButton
+            <GuardedKeyButton
               kind="primary"
               keyName="F9"
               label="Complete review"

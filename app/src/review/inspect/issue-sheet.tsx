@@ -18,13 +18,14 @@ import { Inline, Stack, useWide } from '../../ui/layout';
 import { Stepper } from '../../ui/stepper';
 import { Text } from '../../ui/text';
 import { FormSheet } from '../desk/form-sheet';
+import { nameOf } from './use-inspection';
 
 const IssueForm = v.object({ ...Issue.entries, revisedCents: TypedDollars, qty: Units, condition: Condition });
 type Entered = v.InferInput<typeof IssueForm>;
 
 const CHOSEN_REASONS = ISSUE_REASONS.filter((reason) => reason !== 'unlisted' && reason !== 'priceExpired');
 
-export type IssueSubject = Pick<BoxLine, 'name' | 'category' | 'condition' | 'offerCents' | 'offers'>;
+type IssueSubject = Pick<BoxLine, 'name' | 'category' | 'condition' | 'offerCents' | 'offers'>;
 
 interface IssueSheetProps {
   line: IssueSubject;
@@ -81,13 +82,14 @@ export function IssueSheet({ line, start, mostUnits, asksCondition, onSave, onCl
     set('condition', next.condition);
   }
 
-  const title = asksCondition ? `Add ${line.name}` : `Issue with ${line.name}`;
+  const title = asksCondition ? 'Add an item' : 'Issue';
   return (
     <FormSheet
       {...{ title, form, submit, busy, onClose }}
       action={asksCondition ? 'Add the item' : 'Save the issue'}
       maxWidth={880}
     >
+      <Text variant="label">{asksCondition ? line.name : nameOf(line)}</Text>
       {asksCondition && (
         <Field label="Condition">
           <Segmented

@@ -28,7 +28,8 @@ export interface Inspection {
   dropQuestion(): void;
 }
 
-export const nameOf = (line: BoxLine): string => `${line.name}, ${CONDITION_NAMES[line.condition].toLowerCase()}`;
+export const nameOf = (line: Pick<BoxLine, 'name' | 'condition'>): string =>
+  `${line.name}, ${CONDITION_NAMES[line.condition].toLowerCase()}`;
 
 function outcomeOf({ status, payoutCents, bin }: Box): { title: string; message: string } {
   if (status !== 'Revised')

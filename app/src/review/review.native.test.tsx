@@ -1,0 +1,74 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { createAudioPlayer } from 'expo-audio';
+import { notificationAsync } from 'expo-haptics';
+import { queryClient } from '../api/query-client';
+import { answerWith, json } from '../testing/fake-server';
+import { BoxScreen } from './box-screen';
+
+jest.mock('@react-navigation/native', () => ({
+  ...jest.requireActual('@react-navigation/native'),
+  useIsFocused: () => true,
+}));
+jest.mock('expo-audio', () => ({
+  setAudioModeAsync: jest.fn(async () => {}),
+  createAudioPlayer: jest.fn(() => ({ seekTo: async () => {}, play: jest.fn() })),
+}));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  notificationAsync: jest.fn(async () => {}),
+}));
+
+const UPC = '012345678905';
+const line = {
+  ...{ id: 'lin_1', declaredLineId: 'lin_1', name: 'Space Ranger', detail: '', category: 'vinylFigure' },
+  ...{ condition: 'sealed', qty: 2, ticks: 0, offerCents: 2500, offers: {}, lineState: 'pending' },
+  ...{ revisedCents: null, issueReason: null, photoIds: [], barcodes: [UPC], lookalikes: [] },
+};
+
+/** Gives the ticks that reached the server. */
+async function openBox() {
+  const saved = [];
+  answerWith((path, { body }) => {
+    if (path.endsWith('/record')) return new Promise(() => {});
+    if (path.endsWith('/ticks')) saved.push(JSON.parse(body).ticks);
+    const ticks = saved.at(-1) ?? 0;
+    const lines = [{ ...line, ticks, lineState: ticks === 2 ? 'ok' : 'pending' }];
+    return json({ id: 'shp_1', code: 'TB-7K3M9-Q2X4F', status: 'UnderReview', holder: null, lines });
+  });
+  render(
+    <QueryClientProvider client={queryClient}>
+      <BoxScreen params={{ id: 'shp_1' }} />
+    </QueryClientProvider>,
+  );
+  await screen.findByText('0 of 2 items marked');
+  return saved;
+}
+
+const scan = (text) =>
+  fireEvent(screen.getByTestId('keyboard-scanner', { includeHiddenElements: true }), 'submitEditing', {
+    nativeEvent: { text },
+  });
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => queryClient.clear());
+
+test('a Bluetooth scanner ticks off units, each with a sound and a buzz', async () => {
+  const saved = await openBox();
+  scan(UPC);
+  scan(UPC);
+  expect(screen.getByText('2 of 2 items marked')).toBeTruthy();
+  expect(screen.getByRole('button', { name: 'Complete review' })).toBeEnabled();
+  await waitFor(() => expect(saved).toEqual([1, 2]));
+  expect(createAudioPlayer.mock.results.map(({ value }) => value.play.mock.calls.length)).toEqual([1, 1]);
+  expect(notificationAsync).toHaveBeenLastCalledWith('success');
+});
+
+test('an item that is not on the list says so, and ticks nothing', async () => {
+  const saved = await openBox();
+  await act(async () => scan('042100005264'));
+  expect(screen.getByText('Not on the list')).toBeTruthy();
+  expect(screen.getByRole('button', { name: 'Add it' })).toBeTruthy();
+  expect(notificationAsync).toHaveBeenLastCalledWith('error');
+  expect(saved).toEqual([]);
+});

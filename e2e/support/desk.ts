@@ -1,0 +1,78 @@
+import { randomInt } from 'node:crypto';
+import { expect, type Page } from '@playwright/test';
+import { checkDigit } from '@toyback/core/catalog/barcodes';
+import sharp from 'sharp';
+import { button, field } from './account-screens';
+
+/** A UPC that no other test has. */
+export function newBarcode() {
+  const body = `6${randomInt(1e9, 1e10)}`;
+  return body + checkDigit(body);
+}
+
+/** Types as a USB scanner does. `keyboard.type` would wait for the page after each key, which a scanner doesn't. */
+export async function scan(page: Page, code: string) {
+  // A screen listens from just after it is drawn, which is sooner than any hand can reach for an item.
+  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 2000 })));
+  const session = await page.context().newCDPSession(page);
+  const keys = [
+    ...[...code].map((key) => ({ key, text: key })),
+    { key: 'Enter', text: '\r', windowsVirtualKeyCode: 13 },
+  ];
+  const timestamp = Date.now() / 1000;
+  await Promise.all(
+    keys.flatMap((key) =>
+      (['keyDown', 'keyUp'] as const).map((type) =>
+        session.send('Input.dispatchKeyEvent', { ...key, type, timestamp }),
+      ),
+    ),
+  );
+  await session.detach();
+}
+
+/** What a label's barcode holds: 420, the warehouse's ZIP, and the tracking number. */
+export const labelBarcode = ({ trackingNumber }) => `42043215${trackingNumber}`;
+
+export const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true }).first();
+
+const CARTON = `<svg xmlns="http://www.w3.org/2000/svg" width="1600" height="1200" viewBox="0 0 160 120">
+  <rect width="160" height="120" fill="#b9a58a"/><path d="M45 20h55l-6 9 14 4 7 5v62H45z" fill="#2f5fb3"/>
+  <rect x="55" y="42" width="50" height="42" fill="#dfe8f5"/></svg>`;
+
+export const photoFile = async () => ({
+  name: 'fault.png',
+  mimeType: 'image/png',
+  buffer: await sharp(Buffer.from(CARTON)).png().toBuffer(),
+});
+
+export async function choosePhotos(page: Page, files: object[]) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Choose photos').click();
+  await (await chooser).setFiles(files);
+}
+
+export async function addPhotos(page: Page, count = 1) {
+  await choosePhotos(page, Array(count).fill(await photoFile()));
+  await expect(page.getByText(`Photos (${count} of 6)`)).toBeVisible();
+}
+
+/** Fills in the open Issue form. What is left out stays as it was suggested. */
+export async function fillIssue(page: Page, { reason, units = 1, cannedNote, dollars, photos = 1 }) {
+  if (reason) await page.getByRole('radio', { name: reason }).click();
+  for (let unit = 1; unit < units; unit++) await button(page, 'Increase units').click();
+  if (cannedNote) await button(page, cannedNote).click();
+  if (dollars) await field(page, 'Revised offer, each').fill(dollars);
+  await addPhotos(page, photos);
+}
+
+export async function saveSheet(page: Page) {
+  await page.keyboard.press('F9');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
+/** A new member of staff with this name. */
+export async function addStaff(api, server, name: string) {
+  const account = await api.seller({ name });
+  await server.run('staff', 'add', account.email);
+  return account;
+}
