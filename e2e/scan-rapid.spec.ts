@@ -1,6 +1,6 @@
 import { button, field, heading } from './support/account-screens';
 import { fakeCamera } from './support/camera';
-import { expectAccessible, screenshot } from './support/looks';
+import { enlargeText, expectAccessible, screenshot } from './support/looks';
 import { cartButton, latestScan, newBarcode, scanWithKeyboard, shown, startRapidScan, totals } from './support/selling';
 import { expect, test } from './support/test';
 
@@ -70,7 +70,9 @@ test("a keyboard scanner's Enter presses no button, and typed codes add too", as
   await camera.play({});
   await page.goto('/rapid-scan');
   await startRapidScan(page);
-  await scanWithKeyboard(page, code, code);
+  await scanWithKeyboard(page, code);
+  // As over a poor radio link.
+  await page.keyboard.type(`${code}\n`, { delay: 200 });
   await button(page, 'Undo').click();
   await scanWithKeyboard(page, `0${code}`, 'TB-12345-67890');
   await expect(shown(page, /wasn't a product's barcode/)).toBeVisible();
@@ -137,4 +139,24 @@ test('the plain scanner keeps a code with no signal too, and then asks for its c
   await expect(page.getByRole('radio', { name: 'Loose $8.00' })).toBeChecked();
   await button(page, `Add ${item.name}`).click();
   await expect(cartButton(page)).toHaveAccessibleName('Cart, 1 item');
+});
+
+test('rapid scan, the tray and the boxes work at 200% text', async ({ page, api }) => {
+  const [code, unknown] = [newBarcode(), newBarcode()];
+  await api.items({ name: 'Clockwork Heron', sealed: '6000.00', barcodes: code });
+  await enlargeText(page);
+  await camera.play({});
+  await page.goto('/rapid-scan');
+  await startRapidScan(page);
+  await scanWithKeyboard(page, unknown, code, code, code);
+  await expect(shown(page, '3 items + 1 in tray')).toBeVisible();
+  await screenshot(page, 'large-rapid');
+  await button(page, 'Undo').click();
+  await button(page, 'Tray, 1').click();
+  await expect(button(page, `Remove ${unknown}`)).toBeInViewport({ ratio: 1 });
+  await screenshot(page, 'large-tray');
+  await cartButton(page).click();
+  await button(page, 'Review 2 boxes').click();
+  await expect(page.getByRole('button', { name: /^Box 1 / })).toContainText('$6,000.00');
+  await screenshot(page, 'large-boxes');
 });

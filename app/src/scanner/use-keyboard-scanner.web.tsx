@@ -2,8 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import type { KeyboardScannerOptions } from './use-keyboard-scanner';
 
-/** A scanner's keys come closer together than this. A person's rarely do, six times running. */
-const BURST_GAP_MS = 150;
+/** A key that nothing follows this soon was pressed by a person. */
+const LONE_KEY_MS = 150;
+/** A radio link or a busy page can hold up a key in the middle of a code. */
+const LONGEST_GAP_MS = 2_000;
 const SHORTEST_CODE = 6;
 
 const isTyping = ({ target }: KeyboardEvent): boolean =>
@@ -29,14 +31,14 @@ export function useKeyboardScanner(
       if (isTyping(event) || ctrlKey || metaKey || altKey || repeat) return;
       const ends = key === 'Enter' || key === 'Tab';
       if (key.length > 1 && !ends) return;
-      // The end of a long burst may come late, as when a busy page holds up the keys.
-      if (timeStamp - lastKeyAt > BURST_GAP_MS * (burst.length > 1 ? 6 : 1)) burst = '';
+      const mayBeShortcut = burst.length === 1 && latest.current.onKey;
+      if (timeStamp - lastKeyAt > (mayBeShortcut ? LONE_KEY_MS : LONGEST_GAP_MS)) burst = '';
       lastKeyAt = timeStamp;
       if (burst) clearTimeout(loneKey);
 
       if (!ends) {
         burst += key;
-        if (burst.length === 1) loneKey = setTimeout(() => latest.current.onKey?.(key), BURST_GAP_MS);
+        if (burst.length === 1) loneKey = setTimeout(() => latest.current.onKey?.(key), LONE_KEY_MS);
         return;
       }
       const code = burst.trim();

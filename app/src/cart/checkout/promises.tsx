@@ -5,21 +5,13 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useUser } from '../../session/session';
+import { PackingSheet } from '../../shipments/packing-sheet';
 import { formatDay } from '../../ui/dates';
 import { Row } from '../../ui/row';
-import { Sheet } from '../../ui/sheet';
 import { WeightRow } from '../boxes/weight-row';
 import type { Plan } from '../use-boxes';
 
 const DAY_MS = 86_400_000;
-
-const PACKING = {
-  'Use a sturdy carton': "Never put the label on a toy's own box, and take old labels off the carton.",
-  'Protect corners and cards':
-    'Stand boxed items upright. Bag small parts, and put cards in sleeves between stiff board.',
-  'Fill every gap': 'Heavy things go at the bottom. Shake the carton gently: nothing should move.',
-  'Put the packing slip inside': 'It tells us whose box it is if the label comes off.',
-};
 
 /** What a seller might otherwise learn only after shipping. */
 export function Promises({ plan: { terms, boxes } }: { plan: Plan }): ReactElement {
@@ -33,7 +25,7 @@ export function Promises({ plan: { terms, boxes } }: { plan: Plan }): ReactEleme
     <View>
       <Row
         icon={CalendarCheck}
-        title={`Ship by ${formatDay(Date.now() + terms.shipByDays * DAY_MS)}`}
+        title={`Ship before ${formatDay(Date.now() + terms.shipByDays * DAY_MS)}`}
         detail="Submit today, and these prices hold until then."
       />
       <Row
@@ -43,11 +35,7 @@ export function Promises({ plan: { terms, boxes } }: { plan: Plan }): ReactEleme
       />
       <Row icon={PackageOpen} title="How to pack" onPress={() => setPacking(true)} />
       {boxes.length === 1 && <WeightRow boxes={boxes} at={0} />}
-      <Sheet open={packing} inset={false} title="How to pack" onClose={() => setPacking(false)}>
-        {Object.entries(PACKING).map(([title, detail]) => (
-          <Row key={title} title={title} detail={detail} />
-        ))}
-      </Sheet>
+      {packing && <PackingSheet lines={boxes.flatMap((box) => box.contents)} onClose={() => setPacking(false)} />}
     </View>
   );
 }

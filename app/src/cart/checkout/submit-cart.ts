@@ -3,7 +3,7 @@ import { conflict } from '@toyback/core/api/refusal';
 import { confirmationOf } from '@toyback/core/cart/boxes';
 import { confirm, takeBack } from '@toyback/core/cart/outbox';
 import { type Sale, salesOf } from '@toyback/core/cart/quotes';
-import { randomUUID } from 'expo-crypto';
+import { newKey } from '../../api/new-key';
 import type { OwnedCart } from '../owned-cart';
 import { requote } from '../requote';
 import { type Sending, sendOutbox } from '../send-outbox';
@@ -22,7 +22,7 @@ export async function submitCart(owned: OwnedCart, plan: Plan, payoutMethod: Pay
     }
   }
 
-  const confirmation = confirmationOf(boxes, going, payoutMethod, randomUUID);
+  const confirmation = confirmationOf(boxes, going, payoutMethod, newKey);
   if (!(await owned.change((cart) => confirm(cart, confirmation)))) {
     void owned.change((cart) => confirmation.going.reduce((rest, { key }) => takeBack(rest, key), cart));
     throw conflict('unsaved', "This device couldn't save your cart, so nothing was submitted. Free some space first.");
