@@ -1,7 +1,7 @@
 import { useFontFor } from './fonts';
 import type { Pdf } from './pdf';
 
-interface TextBox {
+export interface TextBox {
   x: number;
   y: number;
   width: number;

@@ -31,7 +31,7 @@ function post(world: World, deliver: () => Promise<number>): void {
   for (let copy = 0; copy < Number(copies); copy++) world.webhooks.push(deliver);
 }
 
-export function postPaypalEvents(world: World): void {
+function postPaypalEvents(world: World): void {
   for (const { rawBody, headers } of world.paypal.events.splice(0).map(signedWebhook)) {
     post(
       world,
