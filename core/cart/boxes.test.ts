@@ -128,6 +128,18 @@ describe('planning', () => {
     ]);
   });
 
+  test('a game is not slipped into the gap in each box of figures, unless that saves a box', () => {
+    const kindsIn = (games) => {
+      const rows = [
+        ...repeat(120, () => ({ cents: 1000 })),
+        ...repeat(games, () => ({ cents: 1000, category: 'videoGame' })),
+      ];
+      return boxesOf(cartOf(rows)).map(({ contents }) => new Set(contents.map(({ category }) => category)).size);
+    };
+    expect(kindsIn(50)).toEqual([1, 2, 1]);
+    expect(kindsIn(2)).toEqual([2, 2]);
+  });
+
   test('cards fill the room around bulky sets', () => {
     const cards = repeat(200, () => ({ cents: 100, category: 'tradingCard' }));
     const sets = repeat(57, () => ({ cents: 2000, category: 'buildingSet' }));

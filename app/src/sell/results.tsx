@@ -5,7 +5,7 @@ import type { CatalogItem } from '@toyback/core/catalog/item';
 import { MAX_RESULTS, searchCatalog } from '@toyback/core/search/routes';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, type ReactElement, useEffect, useRef } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { useOnline } from '../api/online';
 import { useRouteQuery } from '../api/queries';
 import { addToCart, CART_FULL, useUnitsInCart } from '../cart/cart';
@@ -59,9 +59,11 @@ const ResultList = memo(function ResultList({ items }: { items: CatalogItem[] })
       keyboardDismissMode="on-drag"
       ListFooterComponent={
         items.length < MAX_RESULTS ? undefined : (
-          <Text variant="small" tone="quiet" align="center" style={{ padding: GUTTER }}>
-            Not here? Add a word, such as the series, the platform or the number on the box.
-          </Text>
+          <View style={{ padding: GUTTER }}>
+            <Text variant="small" tone="quiet" align="center">
+              Not here? Add a word, such as the series, the platform or the number on the box.
+            </Text>
+          </View>
         )
       }
     />

@@ -3,11 +3,11 @@ import type { Category } from '../../catalog/categories';
 import { MAX_LINE_QTY } from '../../shipments/limits';
 import { Load, leastBoxes, type Pile, type Unit } from './load';
 
-/** Each unit goes in the first box with room. Things that were scanned together so stay together. */
-function packInOrder(pile: Pile, terms: Terms): Load[] {
+/** One box after another, so that things scanned together stay together. `backfills` also uses gaps in earlier boxes. */
+function packInOrder(pile: Pile, terms: Terms, { backfills }: { backfills: boolean }): Load[] {
   const loads: Load[] = [];
   for (const [unit, count] of pile) {
-    for (let at = 0, left = count; left > 0; at++) {
+    for (let at = backfills ? 0 : Math.max(0, loads.length - 1), left = count; left > 0; at++) {
       loads[at] ??= new Load(terms);
       left -= (loads[at] as Load).fill(unit, left);
     }
@@ -52,10 +52,13 @@ function firstWithRoom(loads: Load[], from: number, unit: Unit): Load | undefine
   return undefined;
 }
 
-/** In order, unless shares take fewer boxes. */
+/** The tidiest way, among those that take the fewest boxes. */
 export function pack(pile: Pile, terms: Terms): Load[] {
-  let best = packInOrder(pile, terms);
-  for (let least = leastBoxes(pile, terms); least < best.length; ) {
+  let least = leastBoxes(pile, terms);
+  let best = packInOrder(pile, terms, { backfills: false });
+  const backfilled = least < best.length ? packInOrder(pile, terms, { backfills: true }) : best;
+  if (backfilled.length < best.length) best = backfilled;
+  while (least < best.length) {
     const boxes = Math.floor((least + best.length - 1) / 2);
     const shared = packInShares(pile, boxes, terms);
     if (shared) best = shared;

@@ -4,9 +4,10 @@ import type { ReactElement } from 'react';
 import { go } from '../../navigation/go';
 import { Button } from '../../ui/button';
 import { confirm } from '../../ui/confirm';
+import { Stack } from '../../ui/layout';
 import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/text';
-import { GUTTER, space } from '../../ui/theme';
+import { space } from '../../ui/theme';
 import { changeCart, useCartState } from '../cart';
 import { CheckoutScreen } from '../checkout/checkout-screen';
 import { useBoxes } from '../use-boxes';
@@ -32,10 +33,12 @@ export function BoxesScreen(): ReactElement {
       submits
       intro={
         boxes.length > 1 && (
-          <Text variant="small" tone="quiet" style={{ paddingHorizontal: GUTTER, paddingBottom: space[2] }}>
-            {plural(unitsIn(sales), 'item')} go in {plural(boxes.length, 'box', 'boxes')}, each a shipment with its own
-            label. Open a box to see what goes in it, or to move things.
-          </Text>
+          <Stack inset style={{ paddingBottom: space[2] }}>
+            <Text variant="small" tone="quiet">
+              {plural(unitsIn(sales), 'item')} go in {plural(boxes.length, 'box', 'boxes')}, each a shipment with its
+              own label. Open a box to see what goes in it, or to move things.
+            </Text>
+          </Stack>
         )
       }
       rows={boxes}
