@@ -121,9 +121,10 @@ test('a session ended elsewhere leads to sign-in, but having no signal never doe
   await openAs(seller, '/account');
   await expect(page.getByText(seller.email).first()).toBeVisible();
 
+  await page.goto('about:blank');
   await page.unroute('**/api/me');
   await seller.delete('/api/sessions/current');
-  await page.reload();
+  await page.goto('/account');
   await expect(page.getByText('Your session has ended')).toBeVisible();
   await signIn(page, seller);
   await expect(heading(page, 'Account')).toBeVisible();
