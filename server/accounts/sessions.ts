@@ -29,6 +29,10 @@ export async function endSessions({ db }: Change, userId: string, exceptId = '')
   await db.deleteFrom('sessions').where('userId', '=', userId).where('id', '!=', exceptId).execute();
 }
 
+/** Live, the role counts only together with an authenticator. */
+export const hasStaffAccess = ({ sandbox }: Installation, user: UserRow): boolean =>
+  user.role === 'staff' && (sandbox || hasAuthenticator(user));
+
 /** Reads the session and the role afresh for each call, so that taking either away works at once. */
 export async function identify(ctx: Installation, authorization: string | undefined, access: Access): Promise<Caller> {
   const claims = readToken(ctx, 'session', /^bearer (.+)$/i.exec(authorization ?? '')?.[1] ?? '');
@@ -41,7 +45,7 @@ export async function identify(ctx: Installation, authorization: string | undefi
     .executeTakeFirst();
   if (!user) throw signedOut();
   if (access === 'staff' && user.role !== 'staff') throw forbidden('staff_only', 'Only staff can do that.');
-  if (access === 'staff' && !ctx.sandbox && !hasAuthenticator(user)) {
+  if (access === 'staff' && !hasStaffAccess(ctx, user)) {
     throw forbidden('authenticator_required', 'Set up an authenticator app under Account first.');
   }
   return { user, sessionId: claims.nonce };

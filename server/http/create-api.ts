@@ -6,7 +6,7 @@ import * as v from 'valibot';
 import { type Caller, identify } from '../accounts/sessions';
 import type { Context } from '../context';
 import { type Api, type Download, RawJson } from './api';
-import { checked, idempotencyKeyOf, uploadOf } from './input';
+import { checked, checkedBody, idempotencyKeyOf, uploadOf } from './input';
 import { type Limit, networkOf, throttle } from './throttle';
 
 declare module 'fastify' {
@@ -20,8 +20,9 @@ const JSON_TYPE = 'application/json; charset=utf-8';
 function sendFile(reply: FastifyReply, file: Download, declaredType: string): FastifyReply {
   const filename = file.filename.replace(/[^\w.-]+/g, '-');
   if (file.immutable) reply.header('cache-control', 'public, max-age=31536000, immutable');
+  const type = file.type ?? declaredType;
   return reply
-    .type(file.type ?? declaredType)
+    .type(/^text\/\w+$/.test(type) ? `${type}; charset=utf-8` : type)
     .header('content-disposition', `attachment; filename="${filename}"`)
     .send(file.content);
 }
@@ -44,21 +45,21 @@ function contextFor(ctx: Context, route: Route, request: FastifyRequest, params:
 }
 
 async function callOf(ctx: Context, route: Route, request: FastifyRequest, limit?: Limit): Promise<object> {
-  const { caller, ip } = request;
+  const { ip, headers } = request;
   const params = request.params as Record<string, string>;
   // PostgreSQL can't even compare a text that holds a NUL.
   if (Object.values(params).some((value) => value.includes('\0'))) throw notFound('address');
-  if (limit) await throttle(ctx, `${route.method} ${route.path} ${caller?.user.id ?? networkOf(ip)}`, limit);
-  return {
-    ...caller,
-    ctx: contextFor(ctx, route, request, params),
-    params,
-    ip,
+  if (limit) await throttle(ctx, `${route.method} ${route.path} ${request.caller?.user.id ?? networkOf(ip)}`, limit);
+  const input = {
     query: route.query && checked(route.query, request.query),
-    body: route.body && checked(route.body, request.body ?? {}),
+    body: route.body && checkedBody(route.body, request),
     file: route.upload && (await uploadOf(request, route.upload.maxBytes)),
     idempotencyKey: route.idempotent && idempotencyKeyOf(request),
   };
+  // A body can take minutes to arrive, and the session or the role may have ended meanwhile.
+  if (request.caller && route.method !== 'GET')
+    request.caller = await identify(ctx, headers.authorization, route.access);
+  return { ...request.caller, ...input, ctx: contextFor(ctx, route, request, params), params, ip };
 }
 
 /** `declared` collects every route that is handled, for the OpenAPI document. */

@@ -1,7 +1,7 @@
 import compress from '@fastify/compress';
 import multipart from '@fastify/multipart';
 import type { Route } from '@toyback/core/api/route';
-import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance, type FastifyReply, LogController } from 'fastify';
 import type { Context } from '../context';
 import { randomText } from '../database/ids';
 import { MINUTE, SECOND } from '../time';
@@ -22,6 +22,7 @@ function acceptEmptyJson(fastify: FastifyInstance): void {
 }
 
 export async function createHttp(ctx: Context): Promise<FastifyInstance> {
+  const headers = commonHeaders(ctx.sandbox);
   const fastify = Fastify({
     loggerInstance: ctx.log as FastifyBaseLogger,
     // Fastify's own lines hold the whole address, with its searches and tokens.
@@ -29,10 +30,10 @@ export async function createHttp(ctx: Context): Promise<FastifyInstance> {
     genReqId: () => randomText(16),
     trustProxy: ctx.config.TRUSTED_PROXIES ?? false,
     requestTimeout: 10 * MINUTE,
-    frameworkErrors: answerError,
+    // These come before any hook.
+    frameworkErrors: (error, request, reply) => answerError(error, request, (reply as FastifyReply).headers(headers)),
   });
 
-  const headers = commonHeaders(ctx.sandbox);
   fastify.addHook('onRequest', (request, reply, done) => {
     reply.headers(headers).header('x-request-id', request.id);
     if (!request.url.startsWith('/api/')) reply.headers(PAGE_HEADERS);

@@ -16,7 +16,8 @@ export function guardAgainstFloods(fastify: FastifyInstance, ctx: Context): void
   fastify.addHook('onClose', async () => clearInterval(sweeper));
 
   fastify.addHook('onRequest', (request, _, done) => {
-    if (!request.url.startsWith('/api/')) return done();
+    // By the route and not the address, which can be spelled in many ways. The web app's files are not counted.
+    if (!request.routeOptions.url?.startsWith('/api/')) return done();
     const network = networkOf(request.ip);
     const tally = tallies.get(network) ?? { hits: 0, blockedUntil: 0 };
     tallies.set(network, tally);

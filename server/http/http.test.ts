@@ -21,6 +21,20 @@ test.each([
   expect([answer.statusCode, answer.json()]).toMatchObject([status, { code, message: expect.stringMatching(/\.$/) }]);
 });
 
+test('a form is told of every fault, and a huge body of its first only', async () => {
+  const { guest } = await startTestServer();
+  const faultsIn = async (count) =>
+    Object.keys((await guest.send('POST', '/api/quotes', { lines: Array(count).fill({}) })).body.fields);
+  expect(await faultsIn(1)).toEqual(['lines.0.catalogItemId', 'lines.0.condition']);
+  expect(await faultsIn(300_000)).toEqual(['lines.0.catalogItemId']);
+});
+
+test('a text file names its encoding', async () => {
+  const staff = await (await startTestServer()).addStaff();
+  const { headers } = await staff.send('GET', '/api/staff/books/entries.csv');
+  expect(headers.get('content-type')).toBe('text/csv; charset=utf-8');
+});
+
 test('an unknown API address, or a missing file, is a 404 and not the app', async () => {
   const { guest } = await startTestServer();
   for (const path of ['/api/nothing', '/_expo/static/old.js']) {
@@ -34,6 +48,7 @@ test('live pages carry HSTS and a content security policy, and the public page e
   expect(headers.get('strict-transport-security')).toMatch(/^max-age=31536000/);
   expect(headers.get('content-security-policy')).toContain("script-src 'self' 'wasm-unsafe-eval';");
   expect(`${body}`).toContain('Deleting your account');
+  expect((await guest.send('GET', '/api/catalog/barcodes/%ff')).headers.has('strict-transport-security')).toBe(true);
 });
 
 test('logs tie a line to its request, and hold no token, password or address', async () => {
@@ -77,5 +92,6 @@ test('an address that floods the API is turned away', async () => {
   while (answered < 5000 && (await guest.send('GET', '/api/health')).status === 200) answered++;
   expect(answered).toBeGreaterThanOrEqual(3000);
   expect(answered).toBeLessThan(5000);
+  expect((await http.inject({ url: '/%61pi/health' })).statusCode).toBe(429);
   expect((await http.inject({ url: '/api/health', remoteAddress: '127.0.0.2' })).statusCode).toBe(200);
 });

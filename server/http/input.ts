@@ -14,8 +14,12 @@ function messageOf(issue: v.BaseIssue<unknown>, field: string): string {
 }
 
 /** The input, checked and tidied, or a refusal with a message for each field at fault. */
-export function checked<Schema extends v.GenericSchema>(schema: Schema, input: unknown): v.InferOutput<Schema> {
-  const { output, issues } = v.safeParse(schema, input, { abortPipeEarly: true, message: UNWORDED });
+export function checked<Schema extends v.GenericSchema>(
+  schema: Schema,
+  input: unknown,
+  { abortEarly = false } = {},
+): v.InferOutput<Schema> {
+  const { output, issues } = v.safeParse(schema, input, { abortEarly, abortPipeEarly: true, message: UNWORDED });
   if (!issues) return output;
   const faults = issues.slice(0, 20).map((issue) => {
     const field = v.getDotPath(issue) ?? '';
@@ -23,6 +27,15 @@ export function checked<Schema extends v.GenericSchema>(schema: Schema, input: u
   });
   const fields = Object.fromEntries(faults.filter(([field]) => field));
   throw invalid('invalid_input', faults[0]?.[1] ?? '', { fields });
+}
+
+/** More than any form holds. */
+const FORM_BYTES = 16 * 1024;
+
+/** A large body is refused at its first fault: listing all that a megabyte can hold would stop the server for seconds. */
+export function checkedBody(schema: v.GenericSchema, { body, headers }: FastifyRequest): unknown {
+  const isForm = Number(headers['content-length']) <= FORM_BYTES;
+  return checked(schema, body ?? {}, { abortEarly: !isForm });
 }
 
 export async function uploadOf(request: FastifyRequest, maxBytes: number): Promise<Upload> {
