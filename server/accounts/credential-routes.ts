@@ -16,7 +16,7 @@ import { NO_AUTHENTICATOR, offerSecret, spendCode } from './authenticator';
 import { holderOf } from './mailed-links';
 import { confirmPassword, hashNewPassword } from './passwords';
 import { endSessions, openSession } from './sessions';
-import { findUserByEmail, presentUser, updateUser } from './users';
+import { findUser, findUserByEmail, presentUser, signedOut, updateUser } from './users';
 
 async function setPassword(change: Change, userId: string, passwordHash: string): Promise<void> {
   await updateUser(change.db, userId, { passwordHash });
@@ -29,6 +29,8 @@ export function passwordRoutes(api: Api): void {
     await confirmPassword(ctx, user, body.password);
     const passwordHash = await hashNewPassword('newPassword', body.newPassword, user.email);
     return transact(ctx, async (change) => {
+      // The old password may have been replaced during the slow hashing above.
+      if ((await findUser(change.db, user.id)).passwordHash !== user.passwordHash) throw signedOut();
       await setPassword(change, user.id, passwordHash);
       return openSession(ctx, change, user.id);
     });
@@ -55,9 +57,9 @@ export function passwordRoutes(api: Api): void {
       await transact(ctx, async (change) => {
         const { id, emailConfirmedAt } = await holderOf(ctx, change.db, 'password-reset', token);
         await setPassword(change, id, passwordHash);
-        // Whoever set up an authenticator before the email was ever confirmed may not have been its owner.
+        // Whoever set up an authenticator or a PayPal email before the email was ever confirmed may not have been its owner.
         if (!emailConfirmedAt && !ctx.sandbox) {
-          await updateUser(change.db, id, { ...NO_AUTHENTICATOR, emailConfirmedAt: change.now });
+          await updateUser(change.db, id, { ...NO_AUTHENTICATOR, paypalEmail: null, emailConfirmedAt: change.now });
         }
       });
     },

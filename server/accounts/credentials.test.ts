@@ -36,6 +36,22 @@ test('a reset link works once, for an hour, and ends every session', async () =>
   expect(await guest.post('/api/sessions', { email: seller.email, password: NEW_PASSWORD })).toHaveProperty('token');
 });
 
+test("a reset clears the PayPal email of somebody who signed up with another's address", async () => {
+  const { server, guest, mailedToken } = await startLive();
+  const { email } = await server.addSeller({ emailConfirmedAt: null, paypalEmail: 'squatter@example.com' });
+  await guest.post('/api/password-resets', { email });
+  await guest.post('/api/password-resets/complete', { token: await mailedToken(), newPassword: NEW_PASSWORD });
+  const { token } = await guest.post('/api/sessions', { email, password: NEW_PASSWORD });
+  expect(await server.client(token).get('/api/me')).toMatchObject({ emailConfirmed: true, paypalEmail: null });
+});
+
+test('of two password changes at once, one is refused', async () => {
+  const seller = await (await startTestServer()).addSeller();
+  const change = (newPassword) => seller.send('POST', '/api/me/password', { password: PASSWORD, newPassword });
+  const answers = await Promise.all([NEW_PASSWORD, 'a third long phrase'].map(change));
+  expect(answers.map(({ status }) => status).sort()).toEqual([200, 401]);
+});
+
 test('asking for a reset does not tell who has an account', async () => {
   const { server, guest, smtp } = await startLive();
   expect((await guest.send('POST', '/api/password-resets', { email: 'nobody@example.com' })).status).toBe(204);
