@@ -3,7 +3,9 @@ import { UNSHIPPED } from '@toyback/core/shipments/status';
 import type { Context } from '../context';
 import { type Change, transact } from '../database/transact';
 import type { JobKind } from '../jobs/kind';
+import { labelOf } from '../labels/find';
 import { voidLabel } from '../labels/requests';
+import { pollParcel } from '../labels/tracking';
 import { notifySeller } from '../notices/notify';
 import { findShipment } from './find';
 import { passOnFirstShipment } from './first-shipment';
@@ -19,9 +21,17 @@ export async function cancel(change: Change, shipment: ShipmentRow, why: 'cancel
   if (why === 'expired') await notifySeller(change, cancelled, 'expired');
 }
 
+/** We may not have heard of a scan, after downtime above all, and a label that is in use must not be voided. */
+async function askCarrierBeforeExpiry(ctx: Context, shipmentId: string): Promise<void> {
+  const { status, shipBy } = await findShipment(ctx.db, shipmentId);
+  const label = status === 'LabelReady' && ctx.now() >= shipBy && (await labelOf(ctx.db, shipmentId, 'inbound'));
+  if (label) await pollParcel(ctx, label.id);
+}
+
 /** Reminds the seller of an unused label, and later cancels it. */
-export const watchShipBy = (ctx: Context, shipmentId: string): Promise<Instant | undefined> =>
-  transact(ctx, async (change) => {
+export async function watchShipBy(ctx: Context, shipmentId: string): Promise<Instant | undefined> {
+  await askCarrierBeforeExpiry(ctx, shipmentId);
+  return transact(ctx, async (change) => {
     const shipment = await findShipment(change.db, shipmentId);
     const { status, shipBy, remindAt } = shipment;
     if (!UNSHIPPED.includes(status)) return undefined;
@@ -34,3 +44,4 @@ export const watchShipBy = (ctx: Context, shipmentId: string): Promise<Instant |
       await notifySeller(change, await updateShipment(change, shipment, { remindAt: null }), 'shipByReminder');
     return shipBy;
   });
+}
