@@ -28,7 +28,9 @@ import { acceptAll, answer } from './revisions';
 import { countUnusedLabels, submit } from './submit';
 
 export function sellerRoutes(api: Api): void {
-  api.handle(quoteCart, async ({ ctx, body }) => ({ lines: await quote(ctx.db, body.lines) }));
+  api.handle(quoteCart, async ({ ctx, body }) => ({ lines: await quote(ctx.db, body.lines) }), {
+    limit: { max: 120, minutes: 1 },
+  });
 
   api.handle(
     submitShipment,

@@ -1,11 +1,14 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { Shipment } from '@toyback/core/shipments/shipment';
 import * as v from 'valibot';
+import { newestFirst } from '../database/paging';
 import type { Subject } from '../subject';
 import { WATCH_SHIP_BY, watchShipBy } from './cancel';
 import { shipmentIdsOf } from './find';
 import { presentShipments } from './present';
 import { WATCH_ANSWER_BY, watchAnswerBy } from './revisions';
 import { sellerRoutes, staffRoutes } from './routes';
+import type { ShipmentRow } from './tables';
 
 export const shipments: Subject = {
   routes(api) {
@@ -19,8 +22,15 @@ export const shipments: Subject = {
   ],
 
   async exportPerson({ db }, userId) {
-    const rows = await db.selectFrom('shipments').selectAll().where('sellerId', '=', userId).orderBy('id').execute();
-    return { shipments: v.parse(v.array(Shipment), await presentShipments(db, rows, 'seller')) };
+    const own = db.selectFrom('shipments').selectAll().where('sellerId', '=', userId);
+    const shipments: Shipment[] = [];
+    // By pages, since a dealer has thousands.
+    for (let cursor: string | null | undefined; cursor !== null; await letOthersRun()) {
+      const { rows, next }: { rows: ShipmentRow[]; next: string | null } = await newestFirst(own, cursor);
+      shipments.push(...v.parse(v.array(Shipment), await presentShipments(db, rows, 'seller')));
+      cursor = next;
+    }
+    return { shipments };
   },
 
   /** Amounts, dates and items stay, as tax records. Anything that somebody typed goes. */

@@ -133,4 +133,5 @@ test('shipments are listed newest first, in pages', async () => {
   const second = await seller.get(`/api/shipments?cursor=${first.next}`);
   expect([...first.shipments, ...second.shipments].map(({ id }) => id)).toEqual(ids);
   expect(second).toMatchObject({ next: null, unusedLabels: 0 });
+  expect((await seller.get('/api/me/data')).shipments.map(({ id }) => id)).toEqual(ids);
 });
