@@ -1,32 +1,58 @@
 import { MessageChannel } from 'node:worker_threads';
-import { Refusal } from '@toyback/core/api/refusal';
+import { invalid, Refusal } from '@toyback/core/api/refusal';
+import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
-import { SECOND } from '../time';
-import { LONG_TASKS, type Report } from './tasks';
+import { MINUTE, SECOND } from '../time';
+import { GUARDED_TASKS, LONG_TASKS, type Report } from './tasks';
 import type { Order, Outcome } from './thread';
 import type { Threads } from './threads';
 
-const pool = (idleTimeout: number): Piscina<Order, Outcome> =>
-  new Piscina({
-    // The build puts thread.js beside this file.
-    filename: new URL('./thread.js', import.meta.url).href,
-    minThreads: 0,
-    maxThreads: 2,
-    idleTimeout,
-  });
+const THREADS_A_POOL = 2;
 
-export function pooledThreads(): Threads {
+const DEFAULTS = {
+  // The build puts thread.js beside this file.
+  filename: new URL('./thread.js', import.meta.url).href,
+  guardedMs: MINUTE,
+  guardedMegabytes: 1024,
+};
+
+function refuseIfTooCostly(error: NodeJS.ErrnoException): never {
+  if (error.name !== 'AbortError' && error.code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
+  throw invalid(
+    'unreadable_file',
+    'That file takes too much work to read. Save it as CSV, or split it, and try again.',
+  );
+}
+
+export function pooledThreads({ filename, guardedMs, guardedMegabytes } = DEFAULTS): Threads {
+  const pool = (idleTimeout: number, maxOldGenerationSizeMb?: number): Piscina<Order, Outcome> =>
+    new Piscina({
+      filename,
+      minThreads: 0,
+      maxThreads: THREADS_A_POOL,
+      idleTimeout,
+      resourceLimits: { maxOldGenerationSizeMb },
+    });
   // Starting a thread takes longer than a label may, so once started it stays.
   const quick = pool(Number.POSITIVE_INFINITY);
   // Ending the thread soon hands a large import's memory back.
   const long = pool(SECOND);
+  const guarded = pool(SECOND, guardedMegabytes);
+  // Waiting for a turn must not use up a task's time.
+  const inTurn = pLimit(THREADS_A_POOL);
+
+  function dispatch(order: Order): Promise<Outcome> {
+    const transferList = (order.progress ? [order.progress] : []) as never;
+    if (!(order.name in GUARDED_TASKS)) return (order.name in LONG_TASKS ? long : quick).run(order, { transferList });
+    return inTurn(() => guarded.run(order, { transferList, signal: AbortSignal.timeout(guardedMs) })).catch(
+      refuseIfTooCostly,
+    );
+  }
 
   async function run(name: string, input: unknown, onProgress?: Report): Promise<unknown> {
     const channel = onProgress && new MessageChannel();
     if (onProgress) channel?.port1.on('message', onProgress);
-    const order = { name, input, progress: channel?.port2 };
-    const transferList = (channel ? [channel.port2] : []) as never;
-    const outcome = await (name in LONG_TASKS ? long : quick).run(order, { transferList });
+    const outcome = await dispatch({ name, input, progress: channel?.port2 });
     if ('result' in outcome) return outcome.result;
     throw new Refusal(outcome.status, outcome.body);
   }
@@ -34,7 +60,7 @@ export function pooledThreads(): Threads {
   return {
     run: run as Threads['run'],
     close: async () => {
-      await Promise.all([quick.destroy(), long.destroy()]);
+      await Promise.all([quick, long, guarded].map((each) => each.destroy()));
     },
   };
 }

@@ -22,5 +22,9 @@ export const LONG_TASKS = {
   commitCatalogChange: async () => (await import('../catalog/changes/tasks')).commitCatalogChange,
   exportCatalogDiffs: async () => (await import('../catalog/changes/tasks')).exportCatalogDiffs,
   exportCatalogItems: async () => (await import('../catalog/changes/tasks')).exportCatalogItems,
+} satisfies Record<string, () => Promise<Task>>;
+
+/** Read what anybody may send. These have threads of their own too, with a limit on their time and memory. */
+export const GUARDED_TASKS = {
   readCollectionFile: async () => (await import('../collection/files/read-file')).readCollectionFile,
 } satisfies Record<string, () => Promise<Task>>;

@@ -1,6 +1,6 @@
-import { LONG_TASKS, QUICK_TASKS, type Report, type Task } from './tasks';
+import { GUARDED_TASKS, LONG_TASKS, QUICK_TASKS, type Report, type Task } from './tasks';
 
-type Tasks = typeof QUICK_TASKS & typeof LONG_TASKS;
+type Tasks = typeof QUICK_TASKS & typeof LONG_TASKS & typeof GUARDED_TASKS;
 export type TaskName = keyof Tasks;
 type Loaded<Name extends TaskName> = Tasks[Name] extends () => Promise<infer Run extends Task> ? Run : never;
 
@@ -15,7 +15,7 @@ export interface Threads {
 }
 
 export async function runTask(name: string, input: unknown, report: Report = () => {}): Promise<unknown> {
-  const tasks: Record<string, () => Promise<Task>> = { ...QUICK_TASKS, ...LONG_TASKS };
+  const tasks: Record<string, () => Promise<Task>> = { ...QUICK_TASKS, ...LONG_TASKS, ...GUARDED_TASKS };
   const load = tasks[name];
   if (!load) throw new Error(`There is no task named ${name}`);
   return (await load())(input as never, report);

@@ -1,0 +1,36 @@
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { expect, onTestFinished, test } from 'vitest';
+import { pooledThreads } from './pool';
+
+const THREAD = `export default ({ input }) => {
+  const kept = [];
+  while (input === 'spin');
+  while (input === 'grow') kept.push(Array(1000).fill(kept.length));
+  return { result: input };
+};`;
+
+function start(guardedMs) {
+  const folder = mkdtempSync(join(tmpdir(), 'toyback-'));
+  const filename = join(folder, 'thread.mjs');
+  writeFileSync(filename, THREAD);
+  const threads = pooledThreads({ filename, guardedMs, guardedMegabytes: 32 });
+  onTestFinished(() => threads.close().then(() => rmSync(folder, { recursive: true })));
+  return threads;
+}
+
+const REFUSED = { status: 400, code: 'unreadable_file' };
+
+test("a seller's file that is never done is refused, and holds up no other work", async () => {
+  const threads = start(500);
+  const readings = Promise.allSettled([1, 2, 3].map(() => threads.run('readCollectionFile', 'spin')));
+  expect(await threads.run('exportCatalogItems', 'done')).toBe('done');
+  expect(await readings).toMatchObject(Array(3).fill({ reason: REFUSED }));
+});
+
+test('one that takes ever more memory is refused, and the next is read', async () => {
+  const threads = start(60_000);
+  await expect(threads.run('readCollectionFile', 'grow')).rejects.toMatchObject(REFUSED);
+  expect(await threads.run('readCollectionFile', 'done')).toBe('done');
+});
