@@ -37,3 +37,12 @@ export async function review(staff: Account, shipment, issues: Record<number, ob
   }
   return staff.post(`${path}/complete`, {});
 }
+
+export const RANGER = { name: 'Harbor Ranger', sealed: '25.00' };
+export const KART = { name: 'Turbo Kart Rally', category: 'videoGame', sealed: '41.50' };
+
+export async function sellerWithBox(api) {
+  const seller = await api.seller();
+  const [ranger, kart] = await api.items(RANGER, KART);
+  return { seller, ranger, box: await api.shipment(seller, [{ item: ranger, qty: 2 }, { item: kart }]) };
+}

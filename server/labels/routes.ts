@@ -41,8 +41,11 @@ export function sellerRoutes(api: Api): void {
 
   api.handle(checkAddress, ({ ctx, body }) => orUnavailable(ctx, ctx.labels.checkAddress(body.address)), limited);
 
-  api.handle(downloadLabel, async ({ ctx, user, params, query }) =>
-    labelFile(ctx, await findOwnShipment(ctx.db, params.id, user.id), 'inbound', query.paper),
+  api.handle(
+    downloadLabel,
+    async ({ ctx, user, params, query }) =>
+      labelFile(ctx, await findOwnShipment(ctx.db, params.id, user.id), 'inbound', query.paper),
+    { limit: { max: 600, minutes: 60 } },
   );
 
   api.handle(

@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { go } from '../navigation/go';
+import { NoticesButton } from '../notices/notices-button';
 import { Button } from '../ui/button';
 import { List } from '../ui/list';
 import { QueryView } from '../ui/query-view';
@@ -24,7 +25,7 @@ export function ShipmentsScreen(): ReactElement {
   }
 
   return (
-    <Screen scroll={false}>
+    <Screen scroll={false} actions={<NoticesButton />}>
       <QueryView query={query}>
         {() =>
           shipments.length === 0 ? (

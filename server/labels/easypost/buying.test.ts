@@ -1,26 +1,17 @@
 import { describe, expect, test, vi } from 'vitest';
-import { answerLine, cartLine, reread, reviewBox, submitBox, submitCart } from '../../testing/shipments';
+import { answerLine, cartLine, reread, reviewBox, submitCart } from '../../testing/shipments';
 import { DAY, HOUR, MINUTE } from '../../time';
 import { buyLabel } from '../buy';
 import { failedLabels } from '../problems';
 import { postageBooked } from '../testing/books';
-import { startLiveServer } from '../testing/live-server';
+import { startLiveSeller } from '../testing/live-seller';
 import { easyPostClient } from './client';
 import { easyPostLabels } from './provider';
 
 const UNKNOWN = { line1: '1 Nowhere Rd', city: 'Austin', state: 'TX', zip: '00000' };
 
-async function start(sellerFields = {}) {
-  const { server, easyPost } = await startLiveServer({ env: { LOG_LEVEL: 'silent' } });
-  const seller = await server.addSeller(sellerFields);
-  const submit = (contents?, extra = {}) => submitBox(server, seller, contents, { payoutMethod: 'check', ...extra });
-  const retry = (box, body = {}) => seller.post(`/api/shipments/${box.id}/label`, body);
-  const cancel = (box) => seller.post(`/api/shipments/${box.id}/cancel`);
-  return { server, easyPost, seller, submit, retry, cancel };
-}
-
 test('a submit buys one Ground Advantage label, copies it to our storage and books it', async () => {
-  const { server, easyPost, seller, submit } = await start();
+  const { server, easyPost, seller, submit } = await startLiveSeller();
   const box = await submit([[2, 2500]]);
 
   expect(easyPost.bought).toMatchObject([
@@ -45,13 +36,13 @@ test.each([
   [10_001, '100.01'],
   [900_000, '5000.00'],
 ])('a box worth %i cents is insured for %s', async (worth, insurance) => {
-  const { easyPost, submit } = await start();
+  const { easyPost, submit } = await startLiveSeller();
   await submit([[1, worth]]);
   expect(easyPost.bought[0].insurance).toBe(insurance);
 });
 
 test("the seller's scale wins over the catalog's weight, and that over the category's", async () => {
-  const { server, easyPost, seller, submit } = await start();
+  const { server, easyPost, seller, submit } = await startLiveSeller();
   await submit(undefined, { weightOz: 77 });
   await submitCart(seller, [cartLine(await server.addItem({ weightOz: 200 }))], { payoutMethod: 'check' });
   expect(easyPost.bought.map(({ parcel }) => parcel.weight)).toEqual([77, 204]);
@@ -63,7 +54,7 @@ describe('a label is bought once', () => {
   test.each(['create', 'read', 'buy', 'file'].flatMap((call) => faults.map((fault) => [call, fault])))(
     'when %s meets %j, across a restart and a retry',
     async (call, fault) => {
-      const { server, easyPost, seller, submit, retry } = await start();
+      const { server, easyPost, seller, submit, retry } = await startLiveSeller();
       easyPost.failNext(call, fault);
       const box = await submit();
       await server.restart();
@@ -78,7 +69,7 @@ describe('a label is bought once', () => {
   );
 
   test('when the call times out', async () => {
-    const { server, easyPost, seller, submit } = await start();
+    const { server, easyPost, seller, submit } = await startLiveSeller();
     Object.assign(server.ctx.labels, easyPostLabels(easyPostClient(easyPost.env, 1000)));
     easyPost.failNext('buy', 'hang');
     const box = await submit();
@@ -89,7 +80,7 @@ describe('a label is bought once', () => {
   });
 
   test('when our own storage fails after the purchase', async () => {
-    const { server, easyPost, seller, submit } = await start();
+    const { server, easyPost, seller, submit } = await startLiveSeller();
     vi.spyOn(server.ctx.files, 'put').mockRejectedValueOnce(new Error('disk full'));
     const box = await submit();
     expect([box.status, await postageBooked(server, box)]).toEqual(['Submitted', 593]);
@@ -99,7 +90,7 @@ describe('a label is bought once', () => {
   });
 
   test('when four workers race for it', async () => {
-    const { server, easyPost, seller, submit } = await start();
+    const { server, easyPost, seller, submit } = await startLiveSeller();
     easyPost.failNext('create', 'drop');
     const box = await submit();
     await Promise.all([1, 2, 3, 4].map(() => buyLabel(server.ctx, box.id, 'inbound')));
@@ -111,7 +102,7 @@ describe('a label is bought once', () => {
   });
 
   test('when a refusal comes between a lost call and its landing', async () => {
-    const { server, easyPost, submit, retry } = await start();
+    const { server, easyPost, submit, retry } = await startLiveSeller();
     easyPost.failNext('buy', 'late', { status: 402, code: 'PAYMENT_REQUIRED' });
     const box = await submit();
     await retry(box);
@@ -124,7 +115,7 @@ describe('a label is bought once', () => {
 });
 
 test('a refused address waits for the seller, whose retry takes the new address and weight', async () => {
-  const { server, easyPost, seller, submit, retry } = await start({ address: JSON.stringify(UNKNOWN) });
+  const { server, easyPost, seller, submit, retry } = await startLiveSeller({ address: JSON.stringify(UNKNOWN) });
   const box = await submit();
   await server.advance(DAY);
   expect(box).toMatchObject({
@@ -141,7 +132,7 @@ test('a refused address waits for the seller, whose retry takes the new address 
 });
 
 test("an empty account is the staff's problem, and the label comes by itself once it has funds", async () => {
-  const { server, easyPost, seller, submit } = await start();
+  const { server, easyPost, seller, submit } = await startLiveSeller();
   easyPost.failNext('buy', { status: 402, code: 'PAYMENT_REQUIRED' });
   const box = await submit();
   expect(box.labelFailure).not.toMatch(/funds|EasyPost/);
@@ -154,78 +145,8 @@ test("an empty account is the staff's problem, and the label comes by itself onc
   expect(await failedLabels(server.ctx.db).execute()).toEqual([]);
 });
 
-describe('cancelling', () => {
-  test('asks for the postage back once, and books what comes back', async () => {
-    const { server, easyPost, seller, submit, cancel } = await start();
-    const box = await submit([[1, 20_000]]);
-    easyPost.failNext('refund', 'loseReply');
-    await cancel(box);
-    await server.work();
-    await server.advance(5 * DAY);
-    expect((await seller.send('GET', box.labelUrl)).status).toBe(404);
-    expect([easyPost.calls.refund, await postageBooked(server, box)]).toEqual([1, 793]);
-
-    const refunded = easyPost.settleRefund(easyPost.bought[0]);
-    for (const _ of [1, 2]) {
-      await easyPost.deliver(server.url, refunded);
-      await server.work();
-    }
-    expect(await postageBooked(server, box)).toBe(200);
-  });
-
-  test('asks again after a rejection, and gives up after 30 days', async () => {
-    const { server, easyPost, submit, cancel } = await start();
-    const box = await submit();
-    await cancel(box);
-    await server.work();
-    easyPost.settleRefund(easyPost.bought[0], 'rejected');
-    await server.advance(DAY);
-    expect(easyPost.bought[0].refund_status).toBe('submitted');
-
-    easyPost.settleRefund(easyPost.bought[0], 'rejected');
-    easyPost.faultFor = (call) =>
-      call === 'refund' ? { status: 422, code: 'SHIPMENT.REFUND.UNAVAILABLE' } : undefined;
-    await server.advance(30 * DAY);
-    await server.advance(30 * DAY);
-    expect([easyPost.calls.refund, await postageBooked(server, box)]).toEqual([3, 593]);
-  });
-
-  test('in the middle of the purchase voids what was bought', async () => {
-    const { server, easyPost, seller, submit, cancel } = await start();
-    easyPost.failNext('buy', async () => cancel((await seller.get('/api/shipments')).shipments[0]));
-    const box = await submit();
-    await server.work();
-    expect(await reread(seller, box)).toMatchObject({ status: 'Cancelled', labelUrl: null });
-    expect(easyPost.bought).toMatchObject([{ refund_status: 'submitted' }]);
-    for await (const key of server.ctx.files.keys()) expect(key).not.toMatch(/^labels/);
-  });
-
-  test('voids a purchase that lands after the cancel', async () => {
-    const { server, easyPost, submit, cancel } = await start();
-    easyPost.failNext('buy', 'late');
-    const box = await submit();
-    await cancel(box);
-    await server.work();
-    easyPost.landLateCalls();
-    await server.advance(HOUR);
-    expect(easyPost.bought).toMatchObject([{ refund_status: 'submitted' }]);
-    easyPost.settleRefund(easyPost.bought[0]);
-    await server.advance(DAY);
-    expect(await postageBooked(server, box)).toBe(0);
-  });
-
-  test('before any purchase buys nothing', async () => {
-    const { server, easyPost, submit, cancel } = await start();
-    easyPost.failNext('buy', 'drop');
-    await cancel(await submit());
-    await server.advance(2 * HOUR);
-    expect(easyPost.bought).toEqual([]);
-    expect(await server.ctx.db.selectFrom('labels').select('state').execute()).toEqual([{ state: 'voided' }]);
-  });
-});
-
 test('one return label is bought, for everything that may go back, and staff can retry it', async () => {
-  const { server, easyPost, seller, submit } = await start();
+  const { server, easyPost, seller, submit } = await startLiveSeller();
   const staff = await server.addStaff();
   const issues = { 0: { revisedCents: 500 }, 1: { revisedCents: 500 }, 2: { reason: 'missing', revisedCents: 0 } };
   const box = await reviewBox(
@@ -263,7 +184,7 @@ test('one return label is bought, for everything that may go back, and staff can
 });
 
 test('the QR code is made only on request, and once', async () => {
-  const { easyPost, seller, submit } = await start();
+  const { easyPost, seller, submit } = await startLiveSeller();
   const box = await submit();
   expect(easyPost.bought[0].forms).toEqual([]);
   for (const _ of [1, 2]) expect(`${await seller.get(`/api/shipments/${box.id}/label-qr.png`)}`).toContain('PNG');
