@@ -1,5 +1,4 @@
-import type { Addition } from '../cart/lines';
-import { modestCondition } from '../cart/lines';
+import { type Addition, modestCondition } from '../cart/lines';
 import { CONDITIONS, type Condition } from '../catalog/categories';
 import { type CatalogItem, offerFor } from '../catalog/item';
 import { type Cents, sumCents } from '../money/cents';

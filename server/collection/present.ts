@@ -1,11 +1,9 @@
 import { Readable } from 'node:stream';
 import { setImmediate as letOthersRun } from 'node:timers/promises';
-import type { CatalogItem } from '@toyback/core/catalog/item';
-import { offeredConditions } from '@toyback/core/catalog/item';
+import { type CatalogItem, offeredConditions } from '@toyback/core/catalog/item';
 import type { ImportedItem } from '@toyback/core/collection/import';
-import { catalogRowsById, toCatalogItem } from '../catalog/items';
+import type { Context } from '../context';
 import { fromJson } from '../database/columns';
-import type { Database } from '../database/tables';
 import { RawJson } from '../http/api';
 import { choicesAmong } from './choices';
 import type { StoredImport } from './stored-import';
@@ -14,21 +12,20 @@ import type { StoredItem } from './tables';
 /** A few milliseconds of work. */
 const SLICE = 200;
 
-async function itemsWeBuy(db: Database, ids: string[]): Promise<Map<string, CatalogItem>> {
-  const items = [...(await catalogRowsById(db, ids)).values()].map(toCatalogItem);
-  return new Map(items.filter((item) => offeredConditions(item).length > 0).map((item) => [item.id, item]));
+function ifWeBuy({ catalog }: Context, id: string | undefined): CatalogItem | undefined {
+  const item = id === undefined ? undefined : catalog.byId(id);
+  return item && offeredConditions(item).length > 0 ? item : undefined;
 }
 
-async function withTodaysOffers(db: Database, userId: string, stored: StoredItem[]): Promise<ImportedItem[]> {
+async function withTodaysOffers(ctx: Context, userId: string, stored: StoredItem[]): Promise<ImportedItem[]> {
   const choices = await choicesAmong(
-    db,
+    ctx.db,
     userId,
     stored.map(({ key }) => key),
   );
-  const catalog = await itemsWeBuy(db, [...stored.flatMap(({ candidateIds }) => candidateIds), ...choices.values()]);
   return stored.map(({ exact, candidateIds, ...row }) => {
-    const candidates = candidateIds.flatMap((id) => catalog.get(id) ?? []);
-    const chosen = catalog.get(choices.get(row.key) ?? '');
+    const candidates = candidateIds.flatMap((id) => ifWeBuy(ctx, id) ?? []);
+    const chosen = ifWeBuy(ctx, choices.get(row.key));
     const match = candidates.length === 0 ? 'none' : exact ? 'exact' : 'choose';
     const matchedCatalogItemId = (chosen ?? (exact ? candidates[0] : undefined))?.id;
     return { ...row, match, candidates, chosen, matchedCatalogItemId };
@@ -37,7 +34,7 @@ async function withTodaysOffers(db: Database, userId: string, stored: StoredItem
 
 const withoutBrackets = (list: unknown[]): string => JSON.stringify(list).slice(1, -1);
 
-async function* collectionJson(db: Database, userId: string, stored?: StoredImport): AsyncGenerator<string> {
+async function* collectionJson(ctx: Context, userId: string, stored?: StoredImport): AsyncGenerator<string> {
   yield `{"import":${JSON.stringify(stored?.summary ?? null)},"items":[`;
   const allSkipped = [];
   let separator = '';
@@ -45,7 +42,7 @@ async function* collectionJson(db: Database, userId: string, stored?: StoredImpo
     const { items, skipped } = fromJson(page);
     if (skipped.length > 0) allSkipped.push(withoutBrackets(skipped));
     for (let at = 0; at < items.length; at += SLICE) {
-      yield separator + withoutBrackets(await withTodaysOffers(db, userId, items.slice(at, at + SLICE)));
+      yield separator + withoutBrackets(await withTodaysOffers(ctx, userId, items.slice(at, at + SLICE)));
       separator = ',';
       await letOthersRun();
     }
@@ -54,5 +51,5 @@ async function* collectionJson(db: Database, userId: string, stored?: StoredImpo
 }
 
 /** Streamed, since a whole collection at the limit is tens of megabytes. */
-export const presentCollection = (db: Database, userId: string, stored?: StoredImport): RawJson =>
-  new RawJson(Readable.from(collectionJson(db, userId, stored), { objectMode: false }));
+export const presentCollection = (ctx: Context, userId: string, stored?: StoredImport): RawJson =>
+  new RawJson(Readable.from(collectionJson(ctx, userId, stored), { objectMode: false }));

@@ -40,7 +40,7 @@ async function unitsSold(db: Database, sellerId: string): Promise<Record<string,
 }
 
 function presentFresh(ctx: Context, userId: string, { summary, pages }: StoredImport, page?: number): RawJson {
-  return presentCollection(ctx.db, userId, { summary, pages: pages.filter((_, at) => (page ?? at + 1) === at + 1) });
+  return presentCollection(ctx, userId, { summary, pages: pages.filter((_, at) => (page ?? at + 1) === at + 1) });
 }
 
 export async function forgetRows(db: Database, userId: string): Promise<void> {
@@ -50,9 +50,10 @@ export async function forgetRows(db: Database, userId: string): Promise<void> {
 }
 
 export function collectionRoutes(api: Api): void {
-  api.handle(getCollection, async ({ ctx, user, query }) =>
-    presentCollection(ctx.db, user.id, await readImport(ctx.db, user.id, query.page)),
-  );
+  api.handle(getCollection, async ({ ctx, user, query }) => {
+    await ctx.catalog.refresh();
+    return presentCollection(ctx, user.id, await readImport(ctx.db, user.id, query.page));
+  });
 
   api.handle(getCollectionStatus, async ({ ctx, user }) => {
     const links = await linksOf(ctx.db, user.id);

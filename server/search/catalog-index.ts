@@ -97,6 +97,10 @@ export class CatalogIndex {
     return this.open(slots).filter((item) => numberWords(item.number).join() === words.join());
   }
 
+  byId(id: string): CatalogItem | undefined {
+    return this.ids.find(id)[0]?.item;
+  }
+
   /** Every item under a `titleKey`, whether or not we still buy it. */
   byTitle(key: string): CatalogItem[] {
     this.keyTitles(Infinity);

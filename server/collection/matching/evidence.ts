@@ -36,7 +36,7 @@ const isSet = (item: Description): boolean => item.category === 'buildingSet';
 export const sharesBarcode = (row: Description, item: Description): boolean =>
   row.gtins.some((gtin) => item.gtins.includes(gtin));
 
-/** From 0 to 1. */
+/** The share of words that two lists have in common, from 0 to 1. */
 const overlap = (a: string[], b: string[]): number =>
   a.filter((word) => b.includes(word)).length / Math.max(a.length, b.length, 1);
 
