@@ -1,8 +1,11 @@
 import * as v from 'valibot';
 import { CATEGORY_NAMES, Category, CONDITION_NAMES, Condition, conditionsOf } from '../catalog/categories';
-import { type Cents, cents, formatDollars, Price } from '../money/cents';
+import { type Cents, cents, formatDollars, MAX_PRICE, Price } from '../money/cents';
 
 export const MAX_RULES = 200;
+
+/** The rarest games are worth more than any offer may be. */
+export const MAX_MARKET_VALUE = cents(2_000_000_000);
 
 export const ROUNDINGS = ['down', 'nearest', 'up'] as const;
 
@@ -71,7 +74,7 @@ const ROUND = { down: Math.floor, nearest: Math.round, up: Math.ceil };
 export function offerByRule(rule: PricingRule, market: Cents): Cents {
   const steps = (market * Math.round(rule.percent * 100)) / (10_000 * rule.roundToCents);
   const rounded = ROUND[rule.rounding](steps) * rule.roundToCents;
-  return cents(Math.min(Math.max(rounded, rule.floorCents ?? 0), rule.ceilingCents ?? Number.POSITIVE_INFINITY));
+  return cents(Math.min(Math.max(rounded, rule.floorCents ?? 0), rule.ceilingCents ?? MAX_PRICE));
 }
 
 function describeBand({ fromCents, belowCents }: PricingRule): string {

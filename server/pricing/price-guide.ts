@@ -1,6 +1,7 @@
 import { invalid } from '@toyback/core/api/refusal';
 import { type Condition, conditionsOf } from '@toyback/core/catalog/categories';
 import type { Cents } from '@toyback/core/money/cents';
+import { MAX_MARKET_VALUE } from '@toyback/core/pricing/rules';
 import type { Draft } from '../catalog/changes/draft';
 import { Fault, quote, readDollars } from '../catalog/files/cells';
 import { placesOf, shiftIn } from '../catalog/files/table';
@@ -56,7 +57,7 @@ async function readGuide(draft: Draft, sheet: Sheet): Promise<{ guide: Guide; pr
       const entry: Entry = { line: row.line };
       let message = shiftIn(sheet, row) ?? (cell('product-name') ? undefined : 'The product-name is missing.');
       for (const [condition, name] of PRICE_COLUMNS.filter(([, each]) => places.has(each))) {
-        const price = readDollars(cell(name), sheet.separator);
+        const price = readDollars(cell(name), sheet.separator, MAX_MARKET_VALUE);
         if (price instanceof Fault) message ??= `${name} ${quote(cell(name))} ${price.reason}.`;
         else entry[condition] = price;
       }

@@ -25,6 +25,12 @@ test("rules replace the buy list's prices wherever there is a market value, and 
   expect((await desk.search('moon+quest'))[0].offers.sealed).toBe(1000);
 });
 
+test('a market value may be above the highest offer, at which a rule then stops', async () => {
+  const desk = await pricedDesk();
+  await desk.loadMarket('sku,market_sealed\nQUEST,20000000.00');
+  expect((await desk.item('QUEST')).prices[0]).toMatchObject({ marketCents: 2e9, offerCents: 1e8 });
+});
+
 test('a price set by hand wins until it is handed back', async () => {
   const desk = await pricedDesk();
   await desk.edit('RANGER', { handPrices: { sealed: 7700, loose: 0 } });

@@ -29,6 +29,9 @@ export interface Sheet {
   progress(): number;
 }
 
+/** As much of a cell as is looked at, to tell whether it names a column. */
+const MAX_NAME_LENGTH = 200;
+
 const OTHER_KINDS: [signature: string, advice: string][] = [
   ['\xd0\xcf\x11\xe0', 'an old Excel file (.xls) or has a password. Save it as CSV or plain xlsx'],
   ['%PDF', 'a PDF. Export the list as CSV or xlsx'],
@@ -90,7 +93,10 @@ export async function openSheet(bytes: Uint8Array, { isHeader, expected, maxRows
     const spans = new Map(head.map((row) => [row, grid.separator ? row.cells.join().split(/\r\n|\n|\r/).length : 1]));
     const rows = head.filter((row) => tidy(row, 0));
     for (const { cells } of rows.slice(0, 1)) firstSeen = cells.length > firstSeen.length ? cells : firstSeen;
-    const header = rows.find(({ cells }) => isHeader(cells.map(keyOf), cells));
+    const header = rows.find(({ cells }) => {
+      const names = cells.map((cell) => cell.slice(0, MAX_NAME_LENGTH));
+      return isHeader(names.map(keyOf), names);
+    });
     if (!header || header.cells.length <= (best?.header.length ?? 0)) continue;
     best = sheetOf(grid, header, header.line + (spans.get(header) ?? 1), maxRows);
     if (!grid.separator) break;

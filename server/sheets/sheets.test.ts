@@ -84,6 +84,19 @@ test('reads the numbers, dates, formulas and shared texts of the first worksheet
   });
 });
 
+test.each([
+  ['a tag without end', [`<w><row r="${'1'.repeat(2 ** 21)}"/></w>`], /damaged/],
+  ['many parts, each within the limit', Array(3).fill(' '.repeat(2 ** 25)), /too large once unpacked/],
+])('refuses a small workbook that would take long to read: %s', async (_, sheets, message) => {
+  const parts = {
+    'xl/workbook.xml': '<workbook><sheet r:id="a"/></workbook>',
+    'xl/_rels/workbook.xml.rels': '<r><Relationship Id="a" Target="0.xml"/></r>',
+    ...Object.fromEntries(sheets.map((xml, at) => [`xl/${at}.xml`, xml])),
+  };
+  const file = zipSync(Object.fromEntries(Object.entries(parts).map(([path, xml]) => [path, strToU8(xml)])));
+  await expect(read(file)).rejects.toThrow(message);
+});
+
 describe('writing', () => {
   test('no text can run as a formula, and amounts stay numbers', () => {
     expect(toCsv(['name'], [['=1+1', '@A1', "'76 Corvette", 'a;=1', -5, { cents: -1250 }, null]])).toBe(

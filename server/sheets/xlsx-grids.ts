@@ -85,5 +85,7 @@ function gridOf(parts: Parts, workbook: Workbook, path: string): Grid {
 export async function xlsxGrids(bytes: Uint8Array): Promise<Grid[]> {
   const parts = await openParts(bytes);
   const workbook = await readWorkbook(parts);
-  return workbook.sheets.slice(0, MAX_SHEETS).map((path) => gridOf(parts, workbook, path));
+  return [...new Set(workbook.sheets.map((path) => path.toLowerCase()))]
+    .slice(0, MAX_SHEETS)
+    .map((path) => gridOf(parts, workbook, path));
 }

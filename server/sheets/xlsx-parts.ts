@@ -8,6 +8,8 @@ const MAX_PARTS = 5000;
 const MAX_UNPACKED_BYTES = 1.5 * 2 ** 30;
 /** Real sheets unpack to about 15 times their size. */
 const MAX_GROWTH = 100;
+/** The parser reads an unfinished tag again with each piece. */
+const MAX_BETWEEN_TAGS = 2 ** 20;
 
 export interface XmlListener {
   open?(tag: string, attributes: () => Record<string, string>): void;
@@ -48,19 +50,29 @@ export async function openParts(bytes: Uint8Array): Promise<Parts> {
   } catch {
     throw damagedWorkbook();
   }
+  const sizes = [...entries.values()].map((entry) => entry.uncompressedSize);
+  const unpacked = sizes.reduce((total, size) => total + size, 0);
+  if (Math.max(...sizes) > MAX_UNPACKED_BYTES || unpacked > 2 ** 26 + bytes.length * MAX_GROWTH) {
+    throw unreadable('That xlsx file is too large once unpacked. Save it as CSV, and try again.');
+  }
 
   async function* walk(path: string, listener: XmlListener): AsyncGenerator<number> {
     const entry = entries.get(path.toLowerCase());
     if (!entry) return;
-    if (entry.uncompressedSize > Math.min(MAX_UNPACKED_BYTES, 2 ** 26 + bytes.length * MAX_GROWTH)) {
-      throw unreadable('That xlsx file is too large once unpacked. Save it as CSV, and try again.');
-    }
-    const parser = parserFor(listener);
     let read = 0;
+    let lastTagAt = 0;
+    const parser = parserFor({
+      ...listener,
+      open(tag, attributes) {
+        lastTagAt = read;
+        listener.open?.(tag, attributes);
+      },
+    });
     try {
       for await (const piece of (await zip.openReadStreamPromise(entry)).setEncoding('utf8')) {
         parser.write(piece);
         read += piece.length;
+        if (read - lastTagAt > MAX_BETWEEN_TAGS) throw damagedWorkbook();
         yield read / entry.uncompressedSize;
       }
       parser.end();

@@ -13,6 +13,8 @@ export interface Workbook {
   spell(value: string, style: number): string;
 }
 
+/** A spreadsheet's own limit. Any number of cells may refer to one shared text. */
+const MAX_TEXT_LENGTH = 32_767;
 const DAYS_FROM_1900_TO_1904 = 1462;
 
 /** What a number format does to a number's meaning: "date", "percent", zeros that pad a code, or nothing. */
@@ -47,7 +49,7 @@ async function readSharedTexts(parts: Parts, path: string): Promise<string[]> {
       inText = false;
       if (tag === 'rPh') inPronunciation = false;
       if (tag !== 'si') return;
-      texts.push(unescapeCell(text));
+      texts.push(unescapeCell(text).slice(0, MAX_TEXT_LENGTH));
       text = '';
     },
   });

@@ -38,14 +38,14 @@ function decimalOf(cell: string, separator: string): string | Fault {
 }
 
 /** Zero and an empty cell are both "none". What a formula left beyond the cent is rounded. */
-export function readDollars(cell: string, separator: string): Cents | null | Fault {
+export function readDollars(cell: string, separator: string, max = MAX_PRICE): Cents | null | Fault {
   if (cell === '') return null;
   if (/^\d{1,6}\.\d\d$/.test(cell)) return cents(Number(cell.replace('.', ''))) || null;
   const decimal = decimalOf(cell.replace(/^(US)?\$\s*|^USD\s*|\s*(\$|USD)$/gi, ''), separator);
   if (decimal instanceof Fault) {
     return decimal.reason === "isn't a number" ? new Fault("isn't an amount in dollars, like 12.50") : decimal;
   }
-  if (Number(decimal) * 100 > MAX_PRICE) return new Fault('is more than $1,000,000');
+  if (Number(decimal) * 100 > max) return new Fault(`is more than $${formatCount(max / 100)}`);
   return fromDecimal(decimal) || null;
 }
 

@@ -2,7 +2,7 @@ import { CONDITIONS, type Condition, conditionsOf } from '@toyback/core/catalog/
 import { MAX_BUY_LIMIT, MAX_LENGTHS, MAX_WEIGHT_OZ, toHundredths, YEARS } from '@toyback/core/catalog/item-edit';
 import { ZERO } from '@toyback/core/money/cents';
 import { decidePrice } from '@toyback/core/pricing/price';
-import type { PricingRule } from '@toyback/core/pricing/rules';
+import { MAX_MARKET_VALUE, type PricingRule } from '@toyback/core/pricing/rules';
 import { flag } from '../../database/columns';
 import type { Cell } from '../../sheets/cells';
 import type { XlsxColumn } from '../../sheets/write-xlsx';
@@ -90,7 +90,8 @@ const marketColumn = (condition: Condition): Column => ({
   width: 17,
   holds: 'dollars',
   write: (item) => asCell(item[PRICE_FIELDS[condition].market]),
-  read: (cell, { values, separator }) => put(values, PRICE_FIELDS[condition].market, readDollars(cell, separator)),
+  read: (cell, { values, separator }) =>
+    put(values, PRICE_FIELDS[condition].market, readDollars(cell, separator, MAX_MARKET_VALUE)),
 });
 
 function readWeight(cell: string, separator: string): number | null | Fault {

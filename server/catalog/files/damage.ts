@@ -36,7 +36,7 @@ export function damageTo(stored: string, cell: string): string | undefined {
     return 'was turned into a day number by a spreadsheet';
   }
   if (Number(cell) === Number(stored.replace(/[$,]/g, ''))) {
-    return 'was turned into a number by a spreadsheet';
+    return `is what a spreadsheet makes of the stored "${stored}"`;
   }
   if (/^(TRUE|FALSE)$/.test(cell) && stored.toUpperCase() === cell) return 'was put in capitals by a spreadsheet';
   if (stored === `'${cell}`) return 'lost its apostrophe in a spreadsheet';
