@@ -117,7 +117,10 @@ class Connection implements DatabaseConnection {
 
   async executeQuery<Row>(query: CompiledQuery): Promise<QueryResult<Row>> {
     if (this.#transaction) return this.#transaction.handle.run(query);
-    if (query.sql.startsWith('pragma') || this.reader.prepare(query.sql).readonly) return this.reader.run(query);
+    // The writer's cache outlives its own commits and the reader's does not, so an idle writer reads too.
+    const idle = this.writer.handle.sqlite.inTransaction ? this.reader : this.writer.handle;
+    if (query.sql.startsWith('pragma')) return this.reader.run(query);
+    if (idle.prepare(query.sql).readonly) return idle.run(query);
     await this.begin({});
     try {
       const result = this.writer.handle.run<Row>(query);

@@ -26,15 +26,15 @@ export const SUBJECTS: Record<string, Subject> = {
   shipments,
   documents,
   collection,
-  notices,
   review,
   queues,
   catalog,
   pricing,
-  searchAdmin,
   payouts,
   reports,
+  searchAdmin,
   settings,
+  notices,
 };
 
 export const SCREENS = Object.values(SUBJECTS).flatMap(({ screens }) =>
