@@ -3,9 +3,9 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { markThreadRead, readThread, type Side, sendMessage, type Thread } from '@toyback/core/messages/routes';
 import { markThreadHandled, readThreadAsStaff, replyToSeller } from '@toyback/core/messages/staff-routes';
 import { getShipment, listShipments } from '@toyback/core/shipments/routes';
-import { randomUUID } from 'expo-crypto';
 import { useEffect, useRef } from 'react';
 import { call } from '../api/client';
+import { newKey } from '../api/new-key';
 import { refresh, setAnswer, useRouteQuery } from '../api/queries';
 
 const POLL_MS = 10_000;
@@ -38,7 +38,7 @@ export function useThread(id: string, side: Side): ThreadControls {
 
   async function send(text: string): Promise<void> {
     // The same words go again under the same key, in case only the answer was lost.
-    if (unconfirmed.current?.text !== text) unconfirmed.current = { text, key: randomUUID() };
+    if (unconfirmed.current?.text !== text) unconfirmed.current = { text, key: newKey() };
     const input = { params, body: { text, seenId }, idempotencyKey: unconfirmed.current.key };
     setAnswer(route, await (isSeller ? call(sendMessage, input) : call(replyToSeller, input)), { params });
     unconfirmed.current = undefined;

@@ -1,10 +1,10 @@
 import type { BoxSummary } from '@toyback/core/queues/routes';
 import { attachStray, getStray, logStray, NewStray, removeStray, type Stray } from '@toyback/core/review/stray-routes';
 import { canMove } from '@toyback/core/shipments/status';
-import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { call } from '../api/client';
+import { newKey } from '../api/new-key';
 import { refresh, useRouteMutation, useRouteQuery } from '../api/queries';
 import { go } from '../navigation/go';
 import { checkAllStored, PhotoPicker } from '../photos/photo-picker';
@@ -39,7 +39,7 @@ export function StrayDetails({ stray }: { stray: Stray }): ReactElement {
 }
 
 export function LogStraySheet({ code, onClose }: { code?: string; onClose: () => void }): ReactElement {
-  const [idempotencyKey] = useState(randomUUID);
+  const [idempotencyKey] = useState(newKey);
   const description = code ? `Its label reads ${code.replace(/\p{Cc}/gu, '')}. ` : '';
   const { form, ...saving } = useSchemaForm(NewStray, { description, photoIds: [] }, async (body) => {
     checkAllStored(uploads);

@@ -8,9 +8,9 @@ import { hasFinding, unitsOpenTo } from '@toyback/core/review/parts';
 import { searchWholeCatalog } from '@toyback/core/search/staff-routes';
 import { MAX_LINE_QTY } from '@toyback/core/shipments/limits';
 import { ISSUE_REASON_NAMES } from '@toyback/core/shipments/line';
-import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
 import { call } from '../../api/client';
+import { newKey } from '../../api/new-key';
 import { useRouteQuery } from '../../api/queries';
 import { ItemRow } from '../../ui/item-row';
 import { Divider, Stack } from '../../ui/layout';
@@ -58,7 +58,7 @@ export function LineIssueSheet({ box, saver, line, onClose }: SheetProps & { lin
 export function ExtraItemSheet({ box, saver, code = '', onClose }: SheetProps & { code?: string }): ReactElement {
   const [text, setText] = useState(code);
   const [item, setItem] = useState<CatalogItem>();
-  const [idempotencyKey] = useState(randomUUID);
+  const [idempotencyKey] = useState(newKey);
   const q = text.trim();
   const found = useRouteQuery(
     searchWholeCatalog,
