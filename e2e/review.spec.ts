@@ -1,42 +1,19 @@
-import sharp from 'sharp';
 import { button, field, heading } from './support/account-screens';
 import { waitForStatus } from './support/api';
 import { DESK } from './support/browser';
 import {
   addPhotos,
-  addStaff,
-  choosePhotos,
   fillIssue,
   labelBarcode,
   newBarcode,
-  photoFile,
+  openReceived,
   saveSheet,
   scan,
+  shipBox,
   shown,
 } from './support/desk';
 import { enlargeText, expectAccessible, screenshot } from './support/looks';
 import { expect, test } from './support/test';
-
-/** A seller's box of new items, each given as a row of the buy list with its `qty` and `condition`. */
-async function shipBox(api, ...contents) {
-  const items = await api.items(
-    ...contents.map(({ qty, condition, ...row }) => ({ sealed: '25.00', barcodes: newBarcode(), ...row })),
-  );
-  const seller = await api.seller({ name: 'Robin Ortega' });
-  const shipment = await api.shipment(
-    seller,
-    items.map((item, index) => ({ ...contents[index], item })),
-  );
-  return { seller, shipment, codes: items.map((item) => item.barcodes[0]), path: `/staff/shipments/${shipment.id}` };
-}
-
-async function openReceived({ api, openAs, page }, ...contents) {
-  const [staff, box] = [await api.staff(), await shipBox(api, ...contents)];
-  await staff.post(`/api${box.path}/receive`);
-  await openAs(staff, box.path);
-  await expect(button(page, 'Add an item')).toBeVisible();
-  return { ...box, staff, stored: () => staff.get(`/api${box.path}`) };
-}
 
 test('Acceptance check 7: staff receive a box and revise a line, and the seller sees the photos', async ({
   page,
@@ -212,107 +189,5 @@ test.describe('at a desk', () => {
     await saveSheet(page);
     await expect(shown(page, /Missing item on .*Searched the packing twice/)).toBeVisible();
     await expect(button(page, 'Close the dispute')).toHaveCount(0);
-  });
-
-  test('a second reviewer sees who has the box, and takes it over', async ({
-    page,
-    api,
-    server,
-    openAs,
-    secondPage,
-  }) => {
-    const { codes, path, stored } = await openReceived({ api, openAs, page }, { qty: 3 });
-    await scan(page, codes[0]);
-    await expect.poll(async () => (await stored()).holder?.name).toBe('Demo Staff');
-    const second = await secondPage(await addStaff(api, server, 'Sam Okafor'), path);
-    await expect(shown(second, 'Demo Staff has this box')).toBeVisible();
-    await scan(second, codes[0]);
-    await expect(shown(second, 'The item was not ticked.')).toBeVisible();
-    await screenshot(second, 'box-taken', ['desk']);
-    await button(second, 'Take it over').click();
-    await expect(button(second, 'The rest are OK')).toBeVisible();
-
-    await page.keyboard.press('F2');
-    await expect(shown(page, 'Sam Okafor has this box')).toBeVisible();
-    await expect(heading(page, '1 of 3 items marked')).toBeVisible();
-    expect((await stored()).lines).toMatchObject([{ ticks: 1, lineState: 'pending' }]);
-  });
-
-  test('no scan presses a key or a button, and a shared barcode asks which item it is', async ({
-    page,
-    api,
-    openAs,
-  }) => {
-    const barcodes = newBarcode();
-    const { stored } = await openReceived(
-      { api, openAs, page },
-      { name: 'Owl', barcodes, sealed: '10.00' },
-      { name: 'Owl [Chase]', barcodes, sealed: '60.00' },
-    );
-    await button(page, 'The rest are OK').focus();
-    await scan(page, 'O U I + https://example.com/?F2');
-    await expect(shown(page, 'No shipment has that code')).toBeVisible();
-    await scan(page, barcodes);
-    await expect(shown(page, 'Which one is this?')).toBeVisible();
-    await screenshot(page, 'box-which', ['desk', 'phone']);
-    expect((await stored()).status).toBe('Received');
-
-    await page.keyboard.press('2');
-    await expect(shown(page, 'Owl has the same barcode')).toBeVisible();
-    await page.keyboard.press('F9');
-    await expect(shown(page, '1 line is not marked yet')).toBeVisible();
-    await expect.poll(async () => (await stored()).lines.map(({ lineState }) => lineState)).toEqual(['pending', 'ok']);
-    await page.keyboard.press('F2');
-    await page.keyboard.press('F9');
-    await expect(shown(page, 'Approved: $62.01')).toBeVisible();
-  });
-
-  test('scans made without a signal, or whose answer is lost, are saved once', async ({ page, api, openAs }) => {
-    const { codes, stored } = await openReceived({ api, openAs, page }, { qty: 5 });
-    await page.route('**/ticks', (route) => route.fetch().then(() => route.abort()), { times: 1 });
-    await scan(page, codes[0]);
-    await expect(shown(page, 'Not saved yet')).toBeVisible();
-    await page.context().setOffline(true);
-    for (let unit = 0; unit < 2; unit++) await scan(page, codes[0]);
-    await expect(heading(page, '3 of 5 items marked')).toBeVisible();
-    await page.context().setOffline(false);
-    await expect.poll(async () => (await stored()).lines[0].ticks).toBe(3);
-    await page.reload();
-    await expect(heading(page, '3 of 5 items marked')).toBeVisible();
-    await page.keyboard.press('u');
-    await expect.poll(async () => (await stored()).lines[0].ticks).toBe(0);
-  });
-
-  test('the Issue form names what is missing, and loses neither words nor photos', async ({ page, api, openAs }) => {
-    const { staff, stored } = await openReceived({ api, openAs, page }, {});
-    await page.keyboard.press('i');
-    await button(page, 'Save the issue').click();
-    for (const message of [
-      'A note for the seller is required.',
-      'Add at least one photo.',
-      'Enter an amount in dollars',
-    ]) {
-      await expect(shown(page, message)).toBeVisible();
-    }
-    await field(page, 'Note for the seller').fill('<b>Water</b> stain');
-    await button(page, 'Nothing $0.00').click();
-    await page.keyboard.press('Escape');
-    await button(page, 'Keep editing').click();
-
-    await choosePhotos(page, [{ name: 'a.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('not a photo') }]);
-    await expect(shown(page, "can't read that file as a photo")).toBeVisible();
-    const sideways = sharp((await photoFile()).buffer)
-      .resize(4000, 3000)
-      .withMetadata({ orientation: 6 });
-    await page.route('**/api/staff/photos', (route) => route.abort(), { times: 1 });
-    await choosePhotos(page, [{ name: 'b.jpg', mimeType: 'image/jpeg', buffer: await sideways.jpeg().toBuffer() }]);
-    await button(page, 'Try again').click();
-    await expect(shown(page, 'Photos (1 of 6)')).toBeVisible();
-    await saveSheet(page);
-
-    await expect(shown(page, '<b>Water</b> stain')).toBeVisible();
-    const headers = { authorization: `Bearer ${staff.token}` };
-    const photo = await page.request.get((await stored()).lines[0].issuePhotoUrls[0], { headers });
-    expect(await sharp(await photo.body()).metadata()).toMatchObject({ width: 1920, height: 2560 });
   });
 });

@@ -76,3 +76,24 @@ export async function addStaff(api, server, name: string) {
   await server.run('staff', 'add', account.email);
   return account;
 }
+
+/** A seller's box of new items, each given as a row of the buy list with its `qty` and `condition`. */
+export async function shipBox(api, ...contents) {
+  const items = await api.items(
+    ...contents.map(({ qty, condition, ...row }) => ({ sealed: '25.00', barcodes: newBarcode(), ...row })),
+  );
+  const seller = await api.seller({ name: 'Robin Ortega' });
+  const shipment = await api.shipment(
+    seller,
+    items.map((item, index) => ({ ...contents[index], item })),
+  );
+  return { seller, shipment, codes: items.map((item) => item.barcodes[0]), path: `/staff/shipments/${shipment.id}` };
+}
+
+export async function openReceived({ api, openAs, page }, ...contents) {
+  const [staff, box] = [await api.staff(), await shipBox(api, ...contents)];
+  await staff.post(`/api${box.path}/receive`);
+  await openAs(staff, box.path);
+  await expect(button(page, 'Add an item')).toBeVisible();
+  return { ...box, staff, stored: () => staff.get(`/api${box.path}`) };
+}

@@ -35,7 +35,7 @@ const WORDS: Record<string, string> = {
   'POST payout/reissue': 'Reissued the check',
 };
 
-export const wordsFor = (action: string): string => WORDS[action.replace(ON_SHIPMENT, ' ')] ?? action;
+const wordsFor = (action: string): string => WORDS[action.replace(ON_SHIPMENT, ' ')] ?? action;
 
 /** What staff did to a shipment, oldest first. A run of one act by one person is one entry. */
 export async function actsOn(db: Database, shipmentId: string): Promise<StaffAct[]> {
