@@ -17,7 +17,7 @@ const FORMS = wordSet('keychain pez pocket bitty pin pins plush tee tees soda do
 
 /** Words that make it another product wherever they stand, and which no shared barcode outweighs. */
 const TELLING = wordSet(`chase glow flocked metallic diamond chrome glitter blacklight sticker con convention signed
-  autographed graded psa bgs cgc wata vga reverse holofoil foil shadowless hits pal jp`);
+  autographed graded psa bgs cgc wata vga reverse holofoil foil shadowless case hits pal jp`);
 
 const isAmong = (words: Iterable<string>, ...places: (ReadonlySet<string> | string[])[]): boolean =>
   [...words].every((word) => places.some((place) => (Array.isArray(place) ? place.includes(word) : place.has(word))));
@@ -87,8 +87,9 @@ function byBarcode(row: Row, item: Description): Verdict {
     echoes(TELLING, row, item);
   if (!fits) return 'related';
   if (row.namesVariants) return isAmong(item.marks, row.words) && echoes(TELLING, item, row) ? 'proven' : 'related';
-  // A chase always carries the barcode of its common figure, whether or not we list that one.
-  return item.words.has('chase') && !row.words.has('chase') ? 'possible' : 'proven';
+  // A chase carries its common figure's barcode, and a case of cards its boxes', whether or not we list those.
+  const dearer = isCard(item) ? 'case' : 'chase';
+  return item.words.has(dearer) && !row.words.has(dearer) ? 'possible' : 'proven';
 }
 
 /** A set's number is its identity, and its name is often changed. One shared word shows that the numbering is ours. */

@@ -31,6 +31,8 @@ const catalog = indexOf([
   card('otter', 'Otter - 004/120', 'Tides', '004/120'),
   card('reverse', 'Otter - 004/120 [Reverse Holofoil]', 'Tides', '004/120'),
   card('reprint', 'Otter', 'Tides 2', '4'),
+  item('box', 'Tides Booster Box', { category: 'tradingCard', barcodes: ['820650863998'] }),
+  item('case', 'Dunes Booster Box Case', { category: 'tradingCard', barcodes: ['820650859502'] }),
   set('mill', 'Old Mill', '4100-1'),
   set('barn', 'Red Barn', '4200-1'),
   set('later-barn', 'Red Barn', '4200-2'),
