@@ -102,6 +102,8 @@ test.each([
   ['its reprint', COLLECTR, 'A,Otter,Tides 2,4,Normal,Ungraded,', 'exact reprint'],
   ['a graded card', COLLECTR, 'A,Otter,Tides 2,4,Normal,PSA 10,', 'choose reprint otter reverse'],
   ['a first edition', COLLECTR, 'A,Otter,Tides 2,4,1st Edition,Ungraded,', 'choose reprint otter reverse'],
+  ['a case with the barcode of its boxes', 'Name,UPC', 'Tides Booster Box Case,820650863998', 'choose box'],
+  ['a box of which we list only the case', 'UPC', '820650859502', 'choose case'],
   ['a card in German', COLLECTR, 'A,Otter,Tides,4,Normal,Ungraded,German', 'none'],
   ['a card whose finish goes unsaid', 'Card,Set,Number', 'Otter,Tides,4', 'choose otter reverse reprint'],
   [
