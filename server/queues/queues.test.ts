@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { storeShipments } from '../../bench/stored-shipments';
+import { storeShipments } from '../../bench/support/stored-shipments';
 import { auditBooks } from '../ledger/audit';
 import { openBox, openDesk } from '../review/testing/desk';
 import { startTestServer } from '../testing/server';

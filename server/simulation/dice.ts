@@ -1,4 +1,4 @@
-/** Seeded chance (mulberry32), so that a world that fails can be run again. */
+/** Seeded chance (mulberry32), so that any run can be repeated. */
 export class Dice {
   constructor(private state: number) {}
 
@@ -13,13 +13,17 @@ export class Dice {
     return this.fraction() < probability;
   }
 
+  below(bound: number): number {
+    return Math.floor(this.fraction() * bound);
+  }
+
   /** Both ends included. */
   between(least: number, most: number): number {
-    return least + Math.floor(this.fraction() * (most - least + 1));
+    return least + this.below(most - least + 1);
   }
 
   pick<Item>(items: readonly Item[]): Item {
-    return items[this.between(0, items.length - 1)];
+    return items[this.below(items.length)];
   }
 
   weighted<Name extends string>(weights: Record<Name, number>): Name {
