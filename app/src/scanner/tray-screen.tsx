@@ -21,6 +21,7 @@ import { Screen } from '../ui/screen';
 import { EmptyState, Loading } from '../ui/states';
 import { Text } from '../ui/text';
 import { GUTTER, makeStyles, space } from '../ui/theme';
+import { useTextScale } from '../ui/type-size';
 import { TWINS_HINT } from './matches-sheet';
 
 function explain({ itemIds, condition }: Scan): string {
@@ -37,7 +38,7 @@ function Entry({ scan, items }: { scan: Scan; items: CartItem[] }): ReactElement
   return (
     <View role="group" aria-label={`Barcode ${code}`} style={styles.entry}>
       <Inline wrap justify="flex-end" gap={1} style={styles.head}>
-        <Stack gap={0} style={styles.words}>
+        <Stack gap={0} style={[styles.words, { flexBasis: 160 * useTextScale() }]}>
           <Text variant="smallLabel" tabular selectable>
             {facts.join(' · ')}
           </Text>
@@ -118,5 +119,5 @@ export function TrayScreen(): ReactElement {
 const useStyles = makeStyles((colors) => ({
   entry: { paddingBottom: space[2] },
   head: { paddingVertical: space[2], paddingLeft: GUTTER, paddingRight: space[1], backgroundColor: colors.panel },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  words: { flexGrow: 1, flexShrink: 1 },
 }));
