@@ -12,7 +12,7 @@ import type { LiveCatalog } from './search/live-catalog';
 import type { Subject } from './subject';
 import type { Threads } from './threads/threads';
 
-export interface Actor {
+interface Actor {
   /** Null for a command. */
   id: string | null;
   /** Where set, each transaction adds this to the audit trail. */

@@ -1,6 +1,6 @@
 import type * as v from 'valibot';
 
-export type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
 /** `public` needs no token, `user` any session, `staff` a session whose account has the role. */
 export type Access = 'public' | 'user' | 'staff';

@@ -30,7 +30,7 @@ export function applyQuotes(cart: Cart, quotes: readonly QuotedLine[]): Cart {
 }
 
 /** Why some or all of a line stays out of the boxes. */
-export type Hold = 'notBought' | 'buyLimit' | 'tooValuable' | 'tooHeavy';
+type Hold = 'notBought' | 'buyLimit' | 'tooValuable' | 'tooHeavy';
 
 /** A line, with `qty` cut to what can be sold. */
 export interface Sale extends Packed {

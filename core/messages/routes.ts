@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { Instant, requiredText } from '../api/fields';
 import { route } from '../api/route';
 
-export const MAX_MESSAGE_LENGTH = 2000;
+const MAX_MESSAGE_LENGTH = 2000;
 export const MAX_MESSAGES_A_SIDE = 100;
 
 export const Side = v.picklist(['seller', 'staff']);

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { Id, Instant, NextPage, PageQuery } from '../api/fields';
 import { route } from '../api/route';
 
-export const Notice = v.object({
+const Notice = v.object({
   id: v.string(),
   kind: v.string(),
   title: v.string(),
@@ -12,7 +12,6 @@ export const Notice = v.object({
   createdAt: Instant,
   readAt: v.nullable(Instant),
 });
-export type Notice = v.InferOutput<typeof Notice>;
 
 export const listNotices = route({
   method: 'GET',

@@ -74,7 +74,7 @@ export const reissueCheck = route({
   body: v.object({ payee: v.optional(Payee) }),
 });
 
-export const PAYOUT_QUEUES = ['staff', 'held', 'unclaimed', 'failed', 'checks'] as const;
+const PAYOUT_QUEUES = ['staff', 'held', 'unclaimed', 'failed', 'checks'] as const;
 export type PayoutQueue = (typeof PAYOUT_QUEUES)[number];
 const PayoutQueue = v.picklist(PAYOUT_QUEUES);
 

@@ -19,7 +19,7 @@ export const Day = v.pipe(
 );
 
 /** Counting both ends. */
-export const dayCount = (from: Day, to: Day): number => (Date.parse(to) - Date.parse(from)) / DAY_MS + 1;
+const dayCount = (from: Day, to: Day): number => (Date.parse(to) - Date.parse(from)) / DAY_MS + 1;
 
 export const daysFrom = (from: Day, to: Day): Day[] =>
   Array.from({ length: Math.max(0, dayCount(from, to)) }, (_, index) => addDays(from, index));

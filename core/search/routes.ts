@@ -4,8 +4,8 @@ import { Category } from '../catalog/categories';
 import { CatalogItem } from '../catalog/item';
 
 export const MAX_RESULTS = 30;
-export const MAX_QUERY_LENGTH = 400;
-export const MAX_CODES = 1000;
+const MAX_QUERY_LENGTH = 400;
+const MAX_CODES = 1000;
 export const MAX_CODE_LENGTH = 64;
 
 export const SearchQuery = v.object({

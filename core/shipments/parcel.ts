@@ -17,7 +17,7 @@ const USUAL_BULK: Record<Category, Bulk> = {
   modelKit: { ounces: 14, cubicInches: 280 },
 };
 
-export interface Carton {
+interface Carton {
   lengthIn: number;
   widthIn: number;
   heightIn: number;

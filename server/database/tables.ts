@@ -14,7 +14,7 @@ import type { ReviewTables } from '../review/tables';
 import type { SearchTables } from '../search/tables';
 import type { ShipmentTables } from '../shipments/tables';
 
-export interface AuditTrailRow {
+interface AuditTrailRow {
   id: string;
   at: Instant;
   /** Null for a command. */

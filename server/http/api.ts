@@ -28,7 +28,7 @@ export class RawJson {
   constructor(readonly text: string | Buffer | Readable) {}
 }
 
-export type Call<R extends Route> = {
+type Call<R extends Route> = {
   /** Knows who is calling, for the timeline and the audit trail. */
   ctx: Context;
   params: Params<R>;
@@ -39,7 +39,7 @@ export type Call<R extends Route> = {
   (R extends { upload: object } ? { file: Upload } : unknown) &
   (R extends { idempotent: true } ? { idempotencyKey: string } : unknown);
 
-export type Reply<R extends Route> = R extends { download: string }
+type Reply<R extends Route> = R extends { download: string }
   ? Download
   : R extends { answer: object }
     ? Sent<R, 'answer'> | RawJson

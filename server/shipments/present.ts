@@ -20,7 +20,7 @@ const UNMARKED = {
 } as const;
 
 /** The lines as they were submitted: splits joined again, marks and unlisted items left out. */
-export function asDeclared(lines: LineRow[]): LineRow[] {
+function asDeclared(lines: LineRow[]): LineRow[] {
   const declared = new Map<string, LineRow>();
   for (const line of lines) {
     const id = line.declaredLineId;

@@ -1,7 +1,7 @@
 import { GUARDED_TASKS, LONG_TASKS, QUICK_TASKS, type Report, type Task } from './tasks';
 
 type Tasks = typeof QUICK_TASKS & typeof LONG_TASKS & typeof GUARDED_TASKS;
-export type TaskName = keyof Tasks;
+type TaskName = keyof Tasks;
 type Loaded<Name extends TaskName> = Tasks[Name] extends () => Promise<infer Run extends Task> ? Run : never;
 
 /** Where work that would hold up other requests is done. A task may throw a `Refusal`. */

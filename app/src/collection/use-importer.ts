@@ -11,7 +11,7 @@ import { refresh } from '../api/queries';
 import { TRANSFER_TIMEOUT_MS } from '../api/request';
 import { askForConsent } from './consent';
 
-export type Corrections = Omit<Sent<typeof importFile, 'query'>, 'page'>;
+type Corrections = Omit<Sent<typeof importFile, 'query'>, 'page'>;
 
 export interface Importer {
   busy: boolean;

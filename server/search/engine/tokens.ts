@@ -5,7 +5,9 @@ import { fold, MINOR_WORDS } from '../words';
 import type { Phrase, Vocabulary } from './vocabulary';
 
 /** Where a word stands in its item. The first three are all in the name: an aside is in brackets. */
-export const [NAME, ASIDE, MINOR, NUMBER, SERIES, BRAND, YEAR, CATEGORY] = [0, 1, 2, 3, 4, 5, 6, 7];
+const [NAME, ASIDE, MINOR, NUMBER, SERIES, BRAND, YEAR, CATEGORY] = [0, 1, 2, 3, 4, 5, 6, 7];
+
+export { MINOR, NAME, NUMBER, SERIES };
 
 /** A token is a term and its role in one integer. */
 const tokenOf = (term: number, role: number): number => (term << 3) | role;
