@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { numericDay } from '../text/zoned-format';
 
 const DAY_MS = 86_400_000;
 const NOT_A_DAY = 'Enter a date like 2027-01-31.';
@@ -39,13 +40,7 @@ export const DayRange = v.pipe(
 );
 export type DayRange = v.InferOutput<typeof DayRange>;
 
-const calendars = new Map<string, Intl.DateTimeFormat>();
-
 export function dayAt(moment: string | number, timeZone: string): Day {
-  const calendar =
-    calendars.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
-  calendars.set(timeZone, calendar);
-  const [month, date, year] = calendar.format(new Date(moment)).split('/');
+  const [month, date, year] = numericDay(moment, timeZone).split('/');
   return `${year}-${month}-${date}`;
 }

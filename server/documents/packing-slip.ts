@@ -4,7 +4,7 @@ import { unitsIn } from '@toyback/core/shipments/line';
 import { plural } from '@toyback/core/text/plural';
 import { drawBarcode } from './barcode';
 import { drawPdf, LETTER } from './pdf';
-import { dayIn, INK, LEFT, QUIET, Sheet, type ShipmentPaper, WIDTH } from './sheet';
+import { INK, LEFT, longDay, QUIET, Sheet, type ShipmentPaper, WIDTH } from './sheet';
 import { writeLine } from './text';
 
 const CODE_BOX = { x: LEFT + 270, width: WIDTH - 270 };
@@ -13,7 +13,7 @@ export function drawPackingSlip(paper: ShipmentPaper): Promise<Uint8Array> {
   const { shipment, business } = paper;
   return drawPdf({ title: `Packing slip ${shipment.code}`, size: LETTER }, (pdf) => {
     const sheet = new Sheet(pdf, paper);
-    sheet.title('Packing slip', `Put this in the box. Ship before ${dayIn(business, shipment.shipBy)}.`);
+    sheet.title('Packing slip', `Put this in the box. Ship before ${longDay(shipment.shipBy, business.timeZone)}.`);
     drawBarcode(pdf, { text: shipment.code }, { ...CODE_BOX, y: 54, height: 48 });
     writeLine(pdf, shipment.code, { ...CODE_BOX, y: 108, size: 12, bold: true, align: 'center' });
     sheet.parties('FROM', 'TO');

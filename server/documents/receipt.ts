@@ -5,7 +5,7 @@ import { isKept, unitPriceOf } from '@toyback/core/money/totals';
 import type { ShipmentLine } from '@toyback/core/shipments/line';
 import { outcomeOf, statementOf } from '@toyback/core/shipments/statement';
 import { drawPdf, LETTER } from './pdf';
-import { dayIn, Sheet, type ShipmentPaper } from './sheet';
+import { longDay, Sheet, type ShipmentPaper } from './sheet';
 
 function noteOn(line: ShipmentLine): string {
   const revised = line.revisedCents !== null && isKept(line) ? `, revised to ${formatDollars(line.revisedCents)}` : '';
@@ -15,7 +15,7 @@ function noteOn(line: ShipmentLine): string {
 export function drawReceipt(paper: ShipmentPaper): Promise<Uint8Array> {
   const { shipment, business } = paper;
   const { payout, returnLabel } = shipment;
-  const day = (at: string | null): string | null => at && dayIn(business, at);
+  const day = (at: string | null): string | null => at && longDay(at, business.timeZone);
   const record = {
     Submitted: day(shipment.createdAt),
     Received: day(shipment.receivedAt),

@@ -3,6 +3,7 @@ import type { BusinessSettings } from '@toyback/core/business/routes';
 import { CONDITION_NAMES } from '@toyback/core/catalog/categories';
 import type { ShipmentLine } from '@toyback/core/shipments/line';
 import type { Shipment } from '@toyback/core/shipments/shipment';
+import { zonedFormat } from '@toyback/core/text/zoned-format';
 import type { Party } from '../labels/provider';
 import { LETTER, type Pdf, rule } from './pdf';
 import { writeLine } from './text';
@@ -24,8 +25,7 @@ export const INK = '#14204A';
 export const QUIET = '#545E7E';
 const HAIRLINE = '#C5CADB';
 
-export const dayIn = ({ timeZone }: BusinessSettings, at: string): string =>
-  new Intl.DateTimeFormat('en-US', { timeZone, dateStyle: 'long' }).format(new Date(at));
+export const longDay = zonedFormat({ dateStyle: 'long' });
 
 /** Pages that fill from the top down. Each has the shipment's code and the way to reach us at its foot. */
 export class Sheet {

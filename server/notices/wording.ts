@@ -3,6 +3,7 @@ import { formatDollars, sumCents } from '@toyback/core/money/cents';
 import { settlementOf, unitPriceOf } from '@toyback/core/money/totals';
 import { unitsIn } from '@toyback/core/shipments/line';
 import { plural } from '@toyback/core/text/plural';
+import { zonedFormat } from '@toyback/core/text/zoned-format';
 import { feesOf } from '../shipments/find';
 import type { LineRow, ShipmentRow } from '../shipments/tables';
 import type { AccountNotice, ShipmentNotice } from './kinds';
@@ -17,25 +18,17 @@ export interface ShipmentFacts extends ShipmentRow {
   timeZone: string;
 }
 
-/** By time zone. Making one costs more than the rest of a notice. */
-const deadlineFormats = new Map<string, Intl.DateTimeFormat>();
-
 /** "Monday, March 29 at 11:00 AM EDT". */
-function deadline(at: Instant | null, { timeZone }: ShipmentFacts): string {
-  const format =
-    deadlineFormats.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      weekday: 'long',
-      month: 'long',
-      day: 'numeric',
-      hour: 'numeric',
-      minute: '2-digit',
-      timeZoneName: 'short',
-    });
-  deadlineFormats.set(timeZone, format);
-  return format.format(new Date(at ?? 0));
-}
+const dayAndTime = zonedFormat({
+  weekday: 'long',
+  month: 'long',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: '2-digit',
+  timeZoneName: 'short',
+});
+
+const deadline = (at: Instant | null, { timeZone }: ShipmentFacts): string => dayAndTime(at ?? 0, timeZone);
 
 const payout = (facts: ShipmentFacts): string => formatDollars(settlementOf(facts.lines, feesOf(facts)).payoutCents);
 

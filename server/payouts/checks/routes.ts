@@ -2,6 +2,7 @@ import { cents } from '@toyback/core/money/cents';
 import { settlementOf } from '@toyback/core/money/totals';
 import { exportChecks, mailChecks, numberChecks, printChecks } from '@toyback/core/payouts/check-routes';
 import type { Payee } from '@toyback/core/payouts/destination';
+import { numericDay } from '@toyback/core/text/zoned-format';
 import { businessSettings } from '../../business/settings';
 import type { Context } from '../../context';
 import { transact } from '../../database/transact';
@@ -18,7 +19,6 @@ const BANK_HEADER = 'check_number date amount payee address_1 address_2 city sta
 const facesOf = (ctx: Context, attemptIds: string[]): Promise<CheckFace[]> =>
   transact(ctx, async (change) => {
     const { timeZone } = await businessSettings(change.db);
-    const day = new Intl.DateTimeFormat('en-US', { timeZone, month: '2-digit', day: '2-digit', year: 'numeric' });
     const faces: CheckFace[] = [];
     for (const { attempt, shipment } of await checksOf(change, attemptIds, 'printed')) {
       const { keptCents, returnFeeCents } = settlementOf(await linesOf(change.db, shipment.id), feesOf(shipment));
@@ -29,7 +29,7 @@ const facesOf = (ctx: Context, attemptIds: string[]): Promise<CheckFace[]> =>
       ];
       faces.push({
         number: attempt.checkNumber as number,
-        date: day.format(new Date(attempt.sentAt as string)),
+        date: numericDay(attempt.sentAt as string, timeZone),
         payee: presentAttempt(attempt).destination as Payee,
         amountCents: attempt.amountCents,
         shipmentCode: shipment.code,
