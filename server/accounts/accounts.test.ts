@@ -1,6 +1,6 @@
 import jwt from 'jsonwebtoken';
 import { expect, test } from 'vitest';
-import { ADDRESS, PASSWORD } from '../testing/create-server';
+import { ADDRESS, PASSWORD } from '../testing/people';
 import { startTestServer } from '../testing/server';
 import { submitBox } from '../testing/shipments';
 import { DAY } from '../time';

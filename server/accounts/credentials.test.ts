@@ -1,7 +1,7 @@
 import { TOTP } from 'otpauth';
 import { expect, onTestFinished, test } from 'vitest';
 import { startSmtpServer } from '../notices/testing/smtp';
-import { PASSWORD } from '../testing/create-server';
+import { PASSWORD } from '../testing/people';
 import { startTestServer } from '../testing/server';
 import { HOUR, MINUTE } from '../time';
 

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { createLog } from '../log';
-import { ADDRESS, PASSWORD } from '../testing/create-server';
+import { ADDRESS, PASSWORD } from '../testing/people';
 import { startTestServer } from '../testing/server';
 import { reviewBox, submitBox } from '../testing/shipments';
 

@@ -3,7 +3,7 @@ import { request } from 'node:http';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { fileForm } from '../testing/client';
-import { PASSWORD } from '../testing/create-server';
+import { PASSWORD } from '../testing/people';
 import { startTestServer } from '../testing/server';
 
 /** Sends half of a POST. The function that it returns sends the rest, and gives the status. */

@@ -1,7 +1,7 @@
 import { isTrackingNumber } from '@toyback/core/labels/tracking-number';
 import { expect, test, vi } from 'vitest';
 import { barcodesOn, pageSizesOf, textOf } from '../documents/testing/read-pdf';
-import { ADDRESS, PASSWORD } from '../testing/create-server';
+import { ADDRESS, PASSWORD } from '../testing/people';
 import { startTestServer } from '../testing/server';
 import { answerLine, reread, reviewBox, submitBox } from '../testing/shipments';
 import { DAY, MINUTE } from '../time';

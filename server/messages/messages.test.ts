@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { PASSWORD } from '../testing/create-server';
+import { PASSWORD } from '../testing/people';
 import { startTestServer } from '../testing/server';
 import { reread, submitBox } from '../testing/shipments';
 import { HOUR } from '../time';

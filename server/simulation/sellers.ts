@@ -1,5 +1,5 @@
 import { hashSync } from '@node-rs/argon2';
-import { PASSWORD } from '../testing/create-server';
+import { PASSWORD } from '../testing/people';
 import { type Box, type Line, type Person, type Revision, subtotalOf } from './model';
 import type { World } from './world';
 

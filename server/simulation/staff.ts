@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { parse } from 'csv-parse/sync';
 import sharp from 'sharp';
-import { ADDRESS } from '../testing/create-server';
+import { ADDRESS } from '../testing/people';
 import { type Box, centsOf, isOut } from './model';
 import type { World } from './world';
 

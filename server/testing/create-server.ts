@@ -14,8 +14,6 @@ import { createClient } from './client';
 import { ADDRESS, PASSWORD } from './people';
 import { createPlace } from './place';
 
-export { ADDRESS, PASSWORD };
-
 const passwordHash = hashPassword(PASSWORD);
 
 /** Port 9 on this machine, where nothing listens: a live test points the providers that it uses at its fakes. */

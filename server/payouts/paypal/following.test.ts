@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { ADDRESS } from '../../testing/create-server';
+import { ADDRESS } from '../../testing/people';
 import { DAY, HOUR, MINUTE } from '../../time';
 import { signedWebhook } from '../testing/fake-paypal';
 import { paypalShop } from '../testing/paying';

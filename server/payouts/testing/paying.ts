@@ -1,7 +1,8 @@
 import { expect, onTestFinished } from 'vitest';
 import { startLiveServer } from '../../labels/testing/live-server';
 import { auditBooks } from '../../ledger/audit';
-import { PASSWORD, type TestServer } from '../../testing/create-server';
+import type { TestServer } from '../../testing/create-server';
+import { PASSWORD } from '../../testing/people';
 import { startTestServer } from '../../testing/server';
 import { reread, reviewBox, submitBox } from '../../testing/shipments';
 import { FakePaypal, signedWebhook } from './fake-paypal';
