@@ -4,12 +4,12 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { Image } from 'react-native';
 import { useAuthorizedImage } from '../api/image-source';
-import { ZoomablePhoto } from '../shipments/revisions/zoomable-photo';
 import { IconButton } from '../ui/button';
 import { Inline } from '../ui/layout';
 import { Sheet } from '../ui/sheet';
 import { Tappable } from '../ui/tappable';
 import { makeStyles, radius } from '../ui/theme';
+import { ZoomablePhoto } from './zoomable-photo';
 
 function Thumbnail({ id }: { id: string }): ReactElement {
   return <Image aria-hidden source={useAuthorizedImage(pathOf(getPhoto, { id }))} style={useStyles().small} />;

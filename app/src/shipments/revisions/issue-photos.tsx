@@ -5,13 +5,13 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import { type ReactElement, useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { useAuthorizedImage } from '../../api/image-source';
+import { ZoomablePhoto } from '../../photos/zoomable-photo';
 import { IconButton } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { Inline } from '../../ui/layout';
 import { Sheet } from '../../ui/sheet';
 import { Tappable } from '../../ui/tappable';
 import { makeStyles, radius } from '../../ui/theme';
-import { ZoomablePhoto } from './zoomable-photo';
 
 function Thumbnail({ path, label, onPress }: { path: string; label: string; onPress: () => void }): ReactElement {
   const source = useAuthorizedImage(path);

@@ -2,12 +2,12 @@ import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { type GestureResponderEvent, Image, View, type ViewStyle } from 'react-native';
-import { useAuthorizedImage } from '../../api/image-source';
-import { useOnline } from '../../api/online';
-import { IconButton } from '../../ui/button';
-import { Inline } from '../../ui/layout';
-import { Text } from '../../ui/text';
-import { makeStyles, radius } from '../../ui/theme';
+import { useAuthorizedImage } from '../api/image-source';
+import { useOnline } from '../api/online';
+import { IconButton } from '../ui/button';
+import { Inline } from '../ui/layout';
+import { Text } from '../ui/text';
+import { makeStyles, radius } from '../ui/theme';
 import { type Finger, followFingers, WHOLE, zoomed } from './zoom';
 
 /** Keeps a browser from taking the gesture to scroll or enlarge the page. Phones ignore it. */
