@@ -9,8 +9,6 @@ import { IconButton } from '../ui/button';
 import { Inline, Stack } from '../ui/layout';
 import { Text } from '../ui/text';
 
-const DOWNLOAD_PATIENCE_MS = 300_000;
-
 interface Props {
   report: ReportName;
   range: DayRange;
@@ -23,11 +21,7 @@ export function ReportSection({ report, range, headline: [figure, meaning], chil
   const title = REPORT_NAMES[report];
   const download = useMutation({
     mutationFn: () =>
-      saveDownload(
-        exportReport,
-        { query: { ...range, report }, timeoutMs: DOWNLOAD_PATIENCE_MS },
-        `${report}-${range.from}-to-${range.to}.csv`,
-      ),
+      saveDownload(exportReport, { query: { ...range, report } }, `${report}-${range.from}-to-${range.to}.csv`),
   });
   return (
     <Stack inset>

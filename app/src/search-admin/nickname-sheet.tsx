@@ -10,7 +10,7 @@ import type { ReactElement } from 'react';
 import { call } from '../api/client';
 import { refresh, useRouteMutation } from '../api/queries';
 import { Button } from '../ui/button';
-import { confirm } from '../ui/confirm';
+import { confirm, confirmDiscard } from '../ui/confirm';
 import { FormError, TextField } from '../ui/form/fields';
 import { showFailure, useSchemaForm } from '../ui/form/use-form';
 import { Sheet } from '../ui/sheet';
@@ -42,8 +42,7 @@ export function NicknameSheet({ draft, onClose }: { draft: NicknameDraft; onClos
   }
 
   async function close(): Promise<void> {
-    const question = { title: 'Discard your changes?', action: 'Discard', cancel: 'Keep editing', danger: true };
-    if (!isDirty || (await confirm(question))) onClose();
+    if (!isDirty || (await confirmDiscard())) onClose();
   }
 
   const field = { form, autoCorrect: false, onSubmitEditing: submit };

@@ -18,13 +18,11 @@ const VIEWS = [
   { value: 'trail', label: 'Who did what' },
 ] as const;
 
-const DOWNLOAD_PATIENCE_MS = 300_000;
-
 export function BooksScreen(): ReactElement {
   const [view, setView] = useState<(typeof VIEWS)[number]['value']>('balances');
   const [code, setCode] = useState('');
   const download = useMutation({
-    mutationFn: () => saveDownload(exportEntries, { timeoutMs: DOWNLOAD_PATIENCE_MS }, 'ledger.csv'),
+    mutationFn: () => saveDownload(exportEntries, {}, 'ledger.csv'),
   });
 
   return (
