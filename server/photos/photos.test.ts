@@ -2,6 +2,7 @@ import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { openBox } from '../review/testing/desk';
 import { fileForm } from '../testing/client';
+import { startTestServer } from '../testing/server';
 import { uploadPhoto } from '../testing/shipments';
 import { DAY } from '../time';
 import { cleanPhoto } from './clean';
@@ -63,6 +64,13 @@ test('the seller sees a photo once review is complete, and nobody else ever', as
   expect(await statuses(kept)).toEqual([200, 200, 404]);
   expect(await statuses(dropped)).toEqual([200, 404, 404]);
   expect((await staff.send('GET', '/api/photos/..%2Flabels')).status).toBe(404);
+});
+
+test('live, staff see photos only with an authenticator', async () => {
+  const server = await startTestServer({ live: true });
+  const [staff, newcomer] = [await server.addStaff(), await server.addStaff({ authenticatorStep: null })];
+  const path = `/api/photos/${await uploadPhoto(staff)}`;
+  expect([(await staff.send('GET', path)).status, (await newcomer.send('GET', path)).status]).toEqual([200, 404]);
 });
 
 test('photos that nothing uses are swept a day later', async () => {

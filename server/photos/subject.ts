@@ -1,5 +1,6 @@
 import { notFound } from '@toyback/core/api/refusal';
 import { getPhoto, uploadPhoto } from '@toyback/core/photos/routes';
+import { hasStaffAccess } from '../accounts/sessions';
 import type { Database } from '../database/tables';
 import { shipmentIdsOf } from '../shipments/find';
 import type { Subject } from '../subject';
@@ -20,9 +21,10 @@ export const photos: Subject = {
   routes(api) {
     api.handle(uploadPhoto, async ({ ctx, file }) => ({ id: await storePhoto(ctx, file.bytes) }));
 
-    api.handle(getPhoto, async ({ ctx: { db, files }, user, params: { id } }) => {
+    api.handle(getPhoto, async ({ ctx, user, params: { id } }) => {
+      const { db, files } = ctx;
       const stored = await db.selectFrom('photos').select('id').where('id', '=', id).executeTakeFirst();
-      const allowed = stored && (user.role === 'staff' || (await isShownTo(db, user.id, id)));
+      const allowed = stored && (hasStaffAccess(ctx, user) || (await isShownTo(db, user.id, id)));
       const content = allowed && (await files.get(photoKey(id)));
       if (!content) throw notFound('photo');
       return { content, filename: `${id}.jpg` };
