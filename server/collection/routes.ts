@@ -14,6 +14,7 @@ import type { Database } from '../database/tables';
 import { transact } from '../database/transact';
 import type { Api, RawJson } from '../http/api';
 import { checked } from '../http/input';
+import { throttle } from '../http/throttle';
 import { saveChoice } from './choices';
 import { importCollection } from './import';
 import { progressOf } from './import-run';
@@ -51,6 +52,8 @@ export async function forgetRows(db: Database, userId: string): Promise<void> {
 
 export function collectionRoutes(api: Api): void {
   api.handle(getCollection, async ({ ctx, user, query }) => {
+    // All pages at once cost about as much as an import.
+    if (query.page === undefined) await throttle(ctx, `whole collection ${user.id}`, IMPORTS.limit);
     await ctx.catalog.refresh();
     return presentCollection(ctx, user.id, await readImport(ctx.db, user.id, query.page));
   });
