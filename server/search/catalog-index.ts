@@ -101,10 +101,10 @@ export class CatalogIndex {
     return this.ids.find(id)[0]?.item;
   }
 
-  /** Every item under a `titleKey`, whether or not we still buy it. */
+  /** Every item under a `titleKey`, whether or not we still buy it, and rarely a stranger: the caller weighs each. */
   byTitle(key: string): CatalogItem[] {
     this.keyTitles(Infinity);
-    return this.titles.find(key).map(({ item }) => item);
+    return this.open(this.titles.likelySlots(key));
   }
 
   protected unpack(packed: string): CatalogItem {

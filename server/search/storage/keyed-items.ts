@@ -21,9 +21,13 @@ export class KeyedItems {
     if (after) for (const key of this.keysOf(after)) this.index.add(key, slot);
   }
 
+  /** Every slot with this key and, rarely, one whose key only has the same hash. */
+  likelySlots(key: string): number[] {
+    return this.index.candidates(key);
+  }
+
   find(key: string, isWanted: (slot: number) => boolean = () => true): KeyedItem[] {
-    return this.index
-      .candidates(key)
+    return this.likelySlots(key)
       .filter(isWanted)
       .map((slot) => ({ slot, item: this.items.get(slot) }))
       .filter(({ item }) => this.keysOf(item).includes(key));
