@@ -3,7 +3,7 @@ import { hasReceipt } from '@toyback/core/shipments/statement';
 import { UNSHIPPED } from '@toyback/core/shipments/status';
 import { businessSettings } from '../business/settings';
 import type { Context } from '../context';
-import { sellerOf } from '../labels/order';
+import { sellerAsParty } from '../labels/order';
 import { findOwnShipment } from '../shipments/find';
 import { wrongStatus } from '../shipments/move';
 import { presentShipment } from '../shipments/present';
@@ -15,7 +15,7 @@ const LIMITED = { limit: { max: 200, minutes: 60 } };
 
 const paperFor = async ({ db, sandbox }: Context, row: ShipmentRow): Promise<ShipmentPaper> => ({
   shipment: await presentShipment(db, row.id, 'seller'),
-  seller: await sellerOf(db, row),
+  seller: await sellerAsParty(db, row),
   business: await businessSettings(db),
   sandbox,
 });

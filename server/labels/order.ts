@@ -20,7 +20,7 @@ const MOST_COVER = cents(500_000);
 const mayGoBack = (line: LineRow): boolean =>
   goesBack(line.lineState === 'revised' ? { ...line, lineState: 'rejected' } : line);
 
-export async function sellerOf(db: Database, { sellerId }: ShipmentRow): Promise<Party> {
+export async function sellerAsParty(db: Database, { sellerId }: ShipmentRow): Promise<Party> {
   const { name, address } = await findUser(db, sellerId);
   if (!address) throw new Error('The seller has no address.');
   return { name, address: fromJson(address) };
@@ -30,7 +30,7 @@ export async function sellerOf(db: Database, { sellerId }: ShipmentRow): Promise
 export async function orderFor(db: Database, label: LabelRow): Promise<LabelOrder> {
   const inbound = label.direction === 'inbound';
   const shipment = await findShipment(db, label.shipmentId);
-  const seller = await sellerOf(db, shipment);
+  const seller = await sellerAsParty(db, shipment);
   const business = await businessSettings(db);
   const warehouse = { name: business.name, address: business.warehouseAddress };
 

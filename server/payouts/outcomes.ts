@@ -2,12 +2,12 @@ import type { PayoutMethod } from '@toyback/core/accounts/user';
 import type { Change } from '../database/transact';
 import { book } from '../ledger/book';
 import { notifySeller } from '../notices/notify';
-import { findShipment } from '../shipments/find';
+import { findShipment, sellerOf } from '../shipments/find';
 import { move } from '../shipments/move';
 import { markPaid } from '../shipments/settle';
 import type { ShipmentRow } from '../shipments/tables';
 import { closeAttempt, updateAttempt } from './attempts';
-import { openAttempt, sellerOf } from './queue';
+import { openAttempt } from './queue';
 import type { AttemptRow } from './tables';
 
 const ENTRIES = {

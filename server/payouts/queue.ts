@@ -7,17 +7,12 @@ import { holdReasonsOf } from '@toyback/core/payouts/holds';
 import type { UserRow } from '../accounts/tables';
 import { fromJson, type Json, toJson } from '../database/columns';
 import { newId } from '../database/ids';
-import type { Database } from '../database/tables';
 import type { Change } from '../database/transact';
 import { enqueue } from '../jobs/enqueue';
-import { findShipment, shipmentIdsOf } from '../shipments/find';
+import { findShipment, sellerOf, shipmentIdsOf } from '../shipments/find';
 import type { ShipmentRow } from '../shipments/tables';
 import { attemptsOf, closeAttempt, summarise } from './attempts';
 import { SEND_PAYOUT } from './jobs';
-
-/** The row of a deleted account too. */
-export const sellerOf = (db: Database, { sellerId }: Pick<ShipmentRow, 'sellerId'>): Promise<UserRow> =>
-  db.selectFrom('users').selectAll().where('id', '=', sellerId).executeTakeFirstOrThrow();
 
 export function destinationOf({ paypalEmail, name, address }: UserRow, method: PayoutMethod): Json<Destination> | null {
   if (method === 'paypal') return toJson({ email: paypalEmail ?? '' });

@@ -1,7 +1,7 @@
 import type { BoxSummary } from '@toyback/core/queues/routes';
 import { sql } from 'kysely';
+import { staffName } from '../accounts/staff-name';
 import type { Database } from '../database/tables';
-import { staffName } from '../review/staff-name';
 
 /** In the order of `ids`. */
 export async function summariesOf(db: Database, ids: string[]): Promise<BoxSummary[]> {

@@ -1,6 +1,6 @@
 import type { StaffAct } from '@toyback/core/review/box-routes';
+import { staffName } from '../accounts/staff-name';
 import type { Database } from '../database/tables';
-import { staffName } from './staff-name';
 
 const ON_SHIPMENT = ' /api/staff/shipments/:id/';
 const MOST_ACTS = 1000;

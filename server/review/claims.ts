@@ -1,11 +1,11 @@
 import type { Instant } from '@toyback/core/api/fields';
 import { conflict } from '@toyback/core/api/refusal';
 import { IN_REVIEW } from '@toyback/core/shipments/status';
+import { staffName } from '../accounts/staff-name';
 import type { Database } from '../database/tables';
 import type { Change } from '../database/transact';
 import { wrongStatus } from '../shipments/move';
 import type { ShipmentRow } from '../shipments/tables';
-import { staffName } from './staff-name';
 
 interface Holder {
   shipmentId: string;

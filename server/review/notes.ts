@@ -1,10 +1,10 @@
 import type { SellerNote } from '@toyback/core/review/box-routes';
+import { staffName } from '../accounts/staff-name';
 import { newId } from '../database/ids';
 import type { Database } from '../database/tables';
 import type { Change } from '../database/transact';
 import type { ShipmentRow } from '../shipments/tables';
 import { checkRecordIsOpen } from './seller';
-import { staffName } from './staff-name';
 
 const NOTES_SHOWN = 100;
 

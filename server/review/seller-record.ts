@@ -1,8 +1,8 @@
 import type { SellerRecord } from '@toyback/core/review/box-routes';
 import { fromJson } from '../database/columns';
 import type { Database } from '../database/tables';
-import { sellerOf } from '../payouts/queue';
 import { summariesOf } from '../queues/summaries';
+import { sellerOf } from '../shipments/find';
 import type { ShipmentRow } from '../shipments/tables';
 import { notesOn } from './notes';
 

@@ -1,6 +1,6 @@
 import { conflict } from '@toyback/core/api/refusal';
 import type { Database } from '../database/tables';
-import { sellerOf } from '../payouts/queue';
+import { sellerOf } from '../shipments/find';
 import type { ShipmentRow } from '../shipments/tables';
 
 /** What was written about a person after their deletion would never be erased. */

@@ -1,6 +1,7 @@
 import { conflict, notFound } from '@toyback/core/api/refusal';
 import { attachStray, getStray, logStray, removeStray, type Stray } from '@toyback/core/review/stray-routes';
 import { canMove } from '@toyback/core/shipments/status';
+import { staffName } from '../accounts/staff-name';
 import type { Database } from '../database/tables';
 import { type Change, transact } from '../database/transact';
 import type { Api } from '../http/api';
@@ -11,7 +12,6 @@ import { wrongStatus } from '../shipments/move';
 import { repeatableId } from './repeatable-id';
 import { actingAs } from './scans';
 import { checkRecordIsOpen } from './seller';
-import { staffName } from './staff-name';
 
 export async function straysWith(db: Database, column: 'id' | 'shipmentId', value: string): Promise<Stray[]> {
   const rows = await db

@@ -1,5 +1,6 @@
 import { forbidden, notFound } from '@toyback/core/api/refusal';
 import type { FrozenFees } from '@toyback/core/money/totals';
+import type { UserRow } from '../accounts/tables';
 import type { Database } from '../database/tables';
 import type { Change } from '../database/transact';
 import type { LineRow, ShipmentRow } from './tables';
@@ -48,3 +49,7 @@ export const feesOf = (shipment: ShipmentRow): FrozenFees => ({
 /** For `where('shipmentId', 'in', …)`. */
 export const shipmentIdsOf = (db: Database, sellerId: string) =>
   db.selectFrom('shipments').select('id').where('sellerId', '=', sellerId);
+
+/** The row of a deleted account too. */
+export const sellerOf = (db: Database, { sellerId }: Pick<ShipmentRow, 'sellerId'>): Promise<UserRow> =>
+  db.selectFrom('users').selectAll().where('id', '=', sellerId).executeTakeFirstOrThrow();

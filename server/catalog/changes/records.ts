@@ -1,6 +1,7 @@
 import { conflict, notFound } from '@toyback/core/api/refusal';
 import { type CatalogChange, CHANGE_NAMES, type ChangeHeading } from '@toyback/core/catalog/changes';
 import type { Insertable } from 'kysely';
+import { staffName } from '../../accounts/staff-name';
 import { fromJson, toJson } from '../../database/columns';
 import { newestFirst } from '../../database/paging';
 import type { Database, Tables } from '../../database/tables';
@@ -41,24 +42,13 @@ export const headings = (db: Database) =>
   db
     .selectFrom('catalogChanges as change')
     .leftJoin('users', 'users.id', 'change.actorId')
-    .select([
-      'change.id',
-      'kind',
-      'title',
-      'state',
-      'at',
-      'outcome',
-      'undoneBy',
-      'actorId',
-      'users.name',
-      'users.email',
-    ]);
+    .select(['change.id', 'kind', 'title', 'state', 'at', 'outcome', 'undoneBy', 'actorId', staffName.as('name')]);
 
 type HeadingRow = Awaited<ReturnType<ReturnType<typeof headings>['executeTakeFirstOrThrow']>>;
 
-export const toHeading = ({ actorId, name, email, ...change }: HeadingRow): ChangeHeading => ({
+export const toHeading = ({ actorId, name, ...change }: HeadingRow): ChangeHeading => ({
   ...change,
-  by: actorId === null ? 'Command line' : name || email || 'A former member of staff',
+  by: actorId === null ? 'Command line' : name,
 });
 
 export async function presentChange(db: Database, id: string): Promise<CatalogChange> {

@@ -1,13 +1,13 @@
 import { conflict, invalidField, notFound } from '@toyback/core/api/refusal';
 import type { Database } from '../../database/tables';
 import type { Change } from '../../database/transact';
-import { findShipmentToHandle } from '../../shipments/find';
+import { findShipmentToHandle, sellerOf } from '../../shipments/find';
 import type { ShipmentRow } from '../../shipments/tables';
 import { closeAttempt, findAttempt, hasSurplus, updateAttempt } from '../attempts';
 import { recordPaid, recordUnpaid } from '../outcomes';
 import { checkNotPaused } from '../pause';
 import { eraseRecipients } from '../person';
-import { openAttempt, sellerOf } from '../queue';
+import { openAttempt } from '../queue';
 import { expectState } from '../staff-actions';
 import type { AttemptRow } from '../tables';
 import { FAILURES } from '../wording';
