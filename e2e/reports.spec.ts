@@ -1,0 +1,33 @@
+import { readFileSync } from 'node:fs';
+import { button } from './support/account-screens';
+import { expectAccessible, screenshot } from './support/looks';
+import { expect, test } from './support/test';
+
+test.use({ ownServer: {} });
+
+test('staff read the reports, choose other days, and export one', async ({ page, api, openAs }) => {
+  await openAs(await api.staff(), '/staff/reports');
+  await expect(page.getByText('On 3 boxes, before fees')).toBeVisible();
+  await expect(page.getByRole('img', { name: /, by day$/ })).toHaveCount(5);
+  await expect(page.getByRole('table', { name: 'Stock bought' }).getByRole('row').nth(1)).toContainText('TB-');
+  await expectAccessible(page);
+  await screenshot(page, 'reports', ['phone', 'dark', 'desk']);
+
+  const saved = page.waitForEvent('download');
+  await button(page, 'Export Spend as CSV').click();
+  expect(
+    readFileSync(await (await saved).path(), 'utf8')
+      .trim()
+      .split('\n'),
+  ).toHaveLength(31);
+
+  await page.getByRole('checkbox', { name: 'Other days' }).click();
+  await page.getByLabel('First day').fill('2020-02-30');
+  await page.getByLabel('Last day').fill('2020-12-31');
+  await button(page, 'Show').click();
+  await expect(page.getByText('Enter a date like 2027-01-31.')).toBeVisible();
+  await page.getByLabel('First day').fill('2020-01-01');
+  await button(page, 'Show').click();
+  await expect(page.getByText('On 0 boxes, before fees')).toBeVisible();
+  await expect(page.getByRole('img', { name: /, by month$/ })).toHaveCount(5);
+});
