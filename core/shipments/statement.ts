@@ -10,7 +10,7 @@ export interface StatementRow {
   amountCents: Cents | null;
 }
 
-/** The steps from the offers to the payout, which they add up to. The screen and the receipt both show them. */
+/** The steps from the offers to the payout, which they add up to. The screens and the receipt all show them. */
 export function statementOf(shipment: Shipment): StatementRow[] {
   const { lines, subtotalCents, shippingFeeCents } = shipment;
   const { keptCents, returnFeeCents, writeOffCents } = settlementOf(lines, shipment);
@@ -19,7 +19,7 @@ export function statementOf(shipment: Shipment): StatementRow[] {
     amount ? [{ label, amountCents: cents(amount) }] : [];
   const fee = (label: string, amount: Cents): StatementRow => ({ label, amountCents: amount ? cents(-amount) : null });
   return [
-    { label: 'Our offers', amountCents: subtotalCents },
+    { label: 'Offer total', amountCents: subtotalCents },
     ...unlessZero('Revised offers', keptCents + rejectedCents - subtotalCents),
     ...unlessZero('Items not sold', -rejectedCents),
     fee('Shipping', shippingFeeCents),

@@ -67,7 +67,7 @@ test('a receipt comes once the shipment is paid, and accounts for every cent', a
 
   const receipt = textOf(await receiptOf(seller, box)).replace(/ +/g, ' ');
   for (const row of [
-    'Our offers $154.45',
+    'Offer total $154.45',
     'Revised offers –$19.47',
     'Items not sold –$45.50',
     'Shipping Free',

@@ -26,7 +26,7 @@ export function drawPackingSlip(paper: ShipmentPaper): Promise<Uint8Array> {
         .lineWidth(0.75)
         .stroke(QUIET);
     }
-    sheet.fact('Our offers', formatDollars(shipment.subtotalCents), true);
+    sheet.fact('Offer total', formatDollars(shipment.subtotalCents), true);
 
     sheet.heading('How to pack');
     for (const [index, advice] of packingAdvice(shipment.lines).entries()) {

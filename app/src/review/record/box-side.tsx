@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { refresh } from '../../api/queries';
 import { Thread } from '../../messages/thread';
 import { StrayDetails } from '../../queues/stray-sheets';
+import { StatementRows } from '../../shipments/statement-rows';
 import { Timeline } from '../../shipments/timeline';
 import { formatDateTime } from '../../ui/dates';
 import { Stack } from '../../ui/layout';
@@ -16,12 +17,10 @@ import { BOX_VIEWS } from '../desk/scan-parcel';
 import { SellerRecordPanel } from './seller-record';
 
 function Facts({ box }: { box: Box }): ReactElement {
-  const { trackingNumber, returnLabel, returnFeeCents, shippingFeeCents } = box;
+  const { trackingNumber, returnLabel } = box;
   return (
-    <Stack inset gap={1}>
-      <Fact label="Offered">{formatDollars(box.subtotalCents)}</Fact>
-      {shippingFeeCents > 0 && <Fact label="Shipping fee">{formatDollars(shippingFeeCents)}</Fact>}
-      {returnFeeCents > 0 && <Fact label="Return fee">{formatDollars(returnFeeCents)}</Fact>}
+    <Stack inset gap={1} role="group" aria-label="Totals">
+      <StatementRows shipment={box} />
       <Fact strong label={box.payoutMethod === 'check' ? 'Payout by check' : 'Payout by PayPal'}>
         {formatDollars(box.payoutCents)}
       </Fact>

@@ -49,7 +49,7 @@ function PastShipments({ seller: { shipments, reviewed, revised } }: RecordProps
             <Text variant="small" tone="link" style={{ flex: 1 }}>
               {formatDate(past.createdAt)} · {STATUS_NAMES[past.status]}
             </Text>
-            {past.revised && <Badge mood="needsYou" label="Revised" />}
+            {past.revised && past.status !== 'Revised' && <Badge mood="needsYou" label="Revised" />}
             <Text variant="small" tabular>
               {formatDollars(past.payoutCents)}
             </Text>

@@ -1,12 +1,12 @@
 import { formatDollars } from '@toyback/core/money/cents';
 import type { Shipment } from '@toyback/core/shipments/shipment';
-import { statementOf } from '@toyback/core/shipments/statement';
 import { UNSETTLED } from '@toyback/core/shipments/status';
 import type { ReactElement } from 'react';
 import { Divider } from '../../ui/layout';
 import { Section } from '../../ui/panel';
 import { Fact } from '../../ui/row';
 import { Sticker } from '../../ui/sticker';
+import { StatementRows } from '../statement-rows';
 
 function nameOfTotal({ status }: Shipment): string {
   if (status === 'Revised') return 'Payout if you accept';
@@ -17,11 +17,7 @@ export function Totals({ shipment }: { shipment: Shipment }): ReactElement {
   const { payoutCents } = shipment;
   return (
     <Section title="Totals" inset>
-      {statementOf(shipment).map(({ label, amountCents }) => (
-        <Fact key={label} label={label}>
-          {amountCents === null ? 'Free' : formatDollars(amountCents)}
-        </Fact>
-      ))}
+      <StatementRows shipment={shipment} />
       <Divider />
       <Fact strong label={nameOfTotal(shipment)}>
         {payoutCents > 0 ? <Sticker cents={payoutCents} /> : formatDollars(payoutCents)}
