@@ -77,7 +77,7 @@ export function IconButton({
     <Tappable aria-label={label} onPress={() => onPress()} style={[styles[kind], styles.square, style]} {...rest}>
       <View>
         <Icon glyph={icon} size={24} tone={tone ?? (kind === 'plain' ? 'ink' : TONES[kind])} />
-        {!!badge && <CountBadge count={badge} style={styles.badge} />}
+        {!!badge && <CountBadge count={badge} style={badge === true ? styles.dot : styles.badge} />}
       </View>
     </Tappable>
   );
@@ -110,4 +110,5 @@ const useStyles = makeStyles((colors) => ({
   plain: { paddingHorizontal: space[2] },
   danger: { borderWidth: 1, borderColor: colors.bad },
   badge: { position: 'absolute', top: -8, right: -10 },
+  dot: { position: 'absolute', top: -2, right: -2 },
 }));

@@ -20,7 +20,7 @@ const NotchedEnd = memo(function NotchedEnd({ notch, flipped }: { notch: number;
   const width = notch + radius.sticker;
   const height = notch * 2 + 2;
   return (
-    <View style={[styles.end, { width }, flipped && styles.flipped]}>
+    <View aria-hidden style={[styles.end, { width }, flipped && styles.flipped]}>
       <View style={[styles.paper, styles.topCorner]} />
       <Svg width={width} height={height} style={styles.notch}>
         <Path d={`M0 0H${width}V${height}H0v-1a${notch} ${notch} 0 0 0 0-${notch * 2}Z`} fill={sticker} />
