@@ -1,5 +1,5 @@
-import { button, field, fill } from './support/account-screens';
 import { type Account, ADDRESS } from './support/api';
+import { button, field, fill } from './support/locators';
 import { expectAccessible, screenshot } from './support/looks';
 import { expect, test } from './support/test';
 

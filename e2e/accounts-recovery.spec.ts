@@ -1,4 +1,5 @@
-import { button, fill, heading, signIn } from './support/account-screens';
+import { signIn } from './support/account-screens';
+import { button, fill, heading } from './support/locators';
 import { expectAccessible, screenshot } from './support/looks';
 import { expect, test } from './support/test';
 

@@ -1,6 +1,7 @@
-import { readFile } from 'node:fs/promises';
 import { TOTP } from 'otpauth';
-import { button, field, fill, heading, signIn, signOut } from './support/account-screens';
+import { signIn, signOut } from './support/account-screens';
+import { savedBy } from './support/files';
+import { button, field, fill, heading } from './support/locators';
 import { enlargeText, expectAccessible, screenshot } from './support/looks';
 import { expect, test } from './support/test';
 
@@ -41,8 +42,8 @@ test('a seller downloads their data, then deletes the account by typing the word
   await expectAccessible(page);
   await screenshot(page, 'account', ['phone', 'dark', 'small', 'desk']);
 
-  const [download] = await Promise.all([page.waitForEvent('download'), row(page, 'Download my data').click()]);
-  expect(JSON.parse(await readFile(await download.path(), 'utf8')).account.email).toBe(seller.email);
+  const saved = await savedBy(row(page, 'Download my data'));
+  expect(JSON.parse(saved.content.toString()).account.email).toBe(seller.email);
 
   await row(page, 'Delete my account').click();
   await fill(page, { 'Type DELETE to confirm': 'yes', Password: seller.password });

@@ -1,4 +1,5 @@
-import { button, field, fill, heading, signIn, signOut, TYPED_ADDRESS, tab } from './support/account-screens';
+import { signIn, signOut, TYPED_ADDRESS } from './support/account-screens';
+import { button, field, fill, heading, tab } from './support/locators';
 import { expectAccessible, screenshot } from './support/looks';
 import { expect, test } from './support/test';
 

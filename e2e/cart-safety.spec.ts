@@ -1,6 +1,7 @@
-import { button, fill, heading, signIn, signOut, TYPED_ADDRESS } from './support/account-screens';
+import { signIn, signOut, TYPED_ADDRESS } from './support/account-screens';
+import { button, fill, heading, shown } from './support/locators';
 import { expectAccessible, screenshot } from './support/looks';
-import { addByName, cartButton, shipmentsOf, shown, submit, totals, unitsOf } from './support/selling';
+import { addByName, cartButton, shipmentsOf, submit, totals, unitsOf } from './support/selling';
 import { expect, test } from './support/test';
 
 /** Lets submits reach the server, but from the `nth` on the app never hears the answer. */

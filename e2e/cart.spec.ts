@@ -1,7 +1,7 @@
-import { button, field, fill, heading } from './support/account-screens';
 import { waitForStatus } from './support/api';
+import { button, field, fill, heading, shown } from './support/locators';
 import { expectAccessible, screenshot } from './support/looks';
-import { addByName, cartButton, shipmentsOf, shown, submit, totals } from './support/selling';
+import { addByName, cartButton, shipmentsOf, submit, totals } from './support/selling';
 import { expect, test } from './support/test';
 
 test('Acceptance check 5: $100.00 pays $7.99 for shipping, and $100.01 ships free', async ({ page, api, openAs }) => {

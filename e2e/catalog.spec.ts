@@ -1,26 +1,22 @@
-import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
-import { button, field, heading } from './support/account-screens';
 import { DESK } from './support/browser';
+import { pickWith, savedBy } from './support/files';
+import { button, field, firstShown, heading } from './support/locators';
 import { enlargeText, expectAccessible, screenshot } from './support/looks';
 import { expect, test } from './support/test';
 
 test.use({ ownServer: {} });
 
 const LOOKS = ['phone', 'dark', 'small', 'desk'] as const;
-const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true }).first();
 
 async function inspect(page: Page, name: string) {
   await expectAccessible(page);
   await screenshot(page, name, [...LOOKS]);
 }
 
-async function choose(page: Page, label: string, name: string, contents: string | Buffer) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, label).click();
-  await (await chooser).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(contents) });
-}
+const choose = (page: Page, label: string, name: string, contents: string | Buffer) =>
+  pickWith(button(page, label), { name, mimeType: 'application/octet-stream', buffer: Buffer.from(contents) });
 
 async function select(page: Page, label: string, option: string) {
   await page.getByRole('button', { name: new RegExp(`^${label}:`) }).click();
@@ -31,23 +27,23 @@ const ranger = async (api) => (await api.guest.get('/api/catalog/barcodes/012345
 
 test('staff find an item, and edit its details, offers, photo and buy limit', async ({ page, api, openAs }) => {
   await openAs(await api.staff(), '/staff/catalog');
-  await expect(shown(page, '199 items added')).toBeVisible();
+  await expect(firstShown(page, '199 items added')).toBeVisible();
   await inspect(page, 'catalog');
   await page.getByRole('searchbox').fill('ranger');
-  await expect(shown(page, 'DEMO-001')).toBeVisible();
+  await expect(firstShown(page, 'DEMO-001')).toBeVisible();
   await inspect(page, 'catalog-results');
-  await shown(page, 'Space Ranger').click();
+  await firstShown(page, 'Space Ranger').click();
 
   await field(page, 'Sealed').fill('31');
   await field(page, 'Loose').fill('');
   await field(page, 'Buy limit').fill('2');
   await field(page, 'Barcodes').fill('012345678905, 4006381333930');
   await button(page, 'Save').click();
-  await expect(shown(page, `"4006381333930" isn't a valid UPC or EAN.`)).toBeVisible();
+  await expect(firstShown(page, `"4006381333930" isn't a valid UPC or EAN.`)).toBeVisible();
   await field(page, 'Barcodes').fill('012345678905, 4006381333931');
   await button(page, 'Save').click();
-  await expect(shown(page, 'Set by hand. The buy list would give $25.00.')).toBeVisible();
-  await expect(shown(page, /^Demo Staff · /)).toBeVisible();
+  await expect(firstShown(page, 'Set by hand. The buy list would give $25.00.')).toBeVisible();
+  await expect(firstShown(page, /^Demo Staff · /)).toBeVisible();
   expect((await ranger(api)).offers).toEqual({ sealed: 3100, complete: 1750 });
 
   await field(page, 'Brand').fill('Typed but not saved');
@@ -61,17 +57,17 @@ test('staff find an item, and edit its details, offers, photo and buy limit', as
 
   await button(page, 'Back').click();
   await button(page, 'Discard').click();
-  await expect(shown(page, '$31.00')).toBeVisible();
+  await expect(firstShown(page, '$31.00')).toBeVisible();
 });
 
 test('a buy limit shows its count, and is reset', async ({ page, api, openAs }) => {
   const [item] = await api.items({ sealed: '25.00', buy_limit: '2' });
   await api.shipment(await api.seller(), [{ item, qty: 2 }]);
   await openAs(await api.staff(), `/staff/catalog/items/${item.id}`);
-  await expect(shown(page, '2 of 2 bought. The limit is reached')).toBeVisible();
+  await expect(firstShown(page, '2 of 2 bought. The limit is reached')).toBeVisible();
   await button(page, 'Reset the count').click();
   await button(page, 'Reset').click();
-  await expect(shown(page, '0 of 2 bought since')).toBeVisible();
+  await expect(firstShown(page, '0 of 2 bought since')).toBeVisible();
 });
 
 test('a search that finds nothing leads to a new item', async ({ page, api, openAs }) => {
@@ -79,7 +75,7 @@ test('a search that finds nothing leads to a new item', async ({ page, api, open
   await page.getByRole('searchbox').fill('4006381333931');
   await button(page, 'Add this item').click();
   await button(page, 'Add item').click();
-  await expect(shown(page, 'The name is required.')).toBeVisible();
+  await expect(firstShown(page, 'The name is required.')).toBeVisible();
   await inspect(page, 'new-item');
   await field(page, 'Name').fill('Comet Cruiser');
   await select(page, 'Category', 'Die-cast');
@@ -92,15 +88,13 @@ test('a search that finds nothing leads to a new item', async ({ page, api, open
 
 test('a buy list is exported, previewed, applied and undone', async ({ page, api, openAs }) => {
   await openAs(await api.staff(), '/staff/catalog/import');
-  const downloading = page.waitForEvent('download');
-  await button(page, 'Export xlsx').click();
-  const exported = await readFile(await (await downloading).path());
+  const { content: exported } = await savedBy(button(page, 'Export xlsx'));
   await inspect(page, 'import');
   await choose(page, 'Choose a buy list', 'buy-list.xlsx', exported);
-  await expect(shown(page, 'Nothing would change')).toBeVisible();
+  await expect(firstShown(page, 'Nothing would change')).toBeVisible();
   await button(page, 'Discard').click();
   await choose(page, 'Choose a buy list', 'notes.pdf', '%PDF-1.7');
-  await expect(shown(page, 'That file is a PDF.')).toBeVisible();
+  await expect(firstShown(page, 'That file is a PDF.')).toBeVisible();
   await button(page, 'Discard').click();
 
   const rows = [
@@ -111,23 +105,23 @@ test('a buy list is exported, previewed, applied and undone', async ({ page, api
     'NEW-2,Plush Moon,plush,,3.00',
   ];
   await choose(page, 'Choose a buy list', 'march.csv', rows.join('\n'));
-  await expect(shown(page, '1 item has a large price move')).toBeVisible();
-  await expect(shown(page, 'Line 5 · NEW-2')).toBeVisible();
-  await expect(shown(page, 'was shortened by a spreadsheet')).toBeVisible();
+  await expect(firstShown(page, '1 item has a large price move')).toBeVisible();
+  await expect(firstShown(page, 'Line 5 · NEW-2')).toBeVisible();
+  await expect(firstShown(page, 'was shortened by a spreadsheet')).toBeVisible();
   await inspect(page, 'preview');
   await button(page, 'Download every change').scrollIntoViewIfNeeded();
   await screenshot(page, 'preview-end', ['phone']);
   expect((await ranger(api)).offers.sealed).toBe(2500);
 
   await button(page, 'Apply the good rows').click();
-  await expect(shown(page, '1 item added, 2 items changed.')).toBeVisible();
+  await expect(firstShown(page, '1 item added, 2 items changed.')).toBeVisible();
   await expect.poll(async () => (await ranger(api)).offers.sealed).toBe(25_000);
   await button(page, 'Preview an undo').click();
   await button(page, 'Apply').click();
-  await expect(shown(page, '2 items changed, 1 item removed.')).toBeVisible();
+  await expect(firstShown(page, '2 items changed, 1 item removed.')).toBeVisible();
   await expect.poll(async () => (await ranger(api)).offers.sealed).toBe(2500);
   await button(page, 'Back').click();
-  await expect(shown(page, /^Undone$/)).toBeVisible();
+  await expect(firstShown(page, /^Undone$/)).toBeVisible();
 });
 
 test('rules and market values set the offers, and an item says why', async ({ page, api, openAs }) => {
@@ -136,7 +130,7 @@ test('rules and market values set the offers, and an item says why', async ({ pa
   await button(page, 'Add rule').click();
   await field(page, 'Share of market value').fill('150');
   await button(page, 'Done').click();
-  await expect(shown(page, 'The share must be from 0 to 100')).toBeVisible();
+  await expect(firstShown(page, 'The share must be from 0 to 100')).toBeVisible();
   await field(page, 'Share of market value').fill('45');
   await button(page, 'Done').click();
   await button(page, 'Add rule').click();
@@ -150,19 +144,19 @@ test('rules and market values set the offers, and an item says why', async ({ pa
   await inspect(page, 'rules');
 
   await button(page, 'Preview new prices').click();
-  await expect(shown(page, 'This is a preview')).toBeVisible();
+  await expect(firstShown(page, 'This is a preview')).toBeVisible();
   await inspect(page, 'rules-preview');
   await button(page, 'Apply').click();
-  await expect(shown(page, /^Applied$/)).toBeVisible();
+  await expect(firstShown(page, /^Applied$/)).toBeVisible();
   await button(page, 'Back').click();
   await expect(button(page, 'Preview new prices')).toBeHidden();
 
   await choose(page, 'Choose market values', 'values.csv', 'sku,market_sealed\nDEMO-001,100');
   await button(page, 'Apply').click();
-  await expect(shown(page, /^Applied$/)).toBeVisible();
+  await expect(firstShown(page, /^Applied$/)).toBeVisible();
   await page.goto(`/staff/catalog/items/${(await ranger(api)).id}`);
   await expect(field(page, 'Sealed')).toHaveValue('55.00');
-  await expect(shown(page, 'Rule 1 prices its market value of $100.00.')).toBeVisible();
+  await expect(firstShown(page, 'Rule 1 prices its market value of $100.00.')).toBeVisible();
 });
 
 test('the catalog screens fit at twice the text size', async ({ page, api, openAs }) => {

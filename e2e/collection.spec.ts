@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
-import { button } from './support/account-screens';
 import { DESK } from './support/browser';
+import { pickWith } from './support/files';
+import { button } from './support/locators';
 import { enlargeText, expectAccessible, screenshot } from './support/looks';
 import { expect, test } from './support/test';
 
@@ -21,11 +22,8 @@ Celeste,Switch,,1,,Digital`;
 const tick = (page: Page, name: string) => page.getByRole('checkbox', { name: `Select ${name}`, exact: true });
 const dialog = (page: Page) => page.getByRole('dialog').last();
 
-async function pickFile(page: Page, content: string, buttonName = 'Choose a file') {
-  const choosing = page.waitForEvent('filechooser');
-  await button(page, buttonName).click();
-  await (await choosing).setFiles({ name: 'shelf.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
-}
+const pickFile = (page: Page, content: string, buttonName = 'Choose a file') =>
+  pickWith(button(page, buttonName), { name: 'shelf.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
 
 async function linkStandIn(page: Page, answer = 'Allow') {
   await button(page, 'Link hobbyDB').click();

@@ -1,18 +1,17 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { button, heading } from './support/account-screens';
 import { waitForStatus } from './support/api';
+import { newBarcode } from './support/barcodes';
 import { DESK } from './support/browser';
 import { fakeCamera } from './support/camera';
+import { button, heading, shown } from './support/locators';
 import { expectAccessible, screenshot } from './support/looks';
 import {
   addByName,
   cartButton,
   latestScan,
-  newBarcode,
   scanWithKeyboard,
   shipmentsOf,
-  shown,
   startRapidScan,
   submit,
   totals,

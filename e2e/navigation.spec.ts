@@ -1,6 +1,6 @@
 import { gzipSync } from 'node:zlib';
-import { button, heading, tab } from './support/account-screens';
 import { DESK } from './support/browser';
+import { button, heading, tab } from './support/locators';
 import { expectAccessible } from './support/looks';
 import { expect, test } from './support/test';
 

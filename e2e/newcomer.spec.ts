@@ -1,7 +1,8 @@
-import { button, field, fill, heading, signIn, signOut, TYPED_ADDRESS, tab } from './support/account-screens';
+import { signIn, signOut, TYPED_ADDRESS } from './support/account-screens';
 import { fillIssue } from './support/desk';
+import { button, field, fill, heading, shownExactly, tab } from './support/locators';
 import { cartButton, search, submit, totals } from './support/selling';
-import { expectPdfSaying, shown } from './support/shipments';
+import { expectPdfSaying } from './support/shipments';
 import { expect, test } from './support/test';
 
 const NEWCOMER = { email: 'newcomer@example.com', password: 'eleven tin robots' };
@@ -84,7 +85,7 @@ test('a newcomer sells from the demo catalog, reviews the box as staff, is paid 
     await button(page, 'Complete review').click();
     await button(page, 'Send to the seller').click();
     // Two of the demo's own boxes are already in bins.
-    await expect(shown(page, 'Keep the revised items in bin 3.')).toBeVisible();
+    await expect(shownExactly(page, 'Keep the revised items in bin 3.')).toBeVisible();
     await back();
     await page.getByRole('radio', { name: 'Waiting on the seller' }).click();
     await expect(box).toContainText('Revised offer to answer');
@@ -98,7 +99,7 @@ test('a newcomer sells from the demo catalog, reviews the box as staff, is paid 
     await expect(button(page, 'Notices, 4 new')).toBeVisible();
     await box.click();
     await button(page, 'Read').click();
-    await expect(shown(page, 'It came through fine.')).toBeVisible();
+    await expect(shownExactly(page, 'It came through fine.')).toBeVisible();
     await back();
     await expect(button(page, 'Photo 2 of 2: Bookshop').locator('img')).toHaveJSProperty('naturalWidth', 1600);
     await button(page, 'Accept').click();
@@ -124,7 +125,7 @@ test('a newcomer sells from the demo catalog, reviews the box as staff, is paid 
     await button(page, 'Delete my account').click();
     await fill(page, { 'Type DELETE to confirm': 'DELETE', Password: NEWCOMER.password });
     await button(page, 'Delete my account').click();
-    await expect(shown(page, 'Your account has been deleted.')).toBeVisible();
+    await expect(shownExactly(page, 'Your account has been deleted.')).toBeVisible();
     await signIn(page, NEWCOMER);
     await expect(page.getByRole('alert')).toContainText('password');
   });

@@ -1,9 +1,10 @@
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { button, field, fill, heading } from './support/account-screens';
 import { waitForStatus } from './support/api';
+import { savedBy } from './support/files';
+import { button, field, fill, heading, shownExactly } from './support/locators';
 import { enlargeText, expectAccessible, screenshot } from './support/looks';
-import { expectPdfSaying, review, shown } from './support/shipments';
+import { expectPdfSaying, review } from './support/shipments';
 import { expect, test } from './support/test';
 
 /** Reviews a new seller's box of four $25 figures as OK, which pays $92.01. */
@@ -32,14 +33,14 @@ test('Acceptance check 10: a refused PayPal email fails the payout, and a fixed 
   await fill(page, { 'PayPal email': 'robin at example', 'Type it again': 'robin at example' });
   await button(page, 'Save').click();
   await button(page, 'Save anyway').click();
-  await expect(shown(page, 'Payout method saved.')).toBeVisible();
+  await expect(shownExactly(page, 'Payout method saved.')).toBeVisible();
 
   const [item] = await api.items({ sealed: '25.00' });
   const shipment = await api.shipment(seller, [{ item, qty: 4 }]);
   await review(await api.staff(), shipment);
   await waitForStatus(seller, shipment.id, 'PayoutFailed');
   await page.goto(`/shipments/${shipment.id}`);
-  await expect(shown(page, /PayPal couldn't pay that email address/)).toBeVisible();
+  await expect(shownExactly(page, /PayPal couldn't pay that email address/)).toBeVisible();
   await expectAccessible(page);
   await screenshot(page, 'payout-failed', ['phone', 'dark', 'small']);
 
@@ -47,7 +48,7 @@ test('Acceptance check 10: a refused PayPal email fails the payout, and a fixed 
   await expectAccessible(page);
   await screenshot(page, 'payout-fix');
   await changeEmail(page, 'robin@example.com', seller.password, 'Save and retry');
-  await expect(shown(page, /PayPal confirmed it/)).toBeVisible({ timeout: 20_000 });
+  await expect(shownExactly(page, /PayPal confirmed it/)).toBeVisible({ timeout: 20_000 });
   await screenshot(page, 'payout-paid');
   const { payout } = await waitForStatus(seller, shipment.id, 'Paid');
   expect(payout).toMatchObject({ state: 'sent', amountCents: 9201, destination: { email: 'robin@example.com' } });
@@ -56,13 +57,13 @@ test('Acceptance check 10: a refused PayPal email fails the payout, and a fixed 
 test('an unclaimed payment is explained, and can be sent somewhere else', async ({ page, api, openAs }) => {
   const { seller, shipment } = await approve(api, { paypalEmail: 'unclaimed@example.com' });
   await openAs(seller, `/shipments/${shipment.id}`);
-  await expect(shown(page, /PayPal has no confirmed account/)).toBeVisible();
+  await expect(shownExactly(page, /PayPal has no confirmed account/)).toBeVisible();
   await screenshot(page, 'payout-unclaimed');
   await button(page, 'Send it somewhere else').click();
   await button(page, 'Save and send').click();
-  await expect(shown(page, /The payment is waiting at this address/)).toBeVisible();
+  await expect(shownExactly(page, /The payment is waiting at this address/)).toBeVisible();
   await changeEmail(page, 'robin@example.com', seller.password, 'Save and send');
-  await expect(shown(page, /PayPal confirmed it/)).toBeVisible({ timeout: 20_000 });
+  await expect(shownExactly(page, /PayPal confirmed it/)).toBeVisible({ timeout: 20_000 });
 });
 
 test.describe('staff', () => {
@@ -72,22 +73,20 @@ test.describe('staff', () => {
     const first = await approve(api, { payoutMethod: 'check', name: 'Robin Ortega' });
     const second = await approve(api, { payoutMethod: 'check', name: 'Wilhelmina Featherstonehaugh-Adeyemi' });
     await openAs(first.staff, '/staff/checks');
-    await expect(shown(page, 'Robin Ortega')).toBeVisible();
+    await expect(shownExactly(page, 'Robin Ortega')).toBeVisible();
     await button(page, 'Select none').click();
     for (const { shipment } of [first, second]) await page.getByRole('checkbox', { name: shipment.code }).click();
     await field(page, 'First check number').fill('ten');
     await button(page, 'Number 2 checks').click();
-    await expect(shown(page, 'Enter the number that is printed on the check.')).toBeVisible();
+    await expect(shownExactly(page, 'Enter the number that is printed on the check.')).toBeVisible();
     await field(page, 'First check number').fill('5001');
     await screenshot(page, 'checks-to-number', ['phone', 'desk']);
     await button(page, 'Number 2 checks').click();
-    await expect(shown(page, 'No. 5001, Robin Ortega')).toBeVisible();
+    await expect(shownExactly(page, 'No. 5001, Robin Ortega')).toBeVisible();
     await expectAccessible(page);
     await screenshot(page, 'checks-to-mail', ['phone', 'small', 'deskDark']);
 
-    const download = page.waitForEvent('download');
-    await button(page, 'Bank file').click();
-    expect((await download).suggestedFilename()).toBe('checks-5001.csv');
+    expect((await savedBy(button(page, 'Bank file'))).name).toBe('checks-5001.csv');
     await button(page, 'Print').click();
     await expectPdfSaying(page, 'Ninety-Two and 01/100');
     await screenshot(page, 'checks-pdf', ['desk']);
@@ -116,7 +115,7 @@ test.describe('staff', () => {
   }) => {
     const blocked = await approve(api, { paypalEmail: 'blocked@example.com' });
     await openAs(blocked.staff, '/staff/payouts');
-    await expect(shown(page, /PayPal reports BLOCKED/)).toBeVisible({ timeout: 20_000 });
+    await expect(shownExactly(page, /PayPal reports BLOCKED/)).toBeVisible({ timeout: 20_000 });
     await expectAccessible(page);
     await screenshot(page, 'payouts', ['phone', 'desk']);
     await page.getByRole('button', { name: blocked.shipment.code }).click();
@@ -131,7 +130,7 @@ test.describe('staff', () => {
     await button(page, 'Pause all').click();
     await field(page, 'The reason').fill('Topping up the account');
     await button(page, 'Pause payouts').click();
-    await expect(shown(page, /Payouts have been paused since/)).toBeVisible();
+    await expect(shownExactly(page, /Payouts have been paused since/)).toBeVisible();
 
     // Only a live server holds a payout, so this one is held by hand.
     const held = await approve(api);
@@ -146,7 +145,7 @@ test.describe('staff', () => {
     await page.getByRole('button', { name: held.shipment.code }).click();
     await button(page, 'Release').click();
     await button(page, 'Release payout').click();
-    await expect(shown(page, 'Not sent yet')).toBeVisible();
+    await expect(shownExactly(page, 'Not sent yet')).toBeVisible();
     await page.reload();
     await button(page, 'Resume').click();
     await button(page, 'Resume payouts').click();
@@ -154,11 +153,11 @@ test.describe('staff', () => {
 
     await page.goto('/staff/books');
     await button(page, 'Audit the books').click();
-    await expect(shown(page, 'The books hold')).toBeVisible();
+    await expect(shownExactly(page, 'The books hold')).toBeVisible();
     await expectAccessible(page);
     await screenshot(page, 'books', ['phone', 'desk']);
     await page.getByRole('radio', { name: 'Who did what' }).click();
-    await expect(shown(page, 'Pause all payouts')).toBeVisible();
+    await expect(shownExactly(page, 'Pause all payouts')).toBeVisible();
     await screenshot(page, 'books-trail', ['phone', 'desk']);
     await page.getByRole('radio', { name: 'Entries' }).click();
     await page.getByRole('searchbox', { name: 'Shipment code' }).fill(held.shipment.code);
@@ -174,7 +173,7 @@ test.describe('staff', () => {
     await page.setViewportSize({ width: 320, height: 640 });
     await openAs(staff, '/staff/checks');
     await heading(page, 'To number').waitFor();
-    const { x, width } = await shown(page, '$92.01').last().boundingBox();
+    const { x, width } = await shownExactly(page, '$92.01').last().boundingBox();
     expect(x + width).toBeLessThanOrEqual(320);
     await screenshot(page, 'checks-large-text', ['small']);
   });

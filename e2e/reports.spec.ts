@@ -1,5 +1,5 @@
-import { readFileSync } from 'node:fs';
-import { button } from './support/account-screens';
+import { savedBy } from './support/files';
+import { button } from './support/locators';
 import { expectAccessible, screenshot } from './support/looks';
 import { expect, test } from './support/test';
 
@@ -13,13 +13,8 @@ test('staff read the reports, choose other days, and export one', async ({ page,
   await expectAccessible(page);
   await screenshot(page, 'reports', ['phone', 'dark', 'desk']);
 
-  const saved = page.waitForEvent('download');
-  await button(page, 'Export Spend as CSV').click();
-  expect(
-    readFileSync(await (await saved).path(), 'utf8')
-      .trim()
-      .split('\n'),
-  ).toHaveLength(31);
+  const saved = await savedBy(button(page, 'Export Spend as CSV'));
+  expect(saved.content.toString().trim().split('\n')).toHaveLength(31);
 
   await page.getByRole('checkbox', { name: 'Other days' }).click();
   await page.getByLabel('First day').fill('2020-02-30');

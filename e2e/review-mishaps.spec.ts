@@ -1,7 +1,8 @@
 import sharp from 'sharp';
-import { button, field, heading } from './support/account-screens';
+import { newBarcode } from './support/barcodes';
 import { DESK } from './support/browser';
-import { addStaff, choosePhotos, newBarcode, openReceived, photoFile, saveSheet, scan, shown } from './support/desk';
+import { addStaff, choosePhotos, openReceived, photoFile, saveSheet, scan } from './support/desk';
+import { button, field, firstShown, heading } from './support/locators';
 import { screenshot } from './support/looks';
 import { expect, test } from './support/test';
 
@@ -12,15 +13,15 @@ test('a second reviewer sees who has the box, and takes it over', async ({ page,
   await scan(page, codes[0]);
   await expect.poll(async () => (await stored()).holder?.name).toBe('Demo Staff');
   const second = await secondPage(await addStaff(api, server, 'Sam Okafor'), path);
-  await expect(shown(second, 'Demo Staff has this box')).toBeVisible();
+  await expect(firstShown(second, 'Demo Staff has this box')).toBeVisible();
   await scan(second, codes[0]);
-  await expect(shown(second, 'The item was not ticked.')).toBeVisible();
+  await expect(firstShown(second, 'The item was not ticked.')).toBeVisible();
   await screenshot(second, 'box-taken', ['desk']);
   await button(second, 'Take it over').click();
   await expect(button(second, 'The rest are OK')).toBeVisible();
 
   await page.keyboard.press('F2');
-  await expect(shown(page, 'Sam Okafor has this box')).toBeVisible();
+  await expect(firstShown(page, 'Sam Okafor has this box')).toBeVisible();
   await expect(heading(page, '1 of 3 items marked')).toBeVisible();
   expect((await stored()).lines).toMatchObject([{ ticks: 1, lineState: 'pending' }]);
 });
@@ -34,27 +35,27 @@ test('no scan presses a key or a button, and a shared barcode asks which item it
   );
   await button(page, 'The rest are OK').focus();
   await scan(page, 'O U I + https://example.com/?F2');
-  await expect(shown(page, 'No shipment has that code')).toBeVisible();
+  await expect(firstShown(page, 'No shipment has that code')).toBeVisible();
   await scan(page, barcodes);
-  await expect(shown(page, 'Which one is this?')).toBeVisible();
+  await expect(firstShown(page, 'Which one is this?')).toBeVisible();
   await screenshot(page, 'box-which', ['desk', 'phone']);
   expect((await stored()).status).toBe('Received');
 
   await page.keyboard.press('2');
-  await expect(shown(page, 'Owl has the same barcode')).toBeVisible();
+  await expect(firstShown(page, 'Owl has the same barcode')).toBeVisible();
   await page.keyboard.press('F9');
-  await expect(shown(page, '1 line is not marked yet')).toBeVisible();
+  await expect(firstShown(page, '1 line is not marked yet')).toBeVisible();
   await expect.poll(async () => (await stored()).lines.map(({ lineState }) => lineState)).toEqual(['pending', 'ok']);
   await page.keyboard.press('F2');
   await page.keyboard.press('F9');
-  await expect(shown(page, 'Approved: $62.01')).toBeVisible();
+  await expect(firstShown(page, 'Approved: $62.01')).toBeVisible();
 });
 
 test('scans made without a signal, or whose answer is lost, are saved once', async ({ page, api, openAs }) => {
   const { codes, stored } = await openReceived({ api, openAs, page }, { qty: 5 });
   await page.route('**/ticks', (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await scan(page, codes[0]);
-  await expect(shown(page, 'Not saved yet')).toBeVisible();
+  await expect(firstShown(page, 'Not saved yet')).toBeVisible();
   await page.context().setOffline(true);
   for (let unit = 0; unit < 2; unit++) await scan(page, codes[0]);
   await expect(heading(page, '3 of 5 items marked')).toBeVisible();
@@ -75,7 +76,7 @@ test('the Issue form names what is missing, and loses neither words nor photos',
     'Add at least one photo.',
     'Enter an amount in dollars',
   ]) {
-    await expect(shown(page, message)).toBeVisible();
+    await expect(firstShown(page, message)).toBeVisible();
   }
   await field(page, 'Note for the seller').fill('<b>Water</b> stain');
   await button(page, 'Nothing $0.00').click();
@@ -83,17 +84,17 @@ test('the Issue form names what is missing, and loses neither words nor photos',
   await button(page, 'Keep editing').click();
 
   await choosePhotos(page, [{ name: 'a.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('not a photo') }]);
-  await expect(shown(page, "can't read that file as a photo")).toBeVisible();
+  await expect(firstShown(page, "can't read that file as a photo")).toBeVisible();
   const sideways = sharp((await photoFile()).buffer)
     .resize(4000, 3000)
     .withMetadata({ orientation: 6 });
   await page.route('**/api/staff/photos', (route) => route.abort(), { times: 1 });
   await choosePhotos(page, [{ name: 'b.jpg', mimeType: 'image/jpeg', buffer: await sideways.jpeg().toBuffer() }]);
   await button(page, 'Try again').click();
-  await expect(shown(page, 'Photos (1 of 6)')).toBeVisible();
+  await expect(firstShown(page, 'Photos (1 of 6)')).toBeVisible();
   await saveSheet(page);
 
-  await expect(shown(page, '<b>Water</b> stain')).toBeVisible();
+  await expect(firstShown(page, '<b>Water</b> stain')).toBeVisible();
   const headers = { authorization: `Bearer ${staff.token}` };
   const photo = await page.request.get((await stored()).lines[0].issuePhotoUrls[0], { headers });
   expect(await sharp(await photo.body()).metadata()).toMatchObject({ width: 1920, height: 2560 });

@@ -1,17 +1,8 @@
-import { button, field, heading } from './support/account-screens';
 import { waitForStatus } from './support/api';
+import { newBarcode } from './support/barcodes';
 import { DESK } from './support/browser';
-import {
-  addPhotos,
-  fillIssue,
-  labelBarcode,
-  newBarcode,
-  openReceived,
-  saveSheet,
-  scan,
-  shipBox,
-  shown,
-} from './support/desk';
+import { addPhotos, fillIssue, labelBarcode, openReceived, saveSheet, scan, shipBox } from './support/desk';
+import { button, field, firstShown, heading } from './support/locators';
 import { enlargeText, expectAccessible, screenshot } from './support/looks';
 import { expect, test } from './support/test';
 
@@ -42,11 +33,11 @@ test('Acceptance check 7: staff receive a box and revise a line, and the seller 
   await button(page, 'OK: Night Courier, sealed').click();
   await button(page, 'Complete review').click();
   await button(page, 'Send to the seller').click();
-  await expect(shown(page, 'The revised offers have gone out')).toBeVisible();
+  await expect(firstShown(page, 'The revised offers have gone out')).toBeVisible();
 
   const phone = await secondPage(seller, `/shipments/${shipment.id}`);
-  await expect(shown(phone, 'Revised offer')).toBeVisible();
-  await expect(shown(phone, '$5.00')).toBeVisible();
+  await expect(firstShown(phone, 'Revised offer')).toBeVisible();
+  await expect(firstShown(phone, '$5.00')).toBeVisible();
   for (const number of [1, 2]) {
     const picture = button(phone, `Photo ${number} of 2: Harbor Lighthouse`).locator('img');
     await expect(picture).toHaveJSProperty('naturalWidth', 1600);
@@ -99,7 +90,7 @@ test.describe('at a desk', () => {
     }
     await page.keyboard.press('F9');
 
-    await expect(shown(page, 'Approved: $500.00')).toBeVisible();
+    await expect(firstShown(page, 'Approved: $500.00')).toBeVisible();
     const { timeline } = await waitForStatus(seller, shipment.id, 'Paid');
     expect(timeline.map(({ status }) => status)).toContain('Approved');
     // A note for the label and for each item but the last, then two chimes of three.
@@ -138,7 +129,7 @@ test.describe('at a desk', () => {
     await fillIssue(page, { reason: 'Better than declared', cannedNote: 'Still sealed' });
     await saveSheet(page);
     await scan(page, extra.barcodes[0]);
-    await expect(shown(page, 'Not on the list')).toBeVisible();
+    await expect(firstShown(page, 'Not on the list')).toBeVisible();
     await screenshot(page, 'box-mixed', ['desk']);
     await page.keyboard.press('+');
     await page.getByRole('button', { name: 'Pocket Comet' }).click();
@@ -150,7 +141,7 @@ test.describe('at a desk', () => {
     await expect(page.getByRole('dialog')).toContainText('$204.00');
     await screenshot(page, 'last-look', ['desk', 'phone']);
     await saveSheet(page);
-    const bin = /bin (\d+)/.exec(await shown(page, 'Keep the revised items in bin').innerText())[1];
+    const bin = /bin (\d+)/.exec(await firstShown(page, 'Keep the revised items in bin').innerText())[1];
 
     const phone = await secondPage(seller, `/shipments/${shipment.id}`);
     for (const [name, answer] of [
@@ -181,13 +172,13 @@ test.describe('at a desk', () => {
     await button(page, 'Back').click();
     await expect(button(page, 'Mark as returned')).toBeVisible();
     await scan(page, labelBarcode(returnLabel));
-    await expect(shown(page, `The return of ${shipment.code} has left`)).toBeVisible();
+    await expect(firstShown(page, `The return of ${shipment.code} has left`)).toBeVisible();
     expect((await seller.get(`/api/shipments/${shipment.id}`)).returnSentAt).not.toBeNull();
 
     await button(page, 'Close the dispute').click();
     await field(page, 'What you found').fill('Searched the packing twice');
     await saveSheet(page);
-    await expect(shown(page, /Missing item on .*Searched the packing twice/)).toBeVisible();
+    await expect(firstShown(page, /Missing item on .*Searched the packing twice/)).toBeVisible();
     await expect(button(page, 'Close the dispute')).toHaveCount(0);
   });
 });

@@ -1,7 +1,8 @@
-import { button, field, heading } from './support/account-screens';
+import { newBarcode } from './support/barcodes';
 import { fakeCamera } from './support/camera';
+import { button, field, heading, shown } from './support/locators';
 import { enlargeText, expectAccessible, screenshot } from './support/looks';
-import { cartButton, latestScan, newBarcode, scanWithKeyboard, shown, startRapidScan, totals } from './support/selling';
+import { cartButton, latestScan, scanWithKeyboard, startRapidScan, totals } from './support/selling';
 import { expect, test } from './support/test';
 
 const camera = fakeCamera();

@@ -1,7 +1,8 @@
-import { button, field, heading } from './support/account-screens';
+import { newBarcode } from './support/barcodes';
 import { fakeCamera } from './support/camera';
+import { button, field, heading, shown } from './support/locators';
 import { expectAccessible, screenshot } from './support/looks';
-import { cartButton, newBarcode, shown } from './support/selling';
+import { cartButton } from './support/selling';
 import { expect, test } from './support/test';
 
 const camera = fakeCamera();

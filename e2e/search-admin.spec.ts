@@ -1,9 +1,9 @@
+import { button } from './support/locators';
 import { expectAccessible, screenshot } from './support/looks';
 import { expect, test } from './support/test';
 
 test.use({ ownServer: {} });
 
-const button = (page, name) => page.getByRole('button', { name });
 const found = async (api, q) =>
   (await api.guest.get(`/api/catalog/search?q=${encodeURIComponent(q)}`)).items.map((item) => item.name);
 

@@ -1,7 +1,8 @@
-import { button, heading } from './support/account-screens';
+import { newBarcode } from './support/barcodes';
 import { DESK, SMALL_PHONE } from './support/browser';
+import { button, heading, shown } from './support/locators';
 import { enlargeText, expectAccessible, screenshot } from './support/looks';
-import { addByName, cartButton, newBarcode, search, shown } from './support/selling';
+import { addByName, cartButton, search } from './support/selling';
 import { expect, test } from './support/test';
 
 test('a guest browses a category from the idle screen', async ({ page }) => {

@@ -1,4 +1,4 @@
-import { button } from './support/account-screens';
+import { button } from './support/locators';
 import { expectAccessible, screenshot } from './support/looks';
 import { expect, test } from './support/test';
 

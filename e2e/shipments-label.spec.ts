@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
 import { barcodesOn } from '../server/documents/testing/read-pdf';
-import { button, field, fill } from './support/account-screens';
 import { ADDRESS } from './support/api';
+import { savedBy } from './support/files';
+import { button, field, fill, shownExactly } from './support/locators';
 import { expectAccessible, screenshot } from './support/looks';
-import { expectPdfSaying, RANGER, sellerWithBox, shown } from './support/shipments';
+import { expectPdfSaying, RANGER, sellerWithBox } from './support/shipments';
 import { expect, test } from './support/test';
 
 test('Acceptance check 6: a submitted cart becomes a shipment with its label ready, and the PDF opens', async ({
@@ -28,9 +28,9 @@ test('Acceptance check 6: a submitted cart becomes a shipment with its label rea
   await button(page, 'Open label').click();
   await expectPdfSaying(page, 'NOT POSTAGE');
 
-  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Download').click()]);
-  expect(download.suggestedFilename()).toBe(`label-${box.code}-letter.pdf`);
-  expect((await barcodesOn(await readFile(await download.path())))[0].text).toContain(box.trackingNumber);
+  const saved = await savedBy(button(page, 'Download'));
+  expect(saved.name).toBe(`label-${box.code}-letter.pdf`);
+  expect((await barcodesOn(saved.content))[0].text).toContain(box.trackingNumber);
 });
 
 test('a box gets ready to ship: advice, slip, QR code, and a label printed at its true size', async ({
@@ -40,7 +40,7 @@ test('a box gets ready to ship: advice, slip, QR code, and a label printed at it
 }) => {
   const { seller, box } = await sellerWithBox(api);
   await openAs(seller, `/shipments/${box.id}`);
-  await expect(shown(page, '$83.51')).toBeVisible();
+  await expect(shownExactly(page, '$83.51')).toBeVisible();
   await expectAccessible(page);
   await screenshot(page, 'label-ready', ['phone', 'dark', 'small', 'desk']);
 

@@ -1,6 +1,6 @@
-import { button, heading } from './support/account-screens';
+import { button, heading, shownExactly } from './support/locators';
 import { expectAccessible, screenshot } from './support/looks';
-import { expectPdfSaying, review, shown } from './support/shipments';
+import { expectPdfSaying, review } from './support/shipments';
 import { expect, test } from './support/test';
 
 /** Three lines worth $60, $50 and $20, reviewed with these issues. */
@@ -39,14 +39,14 @@ test('Acceptance check 8: rejecting a line of a first shipment returns it free, 
   await button(page, 'Confirm return').click();
 
   await expect(heading(page, 'We paid you $80.00')).toBeVisible();
-  await expect(shown(page, 'Damaged: returned to you')).toBeVisible();
-  await expect(shown(page, /^Return shipping: \$0\.00/)).toBeVisible();
+  await expect(shownExactly(page, 'Damaged: returned to you')).toBeVisible();
+  await expect(shownExactly(page, /^Return shipping: \$0\.00/)).toBeVisible();
   const { lines, returnLabel, payout } = await read();
   expect([lines[1].lineState, returnLabel.costCents, payout.amountCents]).toEqual(['returned', 0, 8000]);
 
   await (await api.staff()).post(`/api/staff/shipments/${box.id}/return-sent`, {});
   await page.reload();
-  await expect(shown(page, /^Your return left us on/)).toBeVisible();
+  await expect(shownExactly(page, /^Your return left us on/)).toBeVisible();
   await expectAccessible(page);
   await screenshot(page, 'paid', ['phone', 'desk']);
   await button(page, 'Receipt').click();
@@ -131,5 +131,5 @@ test('where the fees take everything, the shipment says "Nothing due"', async ({
   await button(page, 'Accept').click();
   await button(page, 'Sell for $5.00').click();
   await expect(heading(page, 'Nothing due')).toBeVisible();
-  await expect(shown(page, 'Fees that we waive')).toBeVisible();
+  await expect(shownExactly(page, 'Fees that we waive')).toBeVisible();
 });

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { button, field, heading, signOut, tab } from './support/account-screens';
+import { signOut } from './support/account-screens';
+import { button, field, heading, shownExactly, tab } from './support/locators';
 import { enlargeText, expectAccessible, screenshot } from './support/looks';
-import { expectPdfSaying, KART, RANGER, review, sellerWithBox, shown } from './support/shipments';
+import { expectPdfSaying, KART, RANGER, review, sellerWithBox } from './support/shipments';
 import { expect, test } from './support/test';
 
 test('cancelling asks first, voids the label and clears the dot', async ({ page, api, openAs }) => {
@@ -43,7 +44,7 @@ test('offline, the list is marked stale and an opened label still opens, until s
   await button(page, 'Back').click();
 
   await context.setOffline(true);
-  await expect(shown(page, /You're offline. This may be out of date/)).toBeVisible();
+  await expect(shownExactly(page, /You're offline. This may be out of date/)).toBeVisible();
   await screenshot(page, 'offline');
   await page.getByRole('button', { name: box.code }).click();
   await button(page, 'Open label').click();
@@ -56,7 +57,7 @@ test('offline, the list is marked stale and an opened label still opens, until s
   await page.reload();
   await expectPdfSaying(page, box.code);
   await page.goto('/shipments');
-  await expect(shown(page, /Couldn't refresh/)).toBeVisible();
+  await expect(shownExactly(page, /Couldn't refresh/)).toBeVisible();
   await expect(page.getByRole('button', { name: box.code })).toBeVisible();
 
   await signOut(page);
@@ -91,8 +92,8 @@ test('a message survives a lost answer, and the reply leads from the tab to the 
   await expect(tab(page, 'Shipments, needs you')).toBeVisible();
   await page.getByRole('button', { name: '1 new message' }).click();
   await button(page, 'Read').click();
-  await expect(shown(page, question)).toBeVisible();
-  await expect(shown(page, reply.text)).toBeVisible();
+  await expect(shownExactly(page, question)).toBeVisible();
+  await expect(shownExactly(page, reply.text)).toBeVisible();
   await expectAccessible(page);
   await screenshot(page, 'messages', ['phone', 'dark']);
   await button(page, 'Back').click();
@@ -117,7 +118,7 @@ test('the list starts empty, and later pages down to the oldest shipment', async
   await review(staff, await api.shipment(seller, [{ item: ranger, qty: 3 }]), { 0: { revisedCents: 1500 } });
   await staff.post(`/api/staff/shipments/${(await api.shipment(seller, [{ item: kart }])).id}/carrier-scan`, {});
   await page.reload();
-  await expect(shown(page, 'On its way to us')).toBeVisible();
+  await expect(shownExactly(page, 'On its way to us')).toBeVisible();
   await expectAccessible(page);
   await screenshot(page, 'list', ['phone', 'dark', 'small', 'desk']);
 
@@ -138,9 +139,9 @@ test('a long shipment shows its first lines, and the rest on request', async ({ 
     items.map((item) => ({ item })),
   );
   await openAs(seller, `/shipments/${box.id}`);
-  await expect(shown(page, /^Ranger \d$/)).toHaveCount(6);
+  await expect(shownExactly(page, /^Ranger \d$/)).toHaveCount(6);
   await button(page, 'Show 3 more').click();
-  await expect(shown(page, /^Ranger \d$/)).toHaveCount(9);
+  await expect(shownExactly(page, /^Ranger \d$/)).toHaveCount(9);
 });
 
 test("another seller's shipment is not found", async ({ page, api, openAs }) => {
@@ -154,7 +155,7 @@ test('a revised offer can be answered at 200% text', async ({ page, api, openAs 
   await review(await api.staff(), box, { 0: { revisedCents: 500 } });
   await enlargeText(page);
   await openAs(seller, '/shipments');
-  await expect(shown(page, 'Revised offer')).toBeVisible();
+  await expect(shownExactly(page, 'Revised offer')).toBeVisible();
   await screenshot(page, 'large-list');
   await page.getByRole('button', { name: box.code }).click();
   await button(page, 'Reject').scrollIntoViewIfNeeded();

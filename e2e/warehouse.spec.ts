@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { QUEUE_NAMES } from '@toyback/core/queues/queues';
-import { button, field, heading } from './support/account-screens';
 import { waitForStatus } from './support/api';
+import { newBarcode } from './support/barcodes';
 import { DESK } from './support/browser';
 import { fakeCamera } from './support/camera';
-import { labelBarcode, newBarcode, saveSheet, scan, shown } from './support/desk';
+import { labelBarcode, saveSheet, scan } from './support/desk';
+import { button, field, firstShown, heading } from './support/locators';
 import { expectAccessible, screenshot } from './support/looks';
 import { expect, test } from './support/test';
 
@@ -49,7 +50,7 @@ test.describe('at a desk', () => {
     await expect(field(page, 'Description')).toHaveValue(/1Z999AA10123456784/);
     await button(page, 'Camera').click();
     await button(page, 'Take the photo').click();
-    await expect(shown(page, 'Photos (1 of 6)')).toBeVisible();
+    await expect(firstShown(page, 'Photos (1 of 6)')).toBeVisible();
     await screenshot(page, 'stray-log', ['desk', 'phone']);
     await expectAccessible(page);
     await saveSheet(page);
@@ -81,7 +82,7 @@ test.describe('at a desk', () => {
     await button(page, 'Back').click();
     await page.getByRole('searchbox').click();
     await scan(page, labelBarcode(box.shipment));
-    await expect(shown(page, `Received ${box.shipment.code}`)).toBeVisible();
+    await expect(firstShown(page, `Received ${box.shipment.code}`)).toBeVisible();
 
     const next = await shipBox(api);
     await scan(page, next.shipment.code);
@@ -123,7 +124,7 @@ test.describe('at a desk', () => {
       await expectAccessible(page);
 
       await page.keyboard.press('6');
-      await expect(shown(page, question.text)).toBeVisible();
+      await expect(firstShown(page, question.text)).toBeVisible();
       await page.getByRole('button', { name: question.text }).click();
       await button(page, 'Mark as handled').click();
       await field(page, 'A note, for staff only').fill('Second lost parcel this year');
@@ -132,12 +133,12 @@ test.describe('at a desk', () => {
       await button(page, 'Settle as lost').click();
       await page.getByRole('radio', { name: 'Close it without paying' }).click();
       await button(page, 'Settle the parcel').click();
-      await expect(shown(page, 'The reason is required.')).toBeVisible();
+      await expect(firstShown(page, 'The reason is required.')).toBeVisible();
       await page.getByRole('radio', { name: 'Pay $120.00 in full' }).click();
       await screenshot(page, 'lost', ['desk']);
       await saveSheet(page);
       await waitForStatus(lost.seller, lost.shipment.id, 'Paid');
-      await expect(shown(page, 'Settled the lost parcel')).toBeVisible();
+      await expect(firstShown(page, 'Settled the lost parcel')).toBeVisible();
       await screenshot(page, 'box-paid', ['desk']);
 
       await button(page, 'Back').click();

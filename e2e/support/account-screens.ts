@@ -1,13 +1,5 @@
 import type { Page } from '@playwright/test';
-
-export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-export const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
-export const tab = (page: Page, name: string) => page.getByRole('tab', { name });
-
-export async function fill(page: Page, values: Record<string, string>): Promise<void> {
-  for (const [name, value] of Object.entries(values)) await field(page, name).fill(value);
-}
+import { button, fill, heading, tab } from './locators';
 
 /** On the Sign-in screen. */
 export async function signIn(page: Page, { email, password }: { email: string; password: string }): Promise<void> {

@@ -3,41 +3,15 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect } from '@playwright/test';
 import { stringify } from 'csv-stringify/sync';
+import { type Client, createClient } from '../../server/testing/client';
+import { cartLine, submitCart } from '../../server/testing/shipments';
 import type { Server } from './server';
 
 export const ADDRESS = { line1: '418 Juniper St', city: 'Austin', state: 'TX', zip: '78701' };
 
 const unique = () => randomUUID().slice(0, 8);
 
-/** Calls the API as one person. Each call returns the parsed answer, and throws unless it succeeded. */
-function clientOf(server: Server, token?: string) {
-  const method =
-    (name: string) =>
-    async (path: string, body?: object, headers = {}) => {
-      const json = body && !(body instanceof FormData);
-      const response = await fetch(server.url + path, {
-        method: name,
-        headers: {
-          ...(token && { authorization: `Bearer ${token}` }),
-          ...(json && { 'content-type': 'application/json' }),
-          ...headers,
-        },
-        body: json ? JSON.stringify(body) : (body as FormData | undefined),
-      });
-      const text = await response.text();
-      if (!response.ok) throw new Error(`${name} ${path} answered ${response.status}: ${text}`);
-      return text ? JSON.parse(text) : undefined;
-    };
-  return {
-    get: method('GET'),
-    post: method('POST'),
-    put: method('PUT'),
-    patch: method('PATCH'),
-    delete: method('DELETE'),
-  };
-}
-
-export type Account = ReturnType<typeof clientOf> & { email: string; password: string; token: string };
+export type Account = Client & { email: string; password: string; token: string };
 
 /** A row of the buy list. Offers are in dollars, and other keys are passed on as columns. */
 interface ItemRow {
@@ -58,11 +32,11 @@ interface Line {
 
 /** Arranges what a test needs, through the API and the commands. */
 export function apiOf(server: Server) {
-  const guest = clientOf(server);
+  const guest = createClient(() => server.url);
 
   async function enter(path: string, login: { email: string; password: string }): Promise<Account> {
     const { token } = await guest.post(path, login);
-    return { ...login, token, ...clientOf(server, token) };
+    return { ...login, ...createClient(() => server.url, token), token };
   }
 
   /** An account with no name or address yet. */
@@ -120,17 +94,8 @@ export function apiOf(server: Server) {
 
     /** Submits a box, and returns the shipment once its label is ready. A line is sealed, and of one, by default. */
     async shipment(seller: Account, lines: Line[], payoutMethod = 'paypal') {
-      const cart = lines.map(({ item, condition = 'sealed', qty = 1 }) => ({
-        catalogItemId: item.id,
-        condition,
-        qty,
-        quotedCents: item.offers[condition],
-      }));
-      const { id } = await seller.post(
-        '/api/shipments',
-        { lines: cart, payoutMethod },
-        { 'idempotency-key': randomUUID() },
-      );
+      const cart = lines.map(({ item, qty, condition }) => cartLine(item, qty, condition));
+      const { id } = await submitCart(seller, cart, { payoutMethod });
       return waitForStatus(seller, id, 'LabelReady');
     },
   };

@@ -1,14 +1,8 @@
-import { randomInt } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
-import { checkDigit } from '@toyback/core/catalog/barcodes';
 import sharp from 'sharp';
-import { button, field } from './account-screens';
-
-/** A UPC that no other test has. */
-export function newBarcode() {
-  const body = `6${randomInt(1e9, 1e10)}`;
-  return body + checkDigit(body);
-}
+import { newBarcode } from './barcodes';
+import { pickWith } from './files';
+import { button, field } from './locators';
 
 /** Types as a USB scanner does. `keyboard.type` would wait for the page after each key, which a scanner doesn't. */
 export async function scan(page: Page, code: string) {
@@ -33,8 +27,6 @@ export async function scan(page: Page, code: string) {
 /** What a label's barcode holds: 420, the warehouse's ZIP, and the tracking number. */
 export const labelBarcode = ({ trackingNumber }) => `42043215${trackingNumber}`;
 
-export const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true }).first();
-
 const CARTON = `<svg xmlns="http://www.w3.org/2000/svg" width="1600" height="1200" viewBox="0 0 160 120">
   <rect width="160" height="120" fill="#b9a58a"/><path d="M45 20h55l-6 9 14 4 7 5v62H45z" fill="#2f5fb3"/>
   <rect x="55" y="42" width="50" height="42" fill="#dfe8f5"/></svg>`;
@@ -45,11 +37,7 @@ export const photoFile = async () => ({
   buffer: await sharp(Buffer.from(CARTON)).png().toBuffer(),
 });
 
-export async function choosePhotos(page: Page, files: object[]) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Choose photos').click();
-  await (await chooser).setFiles(files);
-}
+export const choosePhotos = (page: Page, files) => pickWith(button(page, 'Choose photos'), files);
 
 export async function addPhotos(page: Page, count = 1) {
   await choosePhotos(page, Array(count).fill(await photoFile()));

@@ -1,18 +1,9 @@
-import { randomInt } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
-import { checkDigit } from '@toyback/core/catalog/barcodes';
-import { button } from './account-screens';
+import { button } from './locators';
 
-export const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
 export const totals = (page: Page) => page.getByRole('group', { name: 'Totals' });
 export const latestScan = (page: Page) => page.getByRole('status', { name: 'Latest scan' });
 export const cartButton = (page: Page) => page.getByRole('button', { name: /^Cart, / });
-
-/** A UPC that no other test uses. */
-export function newBarcode(): string {
-  const body = `6${String(randomInt(1e10)).padStart(10, '0')}`;
-  return body + checkDigit(body);
-}
 
 export const search = (page: Page, text: string) => page.getByRole('searchbox').fill(text);
 

@@ -1,9 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import sharp from 'sharp';
+import { fileForm } from '../../server/testing/client';
 import type { Account } from './api';
-
-export const shown = (page: Page, text: string | RegExp) =>
-  page.getByText(text, { exact: true }).filter({ visible: true });
 
 /** A PDF's first page, once it is drawn. Its name holds the page's words. */
 export async function expectPdfSaying(page: Page, words: string) {
@@ -16,9 +14,8 @@ export async function expectPdfSaying(page: Page, words: string) {
 async function uploadPhoto(staff: Account, shade: string): Promise<string> {
   const dentedBox = `<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="900"><rect width="1200" height="900" fill="#d9d2c5"/>
     <path d="M350 150h400l100 130v470H350z" fill="${shade}"/><path d="M750 150l-30 110 130 20" fill="#fff" stroke="#222" stroke-width="6"/></svg>`;
-  const form = new FormData();
-  form.set('file', new Blob([await sharp(Buffer.from(dentedBox)).jpeg().toBuffer()]), 'fault.jpg');
-  return (await staff.post('/api/staff/photos', form)).id;
+  const photo = await sharp(Buffer.from(dentedBox)).jpeg().toBuffer();
+  return (await staff.post('/api/staff/photos', fileForm(photo, 'fault.jpg'))).id;
 }
 
 /** Receives and reviews a box through the API. `issues` holds, by line index, what differs from a damaged line. */
