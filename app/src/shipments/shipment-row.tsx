@@ -8,13 +8,13 @@ import type { ReactElement } from 'react';
 import { go } from '../navigation/go';
 import { Badge } from '../ui/badge';
 import { formatDate } from '../ui/dates';
+import { useRoomForName } from '../ui/item-row';
 import { ItemTile } from '../ui/item-tile';
 import { Inline, Stack } from '../ui/layout';
 import { Sticker } from '../ui/sticker';
 import { Tappable } from '../ui/tappable';
 import { Text } from '../ui/text';
 import { GUTTER, makeStyles, space } from '../ui/theme';
-import { useTextScale } from '../ui/type-size';
 import { nextStep, StatusBadge } from './standing';
 
 export function ShipmentRow({ shipment }: { shipment: Shipment }): ReactElement {
@@ -24,7 +24,7 @@ export function ShipmentRow({ shipment }: { shipment: Shipment }): ReactElement 
   const [first] = lines;
   const others = unitsIn(lines.slice(1));
   const { who, title } = nextStep(shipment);
-  const flexBasis = 68 + 90 * useTextScale();
+  const room = useRoomForName();
 
   return (
     <Tappable onPress={() => go('ShipmentDetail', { id })} style={styles.row}>
@@ -35,7 +35,7 @@ export function ShipmentRow({ shipment }: { shipment: Shipment }): ReactElement 
         <StatusBadge shipment={shipment} />
       </Inline>
       <Inline wrap justify="flex-end">
-        <Inline gap={3} style={{ flexGrow: 1, flexShrink: 1, flexBasis }}>
+        <Inline gap={3} style={{ flexGrow: 1, flexShrink: 1, ...room }}>
           {first && <ItemTile item={first} />}
           <Stack grow gap={0}>
             <Text variant="smallLabel" numberOfLines={3}>

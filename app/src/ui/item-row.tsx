@@ -7,6 +7,7 @@ import { Inline, Stack } from './layout';
 import { Tappable } from './tappable';
 import { Text } from './text';
 import { GUTTER, makeStyles, space } from './theme';
+import { useTextScale } from './type-size';
 
 type ShownItem = Pick<CatalogItem, 'name' | 'category'> &
   Partial<Pick<CatalogItem, 'imageUrl' | 'series' | 'number' | 'year'>>;
@@ -30,6 +31,9 @@ interface ItemRowProps {
   highlighted?: boolean;
 }
 
+/** What a tile and its words need, which grows with the text. A sticker that would leave less drops below them. */
+export const useRoomForName = (): { flexBasis: number } => ({ flexBasis: 68 + 90 * useTextScale() });
+
 export function ItemRow({
   item,
   detail,
@@ -45,13 +49,14 @@ export function ItemRow({
   const { series = '', number = '', year = null } = item;
   const shownDetail = detail ?? detailOf({ series, number, year });
   const Identity = onPress ? Tappable : View;
+  const room = useRoomForName();
 
   return (
     <Stack gap={2} style={[styles.row, highlighted && styles.highlighted]}>
       <Inline gap={1}>
         {leading}
         <Inline grow wrap justify="flex-end">
-          <Identity {...(onPress && { onPress: () => onPress() })} style={styles.identity}>
+          <Identity {...(onPress && { onPress: () => onPress() })} style={[styles.identity, room]}>
             <View style={muted && styles.faded}>
               <ItemTile item={item} />
             </View>
@@ -80,6 +85,6 @@ export function ItemRow({
 const useStyles = makeStyles((colors) => ({
   row: { paddingHorizontal: GUTTER, paddingVertical: space[3], borderBottomWidth: 1, borderColor: colors.hairline },
   highlighted: { backgroundColor: colors.needsYouTint },
-  identity: { flexGrow: 1, flexShrink: 1, flexBasis: 160, flexDirection: 'row', alignItems: 'center', gap: space[3] },
+  identity: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space[3] },
   faded: { opacity: 0.4 },
 }));
