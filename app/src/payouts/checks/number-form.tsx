@@ -1,5 +1,4 @@
 import { numberChecks, TypedCheckNumber } from '@toyback/core/payouts/check-routes';
-import { plural } from '@toyback/core/text/plural';
 import type { ReactElement } from 'react';
 import * as v from 'valibot';
 import { call } from '../../api/client';
@@ -37,7 +36,7 @@ export function NumberForm({ attemptIds, nextNumber, primary, disabled }: Number
       <FormError form={form} />
       <Button
         kind={primary ? 'primary' : 'outline'}
-        label={`Number ${plural(attemptIds.length, 'check')}`}
+        label={attemptIds.length === 1 ? 'Number this check' : `Number ${attemptIds.length} checks`}
         busy={busy}
         disabled={disabled || attemptIds.length === 0}
         onPress={submit}
