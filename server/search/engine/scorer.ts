@@ -95,12 +95,14 @@ export class Scorer {
   private mark(reading: Reading): void {
     const { masks, leastCosts, listNumbers, readingLists } = this;
     const mask = maskOf(reading.from, reading.to);
-    const alone = readingLists.push([reading]) - 1;
+    // A short prefix has thousands of terms, nearly all with the same earlier readings, so they share one longer list.
+    const extended: number[] = [];
     for (const term of reading.heads) {
       masks[term] = (masks[term] ?? 0) | mask;
       const earlier = listNumbers[term] ?? 0;
       leastCosts[term] = earlier === 0 ? reading.cost : Math.min(reading.cost, leastCosts[term] ?? 0);
-      listNumbers[term] = earlier === 0 ? alone : readingLists.push([...(readingLists[earlier] ?? []), reading]) - 1;
+      extended[earlier] ??= readingLists.push([...(readingLists[earlier] ?? []), reading]) - 1;
+      listNumbers[term] = extended[earlier];
     }
     for (const term of reading.tail) masks[term] = (masks[term] ?? 0) | IN_TAIL;
   }
