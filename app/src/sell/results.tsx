@@ -5,7 +5,7 @@ import type { CatalogItem } from '@toyback/core/catalog/item';
 import { MAX_RESULTS, searchCatalog } from '@toyback/core/search/routes';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, type ReactElement, useEffect, useRef } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 import { useOnline } from '../api/online';
 import { useRouteQuery } from '../api/queries';
 import { addToCart, CART_FULL, useUnitsInCart } from '../cart/cart';
@@ -21,7 +21,16 @@ import { NO_MATCH } from './no-match';
 import { OfferRow } from './offer-row';
 import { openItem } from './open-item';
 
-const Result = memo(function Result({ item, inCart }: { item: CatalogItem; inCart?: number }): ReactElement {
+interface ResultProps {
+  item: CatalogItem;
+  inCart?: number;
+}
+
+/** Each answer brings new objects, though one more letter often leaves a row's item as it was. */
+const looksTheSame = (before: ResultProps, after: ResultProps): boolean =>
+  before.item.id === after.item.id && before.item.updatedAt === after.item.updatedAt && before.inCart === after.inCart;
+
+const Result = memo(function Result({ item, inCart }: ResultProps): ReactElement {
   function add(condition: Condition): void {
     if (addToCart([{ item, condition, qty: 1 }]).added === 0) toast(CART_FULL);
     else AccessibilityInfo.announceForAccessibility(`Added ${item.name}, ${CONDITION_NAMES[condition]}.`);
@@ -34,11 +43,15 @@ const Result = memo(function Result({ item, inCart }: { item: CatalogItem; inCar
       onOpen={() => openItem(item)}
     />
   );
-});
+}, looksTheSame);
+
+/** About what the header, the field, the filters and the tabs take. */
+const ABOVE_AND_BELOW = 260;
 
 const ResultList = memo(function ResultList({ items }: { items: CatalogItem[] }): ReactElement {
   const inCart = useUnitsInCart();
   const list = useRef<LegendListRef>(null);
+  const { width, height } = useWindowDimensions();
 
   // A new search starts at its best match.
   useEffect(() => {
@@ -53,7 +66,9 @@ const ResultList = memo(function ResultList({ items }: { items: CatalogItem[] })
       // Each search refills the same rows, which is far quicker than drawing new ones.
       keyExtractor={(_, place) => String(place)}
       recycleItems
-      drawDistance={100}
+      // Only what is in view is drawn for each letter.
+      drawDistance={1}
+      estimatedListSize={{ width, height: height - ABOVE_AND_BELOW }}
       renderItem={({ item }) => <Result item={item} inCart={inCart.get(item.id)} />}
       estimatedItemSize={136}
       keyboardDismissMode="on-drag"
