@@ -13,31 +13,30 @@ const DEFAULTS = {
   // The build puts thread.js beside this file.
   filename: new URL('./thread.js', import.meta.url).href,
   guardedMs: MINUTE,
-  guardedMegabytes: 1024,
 };
 
-function refuseIfTooCostly(error: NodeJS.ErrnoException): never {
-  if (error.name !== 'AbortError' && error.code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
+function refuseIfTooCostly(error: Error): never {
+  if (error.name !== 'AbortError') throw error;
   throw invalid(
     'unreadable_file',
     'That file takes too much work to read. Save it as CSV, or split it, and try again.',
   );
 }
 
-export function pooledThreads({ filename, guardedMs, guardedMegabytes } = DEFAULTS): Threads {
-  const pool = (idleTimeout: number, maxOldGenerationSizeMb?: number): Piscina<Order, Outcome> =>
+export function pooledThreads({ filename, guardedMs } = DEFAULTS): Threads {
+  const pool = (idleTimeout: number): Piscina<Order, Outcome> =>
     new Piscina({
       filename,
       minThreads: 0,
       maxThreads: THREADS_A_POOL,
       idleTimeout,
-      resourceLimits: { maxOldGenerationSizeMb },
     });
   // Starting a thread takes longer than a label may, so once started it stays.
   const quick = pool(Number.POSITIVE_INFINITY);
   // Ending the thread soon hands a large import's memory back.
   const long = pool(SECOND);
-  const guarded = pool(SECOND, guardedMegabytes);
+  // Held by time alone: on Node 24, a thread that meets a heap limit can end the whole process.
+  const guarded = pool(SECOND);
   // Waiting for a turn must not use up a task's time.
   const inTurn = pLimit(THREADS_A_POOL);
 

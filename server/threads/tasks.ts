@@ -24,7 +24,7 @@ export const LONG_TASKS = {
   exportCatalogItems: async () => (await import('../catalog/changes/tasks')).exportCatalogItems,
 } satisfies Record<string, () => Promise<Task>>;
 
-/** Read what anybody may send. These have threads of their own too, with a limit on their time and memory. */
+/** Read what anybody may send. These have threads of their own too, with a limit on their time. */
 export const GUARDED_TASKS = {
   readCollectionFile: async () => (await import('../collection/files/read-file')).readCollectionFile,
 } satisfies Record<string, () => Promise<Task>>;
