@@ -120,6 +120,36 @@ describe('undo', () => {
     expect(await desk.item('NEW')).toMatchObject({ active: true, buyLimit: 2 });
   });
 
+  test.each(['012', '021', '102', '120', '201', '210'])(
+    'in the order %s, leaves nothing of three changes',
+    async (order) => {
+      const desk = await openDesk();
+      const before = await desk.exported();
+      const changes = [];
+      for (const [n, sku] of ['X', 'Y', 'Z'].entries()) {
+        const rows = ['RANGER', 'NEW', sku].map((each) => `${each},Take ${n},vinylFigure,3${n}`);
+        changes.push(await desk.load(['sku,name,category,offer_sealed', ...rows].join('\n')));
+      }
+      const standing = new Set([0, 1, 2]);
+      for (const n of [...order].map(Number)) {
+        expect((await desk.item('RANGER')).name).toBe(`Take ${Math.max(...standing)}`);
+        await desk.undo(changes[n]);
+        standing.delete(n);
+      }
+      expect(String(await desk.exported())).toBe(String(before));
+    },
+  );
+
+  test('leaves an item that is still wanted with the values it was added with', async () => {
+    const desk = await openDesk();
+    const adding = await desk.load('sku,name,category\nNEW,First,doll\nOTHER,Other,doll');
+    const renaming = await desk.load('sku,name\nNEW,Second');
+    await desk.edit('NEW', { buyLimit: 2 });
+    await desk.undo(adding);
+    await desk.undo(renaming);
+    expect(await desk.item('NEW')).toMatchObject({ name: 'First', buyLimit: 2 });
+  });
+
   test('walks back through several changes', async () => {
     const desk = await openDesk();
     const changes = [desk.firstImport, await desk.load(BUY_LIST.replace('25.00', '26.00'))];
