@@ -10,7 +10,7 @@ export interface Product {
   console: string;
   /** With its variant in brackets and its number last: "Charizard [1st Edition] #4". */
   name: string;
-  upc: string;
+  codes: string[];
 }
 
 /** A barcode can be shared by a figure and its chase, or by editions, so it counts only within one variant. */
@@ -20,19 +20,15 @@ function variantOf(name: string, series: string): string {
 }
 
 const barcodeKeys = (codes: string[], name: string, series: string): string[] =>
-  codes.flatMap((code) => gtinsOf(code.trim())).map((gtin) => `${gtin} ${variantOf(name, series)}`);
+  codes.flatMap((code) => gtinsOf(code)).map((gtin) => `${gtin} ${variantOf(name, series)}`);
 
 /** Punctuation is dropped, but "Racer 1 #44" is not "Racer #144", nor "Racer+" "Racer". */
 const nameKey = (series: string, name: string): string =>
   `${keyOf(series)}/${keyOf(name.replaceAll('+', 'plus').replaceAll('#', 'no'))}`;
 
-export function keysOfProduct({ console, name, upc }: Product): string[] {
+export function keysOfProduct({ console, name, codes }: Product): string[] {
   const setNumber = /^LEGO\b/i.test(console) && !name.includes('[') && /#(\d+)$/.exec(name)?.[1];
-  return [
-    nameKey(console, name),
-    ...(setNumber ? [`lego ${setNumber}`] : []),
-    ...barcodeKeys(upc.split(/[,|]/), name, console),
-  ];
+  return [nameKey(console, name), ...(setNumber ? [`lego ${setNumber}`] : []), ...barcodeKeys(codes, name, console)];
 }
 
 export function keysOfItem({ name, brand, series, number, category, barcodes }: CatalogRow): string[] {

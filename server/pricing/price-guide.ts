@@ -2,9 +2,12 @@ import { invalid } from '@toyback/core/api/refusal';
 import { type Condition, conditionsOf } from '@toyback/core/catalog/categories';
 import type { Cents } from '@toyback/core/money/cents';
 import { MAX_MARKET_VALUE } from '@toyback/core/pricing/rules';
+import { plural } from '@toyback/core/text/plural';
 import type { Draft } from '../catalog/changes/draft';
+import { codesIn } from '../catalog/files/barcode-cell';
 import { Fault, quote, readDollars } from '../catalog/files/cells';
-import { placesOf, shiftIn } from '../catalog/files/table';
+import { exponentIn } from '../catalog/files/damage';
+import { isPointSureIn, placesOf, shiftIn } from '../catalog/files/table';
 import { catalogPages, catalogRowsById } from '../catalog/items';
 import type { CatalogRow, Values } from '../catalog/tables';
 import { PRICE_FIELDS } from '../catalog/values';
@@ -45,6 +48,7 @@ function refuseCents(rows: Row[], places: (number | undefined)[]): void {
 async function readGuide(draft: Draft, sheet: Sheet): Promise<{ guide: Guide; products: number }> {
   const places = placesOf(sheet, NAMES);
   const guide: Guide = new Map();
+  const shortened: number[] = [];
   let products = 0;
   for await (const rows of sheet.batches()) {
     if (products === 0)
@@ -55,9 +59,10 @@ async function readGuide(draft: Draft, sheet: Sheet): Promise<{ guide: Guide; pr
     for (const row of rows) {
       const cell = (name: keyof typeof NAMES): string => row.cells[places.get(name) ?? -1] ?? '';
       const entry: Entry = { line: row.line };
-      let message = shiftIn(sheet, row) ?? (cell('product-name') ? undefined : 'The product-name is missing.');
+      const missing = (['product-name', 'console-name'] as const).find((name) => !cell(name));
+      let message = shiftIn(sheet, row) ?? (missing && `The ${missing} is missing.`);
       for (const [condition, name] of PRICE_COLUMNS.filter(([, each]) => places.has(each))) {
-        const price = readDollars(cell(name), sheet.separator, MAX_MARKET_VALUE);
+        const price = readDollars(cell(name), isPointSureIn(sheet, row, places.get(name)), MAX_MARKET_VALUE);
         if (price instanceof Fault) message ??= `${name} ${quote(cell(name))} ${price.reason}.`;
         else entry[condition] = price;
       }
@@ -66,10 +71,19 @@ async function readGuide(draft: Draft, sheet: Sheet): Promise<{ guide: Guide; pr
         continue;
       }
       products++;
-      const keys = keysOfProduct({ console: cell('console-name'), name: cell('product-name'), upc: cell('upc') });
+      if (exponentIn(cell('upc'))) shortened.push(row.line);
+      const keys = keysOfProduct({
+        console: cell('console-name'),
+        name: cell('product-name'),
+        codes: codesIn(cell('upc')),
+      });
       for (const key of new Set(keys)) guide.set(key, guide.has(key) ? null : entry);
     }
     await draft.save(sheet.progress() * 0.3);
+  }
+  if (shortened[0]) {
+    const message = `A spreadsheet shortened ${plural(shortened.length, 'upc')} from this line on, so those products match by name alone. Use the file as downloaded.`;
+    draft.tally.warn({ line: shortened[0], sku: '', message });
   }
   return { guide, products };
 }

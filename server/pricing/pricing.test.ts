@@ -52,6 +52,13 @@ describe('a buy list that differs from a rule', () => {
     expect(await desk.sources('RANGER')).toEqual(['hand 4400', 'list 1800', 'rule 1000']);
   });
 
+  test('hands a price back where the cell says "auto"', async () => {
+    const desk = await pricedDesk();
+    await desk.edit('RANGER', { handPrices: { sealed: 7700, complete: 0, loose: 100 } });
+    await desk.load('sku,offer_sealed,offer_complete\nRANGER,auto,Auto');
+    expect(await desk.sources('RANGER')).toEqual(['rule 5000', 'list 1750', 'hand 100']);
+  });
+
   test('can be told to leave it to the rule', async () => {
     const desk = await pricedDesk();
     const { id } = await desk.preview.buyList(FILE);
@@ -120,6 +127,18 @@ TWIN2,Racer,Orbit,dieCast,Cars,,,1`;
     ]);
   });
 
+  test('that a spreadsheet has saved matches by the barcodes that are whole, and warns of the others', async () => {
+    const desk = await openDesk(ITEMS);
+    const { preview } = await desk.preview.market(`${HEADER}1,Pop,Space Ranger,$5.00,,,,"12,345,678,905",
+2,Pop,Space Ranger [Chase],$9.00,,,,1.23457E+10,
+3,,Racer,$2.00,,,,,`);
+    expect(preview).toMatchObject({
+      examples: [{ sku: 'COMMON' }],
+      warnings: [{ line: 3, message: expect.stringMatching(/shortened 1 upc/) }],
+      badRows: [{ line: 4, message: 'The console-name is missing.' }],
+    });
+  });
+
   test('is refused where its prices could be cents', async () => {
     const desk = await openDesk(ITEMS);
     const change = await desk.preview.market(`${HEADER}1,Playstation 2,Moon Quest,500,950,2100,,,`);
@@ -141,6 +160,8 @@ describe('a sheet of rules', () => {
   test.each([
     ['percent\n50\n0.5', /Line 3: percent "0.5" could be a fraction/],
     ['percent,floor,ceiling\n50,9,5', /Line 2: The ceiling/],
+    ['percent,ceiling\n50,0', /Line 2: The ceiling can't be zero/],
+    ['percent,market_below\n50,0.00', /Line 2: The band must end above/],
     ['percent,condition\n50,mint', /Line 2: Choose sealed, complete or loose/],
     ['percent,catgory\n50,doll', /column "catgory"/],
   ])('%j is refused', (file, message) => expect(readRules(Buffer.from(file))).rejects.toThrow(message));

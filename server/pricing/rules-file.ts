@@ -3,29 +3,32 @@ import { cents } from '@toyback/core/money/cents';
 import { MAX_RULES, PricingRule } from '@toyback/core/pricing/rules';
 import * as v from 'valibot';
 import { Fault, quote, readCategory, readDollars, readNumber } from '../catalog/files/cells';
-import { placesOf, shiftIn } from '../catalog/files/table';
+import { isPointSureIn, placesOf, shiftIn } from '../catalog/files/table';
 import type { Cell } from '../sheets/cells';
-import { openSheet } from '../sheets/read';
-import { keyOf } from '../sheets/sheet';
+import { openSheet, type Sheet } from '../sheets/read';
+import { keyOf, type Row } from '../sheets/sheet';
 import { csvLines } from '../sheets/write-csv';
 
-type Reader = (cell: string, separator: string) => unknown;
+type Reader = (cell: string, isPointSure: boolean) => unknown;
 
 const orAny =
   (read: Reader): Reader =>
-  (cell, separator) =>
-    /^(|any|all|\*)$/i.test(cell) ? null : read(cell, separator);
+  (cell, isPointSure) =>
+    /^(|any|all|\*)$/i.test(cell) ? null : read(cell, isPointSure);
+
+/** A zero is kept for the rule to refuse: taken for "none", it would lift the very limit that it was meant to set. */
+const readUpperEnd: Reader = (cell, isPointSure) => readDollars(cell, isPointSure) ?? (/\d/.test(cell) ? 0 : null);
 
 /** Each column's name, the field that it fills, and how it is read. An empty cell is "any" or "none". */
 const COLUMNS: [name: string, field: keyof PricingRule, read: Reader][] = [
   ['category', 'category', orAny(readCategory)],
   ['condition', 'condition', orAny(keyOf)],
   ['market_from', 'fromCents', readDollars],
-  ['market_below', 'belowCents', readDollars],
-  ['percent', 'percent', (cell, separator) => readNumber(cell.replace(/\s*%$/, ''), separator)],
+  ['market_below', 'belowCents', readUpperEnd],
+  ['percent', 'percent', (cell, isPointSure) => readNumber(cell.replace(/\s*%$/, ''), isPointSure)],
   ['floor', 'floorCents', readDollars],
-  ['ceiling', 'ceilingCents', readDollars],
-  ['round_to', 'roundToCents', (cell, separator) => readDollars(cell, separator) ?? 1],
+  ['ceiling', 'ceilingCents', readUpperEnd],
+  ['round_to', 'roundToCents', (cell, isPointSure) => readDollars(cell, isPointSure) ?? 1],
   ['rounding', 'rounding', (cell) => keyOf(cell) || 'nearest'],
 ];
 
@@ -38,10 +41,11 @@ export function writeRules(rules: PricingRule[]): string {
   return csvLines([COLUMNS.map(([name]) => name), ...rows]);
 }
 
-function ruleOf(cellIn: (name: string) => string, separator: string): PricingRule | string {
+function ruleOf(sheet: Sheet, row: Row, places: Map<string, number>): PricingRule | string {
+  const cellIn = (name: string): string => row.cells[places.get(name) ?? -1] ?? '';
   const fields: Record<string, unknown> = {};
   for (const [name, field, read] of COLUMNS) {
-    const value = read(cellIn(name), separator);
+    const value = read(cellIn(name), isPointSureIn(sheet, row, places.get(name)));
     if (value instanceof Fault) return `${name} ${quote(cellIn(name))} ${value.reason}.`;
     fields[field] = value;
   }
@@ -67,7 +71,7 @@ export async function readRules(file: Uint8Array): Promise<PricingRule[]> {
   const rules: PricingRule[] = [];
   for await (const rows of sheet.batches()) {
     for (const row of rows) {
-      const rule = shiftIn(sheet, row) ?? ruleOf((name) => row.cells[places.get(name) ?? -1] ?? '', sheet.separator);
+      const rule = shiftIn(sheet, row) ?? ruleOf(sheet, row, places);
       if (typeof rule === 'string') throw invalid('bad_rule', `Line ${row.line}: ${rule} Nothing was applied.`);
       rules.push(rule);
     }

@@ -5,6 +5,8 @@ export interface Row {
   /** Where the row starts, as an editor or a spreadsheet numbers it. */
   line: number;
   cells: string[];
+  /** The columns in which a worksheet holds a number, and not text that looks like one. */
+  numbers?: number[];
 }
 
 /** One reading of a file: a worksheet, or text split at one separator. */

@@ -32,7 +32,7 @@ function rowListener(workbook: Workbook, onRow: (row: Row) => void): XmlListener
     open(tag, attributes) {
       if (within !== 'rPh') within = tag;
       if (tag === 'row') {
-        row = { line: Number(attributes().r ?? row.line + 1), cells: [] };
+        row = { line: Number(attributes().r ?? row.line + 1), cells: [], numbers: [] };
         column = -1;
       } else if (tag === 'c') {
         cell = attributes();
@@ -53,6 +53,7 @@ function rowListener(workbook: Workbook, onRow: (row: Row) => void): XmlListener
       if (text === '') return;
       while (row.cells.length < column) row.cells.push('');
       row.cells[column] = text;
+      if ((cell.t ?? 'n') === 'n') row.numbers?.push(column);
     },
   };
 }

@@ -4,6 +4,16 @@ import { exponentIn, isRoundedCopy } from './damage';
 
 const bare = (code: string): string => code.replace(/\D/g, '').replace(/^0+/, '');
 
+const WITH_THOUSANDS = /^(\d{1,3}(?:[.,]\d{3}){2,4})(?:[.,]0{1,2})?$/;
+
+/** The codes of a cell, without the marks that a spreadsheet gives to a number. */
+export function codesIn(cell: string): string[] {
+  const text = cell.normalize('NFKC').replace(WITH_THOUSANDS, (_, whole: string) => whole.replace(/\D/g, ''));
+  // A comma parts codes, except as the decimal point of "8,89698E+11" or "889698470971,00".
+  const parts = text.split(/[|;\n]|,(?!\d+E|0{1,2}$)/i).map((part) => part.trim().replace(/^'|[.,]0+$/g, ''));
+  return parts.filter(Boolean).slice(0, 2 * MAX_BARCODES);
+}
+
 /** The stored barcode that `code` is, or the new one. Gives a warning where it is neither. */
 function readCode(code: string, stored: string[], warn: (message: string) => void): string | undefined {
   const plain = !/[^\d\s-]/.test(code);
@@ -22,13 +32,7 @@ function readCode(code: string, stored: string[], warn: (message: string) => voi
 export function readBarcodes(cell: string, storedText: string, warn: (message: string) => void): string {
   if (cell === storedText) return cell;
   const stored = storedText ? storedText.split('|') : [];
-  const text = cell.normalize('NFKC');
-  // A comma parts codes, except as the decimal point of "8,89698E+11".
-  const parts = text.split(/[|;\n]|,(?!\d+E)/i).map((part) => part.trim().replace(/^'|\.0+$/g, ''));
-  const codes = parts
-    .filter(Boolean)
-    .slice(0, 2 * MAX_BARCODES)
-    .map((code) => readCode(code, stored, warn));
+  const codes = codesIn(cell).map((code) => readCode(code, stored, warn));
   const kept = [...new Set([...(codes.includes(undefined) ? stored : []), ...codes])].filter(Boolean);
   if (kept.length > MAX_BARCODES) warn(`An item can have at most ${MAX_BARCODES} barcodes. The rest are left out.`);
   return kept.slice(0, MAX_BARCODES).join('|');

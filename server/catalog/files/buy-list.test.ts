@@ -1,4 +1,6 @@
+import { buffer } from 'node:stream/consumers';
 import { describe, expect, test } from 'vitest';
+import { writeXlsx } from '../../sheets/write-xlsx';
 import { BUY_LIST, openDesk, rule } from '../testing/desk';
 
 test('a new row becomes an item, with its cells tidied', async () => {
@@ -57,8 +59,27 @@ test('each bad row is reported with its line and cause', async () => {
 
 test('a number that could be thousands or decimals is not guessed', async () => {
   const desk = await openDesk();
-  const { preview } = await desk.preview.buyList('sku;offer_sealed\nRANGER;1.250');
-  expect(preview.badRows[0].message).toMatch(/could be thousands or decimals/);
+  const unsure = [{ sku: 'RANGER', message: expect.stringMatching(/could be thousands or decimals/) }];
+  expect((await desk.preview.buyList('sku;offer_sealed\nRANGER;1.250')).preview.badRows).toMatchObject(unsure);
+
+  const columns = ['sku', 'offer_sealed'].map((name) => ({ name, width: 9, holds: 'text' }));
+  const textAndNumber = [
+    ['RANGER', '1.646'],
+    ['QUEST', 1.646],
+  ];
+  const { preview } = await desk.preview.buyList(await buffer(writeXlsx(columns, [textAndNumber])));
+  expect(preview).toMatchObject({ badRows: unsure, examples: [{ sku: 'QUEST', offers: [{ to: 165 }] }] });
+});
+
+test("a spreadsheet's number formats are read", async () => {
+  const desk = await openDesk();
+  const { preview } = await desk.load(
+    'sku;barcodes;offer_sealed;offer_loose\nRANGER;4,006,381,333,931.00; $-   ;8,833333\nQUEST;889698470971,00;-;none',
+  );
+  expect(preview.warnings).toEqual([]);
+  const [ranger, quest] = [await desk.item('RANGER'), await desk.item('QUEST')];
+  expect([ranger.barcodes, ranger.offers]).toEqual([['4006381333931'], { complete: 1750, loose: 883 }]);
+  expect([quest.barcodes, quest.offers]).toEqual([['889698470971'], {}]);
 });
 
 test('a bad barcode costs a warning, and neither the row nor a stored barcode', async () => {
@@ -73,13 +94,14 @@ test('a bad barcode costs a warning, and neither the row nor a stored barcode', 
 
 describe('a cell that a spreadsheet damaged', () => {
   test('never overwrites what is stored', async () => {
-    const desk = await openDesk(`${BUY_LIST}CAR,'76 Racer,Orbit,dieCast,007,7184-1,,889698470971,1.00,,`);
+    const desk = await openDesk(`${BUY_LIST}CAR,'76 Racer,Ōtaki′s,dieCast,007,7184-1,,889698470971,1.00,,`);
     const damaged = [
       ['CAR', 'barcodes', '8.89698E+11', '"8,89698E+11"', '889698000000', '#####'],
       ['DRAKE', 'number', '12-Apr', 'Apr-12', '4/12/2027', '2027-04-12', '12.04.27', '46489'],
       ['CAR', 'number', 'Jan-84', '1/1/7184', '1.00E+05'],
       ['RANGER', 'number', '12'],
       ['CAR', 'series', '7'],
+      ['CAR', 'brand', "Otaki's", "?taki's"],
       ['CAR', 'name', '76 Racer', '#NAME?'],
       ['DRAKE', 'name', '?mber Drake', 'Ã‰mber Drake', '\ufffdmber Drake'],
       ['RANGER', 'offer_sealed', '#N/A', '#REF!'],

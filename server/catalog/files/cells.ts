@@ -23,13 +23,15 @@ export const tidyText = (cell: string): string =>
     : cell;
 
 const POINT_DECIMAL = /^(\d+|\d{1,3}(,\d{3})+)?(\.\d*)?(e[+-]?\d{1,2})?$/i;
-const COMMA_DECIMAL = /^(\d+|\d{1,3}(\.\d{3})+),\d{1,2}$/;
+const COMMA_DECIMAL = /^(\d+|\d{1,3}(\.\d{3})+),(\d{1,2}|\d{4,})$/;
+/** How a spreadsheet's accounting format shows zero. */
+const DASH = /^[-–—]$/;
 const EITHER = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
-/** A number as digits and a point. A file that is not split at commas may come from where the comma is the point. */
-function decimalOf(cell: string, separator: string): string | Fault {
+/** A number as digits and a point. */
+function decimalOf(cell: string, isPointSure: boolean): string | Fault {
   const text = cell.normalize('NFKC').replace(/(?<=\d)[ '’](?=\d{3})/g, '');
-  if (separator !== ',' && separator !== '' && EITHER.test(text)) {
+  if (!isPointSure && EITHER.test(text)) {
     return new Fault('could be thousands or decimals. Write it with no thousands mark and at most two decimals');
   }
   if (POINT_DECIMAL.test(text) && /^\.?\d/.test(text)) return text.replaceAll(',', '');
@@ -38,10 +40,12 @@ function decimalOf(cell: string, separator: string): string | Fault {
 }
 
 /** Zero and an empty cell are both "none". What a formula left beyond the cent is rounded. */
-export function readDollars(cell: string, separator: string, max = MAX_PRICE): Cents | null | Fault {
+export function readDollars(cell: string, isPointSure: boolean, max = MAX_PRICE): Cents | null | Fault {
   if (cell === '') return null;
   if (/^\d{1,6}\.\d\d$/.test(cell)) return cents(Number(cell.replace('.', ''))) || null;
-  const decimal = decimalOf(cell.replace(/^(US)?\$\s*|^USD\s*|\s*(\$|USD)$/gi, ''), separator);
+  const amount = cell.replace(/^(US)?\$\s*|^USD\s*|\s*(\$|USD)$/gi, '');
+  if (DASH.test(amount)) return null;
+  const decimal = decimalOf(amount, isPointSure);
   if (decimal instanceof Fault) {
     return decimal.reason === "isn't a number" ? new Fault("isn't an amount in dollars, like 12.50") : decimal;
   }
@@ -49,14 +53,14 @@ export function readDollars(cell: string, separator: string, max = MAX_PRICE): C
   return fromDecimal(decimal) || null;
 }
 
-export function readNumber(cell: string, separator: string): number | Fault {
-  const decimal = /^\d+$/.test(cell) ? cell : decimalOf(cell, separator);
+export function readNumber(cell: string, isPointSure: boolean): number | Fault {
+  const decimal = /^\d+$/.test(cell) ? cell : decimalOf(cell, isPointSure);
   return decimal instanceof Fault ? decimal : Number(decimal);
 }
 
-export function readWholeNumber(cell: string, separator: string, min: number, max: number): number | null | Fault {
+export function readWholeNumber(cell: string, isPointSure: boolean, min: number, max: number): number | null | Fault {
   if (cell === '') return null;
-  const number = readNumber(cell, separator);
+  const number = readNumber(cell, isPointSure);
   if (number instanceof Fault || (Number.isInteger(number) && number >= min && number <= max)) return number;
   return new Fault(`must be a whole number from ${min} to ${max < 10_000 ? max : formatCount(max)}`);
 }

@@ -17,7 +17,8 @@ import { damageTo, damageToCode } from './damage';
 export interface Reading {
   /** The item so far. Columns are read in the order of their table, so its category is settled before its prices. */
   values: Values;
-  separator: string;
+  /** Of the cell being read: see `isPointSureIn`. */
+  isPointSure: boolean;
   rules: readonly PricingRule[];
   /** Whether an offer that a rule or a person set stays, whatever the file says. */
   listOnly: boolean;
@@ -60,7 +61,8 @@ const asCell = (amount: Values['offerSealed']): Cell => amount && { cents: amoun
 
 /**
  * A price in the file is the buy list's price, which rules may replace later. Where a rule or a person has set the
- * offer and the file says otherwise, somebody means that very price, so it counts as set by hand.
+ * offer and the file says otherwise, somebody means that very price, so it counts as set by hand. "auto" hands
+ * it back.
  */
 const offerColumn = (condition: Condition): Column => ({
   name: `offer_${condition}`,
@@ -71,7 +73,8 @@ const offerColumn = (condition: Condition): Column => ({
   read(cell, reading) {
     const { values, rules } = reading;
     const { offer, list, hand } = PRICE_FIELDS[condition];
-    const price = readDollars(cell, reading.separator);
+    if (/^auto$/i.test(cell)) return reading.listOnly ? undefined : put(values, hand, null);
+    const price = /^none$/i.test(cell) ? null : readDollars(cell, reading.isPointSure);
     if (price instanceof Fault) return price;
     if (price === values[offer]) return undefined;
     if (!conditionsOf(values.category).includes(condition)) {
@@ -90,13 +93,13 @@ const marketColumn = (condition: Condition): Column => ({
   width: 17,
   holds: 'dollars',
   write: (item) => asCell(item[PRICE_FIELDS[condition].market]),
-  read: (cell, { values, separator }) =>
-    put(values, PRICE_FIELDS[condition].market, readDollars(cell, separator, MAX_MARKET_VALUE)),
+  read: (cell, { values, isPointSure }) =>
+    put(values, PRICE_FIELDS[condition].market, readDollars(cell, isPointSure, MAX_MARKET_VALUE)),
 });
 
-function readWeight(cell: string, separator: string): number | null | Fault {
+function readWeight(cell: string, isPointSure: boolean): number | null | Fault {
   if (cell === '') return null;
-  const ounces = readNumber(cell.replace(/\s*oz$/i, ''), separator);
+  const ounces = readNumber(cell.replace(/\s*oz$/i, ''), isPointSure);
   if (ounces instanceof Fault) return ounces;
   return ounces > MAX_WEIGHT_OZ ? new Fault(`is over ${MAX_WEIGHT_OZ} ounces`) : toHundredths(ounces) || null;
 }
@@ -137,7 +140,8 @@ export const BUY_LIST: Column[] = [
     width: 7,
     holds: 'number',
     write: (item) => item.year,
-    read: (cell, { values, separator }) => put(values, 'year', readWholeNumber(cell, separator, YEARS.min, YEARS.max)),
+    read: (cell, { values, isPointSure }) =>
+      put(values, 'year', readWholeNumber(cell, isPointSure, YEARS.min, YEARS.max)),
   },
   {
     name: 'barcodes',
@@ -174,7 +178,8 @@ export const BUY_LIST: Column[] = [
     width: 10,
     holds: 'number',
     write: (item) => item.buyLimit,
-    read: (cell, { values, separator }) => put(values, 'buyLimit', readWholeNumber(cell, separator, 0, MAX_BUY_LIMIT)),
+    read: (cell, { values, isPointSure }) =>
+      put(values, 'buyLimit', readWholeNumber(cell, isPointSure, 0, MAX_BUY_LIMIT)),
   },
   {
     name: 'weight_oz',
@@ -182,7 +187,7 @@ export const BUY_LIST: Column[] = [
     width: 10,
     holds: 'number',
     write: (item) => item.weightOz,
-    read: (cell, { values, separator }) => put(values, 'weightOz', readWeight(cell, separator)),
+    read: (cell, { values, isPointSure }) => put(values, 'weightOz', readWeight(cell, isPointSure)),
   },
 ];
 

@@ -18,6 +18,12 @@ const READS_AS_DATE = /^\d{1,4}[-/]\d{1,4}$/;
 const asciiOf = (text: string): string => text.replace(/[^!->@-~]/g, '');
 const garblesIn = (text: string): number => text.match(/[?\ufffd]|[ÃÂ][^ -~]|â€/g)?.length ?? 0;
 
+/** An older encoding puts a plain character that looks alike in place of one that it lacks: o for ō. */
+function isPlainerCopy(stored: string, cell: string): boolean {
+  if (stored.length !== cell.length) return false;
+  return stored.split('').every((was, at) => was === cell[at] || (was > '\xff' && cell.charAt(at) <= '~'));
+}
+
 export const errorIn = (cell: string): string | undefined =>
   ERROR.test(cell) ? "is a spreadsheet's error" : undefined;
 
@@ -40,10 +46,10 @@ export function damageTo(stored: string, cell: string): string | undefined {
   }
   if (/^(TRUE|FALSE)$/.test(cell) && stored.toUpperCase() === cell) return 'was put in capitals by a spreadsheet';
   if (stored === `'${cell}`) return 'lost its apostrophe in a spreadsheet';
-  if (/[^ -~]/.test(stored) && asciiOf(cell) === asciiOf(stored) && garblesIn(cell) > garblesIn(stored)) {
-    return 'had its accents garbled. Save the file as UTF-8';
-  }
-  return undefined;
+  const isGarbled = /[^ -~]/.test(stored) && asciiOf(cell) === asciiOf(stored) && garblesIn(cell) > garblesIn(stored);
+  return isGarbled || isPlainerCopy(stored, cell)
+    ? 'had its accents or symbols garbled. Save the file as UTF-8'
+    : undefined;
 }
 
 /** "889698000000" is what remains of "8.89698E+11" once the cell is shown as a number again. */

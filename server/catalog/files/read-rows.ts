@@ -4,7 +4,7 @@ import type { Values } from '../tables';
 import { type Fault, quote } from './cells';
 import { type Column, Ignored, type Reading } from './columns';
 import { errorIn } from './damage';
-import { eachSkuRow, placesOf, type SkuRow, warnOfOtherColumns } from './table';
+import { eachSkuRow, isPointSureIn, placesOf, type SkuRow, warnOfOtherColumns } from './table';
 
 export interface Format {
   columns: Column[];
@@ -38,7 +38,7 @@ export async function readRows(draft: Draft, sheet: Sheet, format: Format): Prom
     const warn = (message: string): void => void warnings.push(message);
     const reading = {
       values,
-      separator: sheet.separator,
+      isPointSure: false,
       rules,
       listOnly: format.listOnly ?? false,
       overrides: 0,
@@ -53,6 +53,7 @@ export async function readRows(draft: Draft, sheet: Sheet, format: Format): Prom
         if (unread) warn(`The row ends before ${column.name}, which stays as it is.`);
         continue;
       }
+      reading.isPointSure = isPointSureIn(sheet, row, at);
       const fault = readCell(column, cell, reading);
       if (!fault) read.add(column.name);
       else if (fault instanceof Ignored) warn(`${column.name} ${quote(cell)} ${fault.reason}. The cell is ignored.`);

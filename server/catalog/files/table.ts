@@ -52,6 +52,10 @@ export function shiftIn({ header, separator }: Sheet, { cells }: Row): string | 
   return `It has ${cells.length} cells, and the header ${header.length}. Put quotation marks around text that holds a "${separator}".`;
 }
 
+/** Whether "1.250" surely has decimals. Other files, and text in a worksheet, may come from where it has thousands. */
+export const isPointSureIn = ({ separator }: Sheet, { numbers }: Row, at = -1): boolean =>
+  numbers ? numbers.includes(at) : separator === ',';
+
 export interface SkuRow extends Row {
   sku: string;
   /** Also where it has been removed. */
@@ -92,7 +96,7 @@ export async function eachSkuRow(
     const skus = rows.map(({ cells }) => tidyText(cells[skuAt] ?? ''));
     const items = await catalogRowsBySku(draft.db, skus);
     for (const [at, row] of rows.entries()) {
-      const { line, cells } = row;
+      const { line, cells, numbers } = row;
       const sku = skus[at] ?? '';
       const stored = items.get(sku);
       const firstLine = firstLines.get(sku);
@@ -106,7 +110,7 @@ export async function eachSkuRow(
       }
       firstLines.set(sku, line);
       while (!sheet.separator && cells.length < sheet.header.length) cells.push('');
-      take({ line, cells, sku, stored });
+      take({ line, cells, numbers, sku, stored });
     }
     await draft.save(sheet.progress());
   }
