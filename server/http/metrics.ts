@@ -4,6 +4,10 @@ import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 import type { Context } from '../context';
 import type { Api } from './api';
 
+// Node's observers can't be stopped, so these belong to the process. In a server's registry they would keep it alive.
+const processMetrics = new Registry();
+collectDefaultMetrics({ register: processMetrics, eventLoopMonitoringPrecision: 100 });
+
 const digest = (text: string): Buffer => createHash('sha256').update(text).digest();
 
 function mayRead({ config, sandbox }: Context, authorization = ''): boolean {
@@ -31,8 +35,7 @@ function watchJobs({ db, now }: Context, registry: Registry): void {
 
 /** Logs and counts each request under its route's pattern, never its address, and serves the counts at /metrics. */
 export function measureRequests({ fastify, ctx }: Api): void {
-  const registry = new Registry();
-  collectDefaultMetrics({ register: registry, eventLoopMonitoringPrecision: 100 });
+  const registry = Registry.merge([processMetrics]);
   watchJobs(ctx, registry);
   const durations = new Histogram({
     name: 'toyback_request_seconds',
