@@ -151,12 +151,42 @@ test('rules and market values set the offers, and an item says why', async ({ pa
   await button(page, 'Back').click();
   await expect(button(page, 'Preview new prices')).toBeHidden();
 
+  await button(page, 'Edit rule 2').click();
+  await button(page, 'Remove rule').click();
+  await button(page, 'Preview new prices').click();
+  await expect(heading(page, 'Rules that go (1)')).toBeVisible();
+  await screenshot(page, 'rules-going', ['dark']);
+  await button(page, 'Discard').click();
+  await button(page, 'Revert').click();
+
   await choose(page, 'Choose market values', 'values.csv', 'sku,market_sealed\nDEMO-001,100');
   await button(page, 'Apply').click();
   await expect(firstShown(page, /^Applied$/)).toBeVisible();
   await page.goto(`/staff/catalog/items/${(await ranger(api)).id}`);
   await expect(field(page, 'Sealed')).toHaveValue('55.00');
   await expect(firstShown(page, 'Rule 1 prices its market value of $100.00.')).toBeVisible();
+});
+
+test('two members of staff on one change apply only what they have seen', async ({ page, api, openAs, secondPage }) => {
+  const staff = await api.staff();
+  await staff.patch(`/api/staff/catalog/items/${(await ranger(api)).id}`, { handPrices: { sealed: 3100 } });
+  await openAs(staff, '/staff/catalog/import');
+  await choose(page, 'Choose a buy list', 'old.csv', 'sku,offer_sealed\nDEMO-001,26.00');
+  await button(page, 'Keep those offers').click();
+  await expect(button(page, "Use the file's prices")).toBeVisible();
+
+  const other = await secondPage(staff, new URL(page.url()).pathname);
+  await button(other, "Use the file's prices").click();
+  await expect(button(other, 'Keep those offers')).toBeVisible();
+  await button(page, 'Apply').click();
+  await expect(firstShown(page, 'Somebody had this preview worked out again')).toBeVisible();
+  await expect(firstShown(page, 'The file replaces 1 offer')).toBeVisible();
+  expect((await ranger(api)).offers.sealed).toBe(3100);
+
+  await button(page, 'Apply').click();
+  await expect(firstShown(page, /^Applied$/)).toBeVisible();
+  await button(other, 'Discard').click();
+  await expect(firstShown(other, /^Applied$/)).toBeVisible();
 });
 
 test('the catalog screens fit at twice the text size', async ({ page, api, openAs }) => {

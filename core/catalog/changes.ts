@@ -98,6 +98,8 @@ export const CatalogChange = v.object({
   notice: v.nullable(v.string()),
   listOnly: v.boolean(),
   preview: v.nullable(Preview),
+  /** Differs each time that the preview is worked out again. */
+  previewId: v.nullable(v.string()),
 });
 export type CatalogChange = v.InferOutput<typeof CatalogChange>;
 

@@ -156,8 +156,9 @@ export const applyChange = route({
   method: 'POST',
   path: '/api/staff/catalog/changes/:id/apply',
   access: 'staff',
-  summary: 'Apply a previewed change, all or nothing. One with bad rows needs `skipBadRows`',
-  body: v.object({ skipBadRows: v.optional(v.boolean(), false) }),
+  summary:
+    'Apply a previewed change, all or nothing. One with bad rows needs `skipBadRows`. With `previewId`, only that preview is applied',
+  body: v.object({ skipBadRows: v.optional(v.boolean(), false), previewId: v.nullish(v.string()) }),
   answer: CatalogChange,
 });
 

@@ -75,7 +75,8 @@ export function explainPrice(
 export const LARGE_MOVE = 'by half or more and at least $2, or by $200 or more';
 
 /** Worth a second look before it is applied: a slipped decimal point is one. */
-export function isLargeMove(from: Cents, to: Cents): boolean {
-  const move = Math.abs(to - from);
-  return move >= 20_000 || (move >= 200 && move * 2 >= from);
+export function isLargeMove(from: Cents | null, to: Cents | null): boolean {
+  const move = Math.abs((to ?? 0) - (from ?? 0));
+  // An offer that starts or stops moves by all of itself, so only its size tells.
+  return move >= 20_000 || (from !== null && to !== null && move >= 200 && move * 2 >= from);
 }

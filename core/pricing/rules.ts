@@ -62,6 +62,10 @@ export const PricingRules = v.pipe(
 export const areSameRules = (some?: PricingRule[], others?: PricingRule[]): boolean =>
   JSON.stringify(some) === JSON.stringify(others);
 
+/** The rules of `before` that `after` lacks. Somebody else may have added them while `after` was being written. */
+export const droppedRules = ({ before, after }: { before: PricingRule[]; after: PricingRule[] }): PricingRule[] =>
+  before.filter((rule) => !after.some((other) => areSameRules([rule], [other])));
+
 export const fits = (rule: PricingRule, category: Category, condition: Condition, market: Cents): boolean =>
   (rule.category ?? category) === category &&
   (rule.condition ?? condition) === condition &&

@@ -50,6 +50,9 @@ test('prices come from market values and rules, and yield to one set by hand', a
   await run('pricing market import', file('sku,market_sealed\nRANGER,99.99'));
   await run('pricing rules import', file('category,percent,round_to,rounding\nvinylFigure,40,0.25,down'));
   expect(await run('pricing rules export')).toContain('vinylFigure,,,,40%,,,0.25,down');
+  expect(await run('pricing rules import --dry-run', file('percent\n'))).toMatch(
+    /^Rules that go:\n {2}Vinyl figures: 40%/,
+  );
   expect(await run('pricing market export')).toContain('RANGER,Space Ranger,99.99,,');
   expect(await run('catalog set RANGER --sealed 45 --loose none --limit 4')).toContain(
     'sealed: $45.00. Set by hand. Rule 1 would give $39.75.',

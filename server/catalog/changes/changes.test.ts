@@ -26,6 +26,15 @@ test('a preview shows what would change, flags large moves, and changes nothing'
   expect((await desk.staff.get(CHANGES)).changes).toMatchObject([{ id: change.id }, { outcome: '3 items added' }]);
 });
 
+test('an offer that starts or stops at $200 is a large move too', async () => {
+  const desk = await openDesk(BUY_LIST.replace('25.00', '250.00'));
+  const { preview } = await desk.preview.buyList(
+    'sku,offer_sealed,offer_complete\nRANGER,,17.50\nQUEST,60,3000\nDRAKE,199,',
+  );
+  expect(preview.counts).toMatchObject({ started: 2, stopped: 1, largeMoves: 2 });
+  expect(preview.largeMoves.map(({ sku }) => sku)).toEqual(['QUEST', 'RANGER']);
+});
+
 test('a file with a bad row is applied only on being told to leave it out', async () => {
   const desk = await openDesk();
   const change = await desk.preview.buyList('sku,offer_sealed\nRANGER,26\nQUEST,lots');
@@ -77,6 +86,17 @@ describe('where the catalog changes after the preview', () => {
     expect(await desk.exported()).toEqual(before);
     expect(await desk.apply(change)).toMatchObject({ state: 'applied', notice: null });
     expect((await desk.item(sku)).offers.sealed).toBe(2600);
+  });
+
+  test('a preview that a colleague had worked out again is not applied unseen', async () => {
+    const desk = await openDesk();
+    await desk.edit('RANGER', { handPrices: { sealed: 9900 } });
+    const { id } = await desk.preview.buyList('sku,offer_sealed\nRANGER,26');
+    const recheck = (listOnly) => desk.settled(desk.staff.post(`${CHANGES}/${id}/check`, { listOnly }));
+    const [seen, unseen] = [await recheck(true), await recheck(false)];
+    await expect(desk.apply(seen, { previewId: seen.previewId })).rejects.toMatchObject({ code: 'preview_replaced' });
+    expect((await desk.item('RANGER')).offers.sealed).toBe(9900);
+    expect(await desk.apply(unseen, { previewId: unseen.previewId })).toMatchObject({ state: 'applied' });
   });
 
   test('commands that race each apply whole', async () => {

@@ -1,7 +1,7 @@
 import { type ItemMoves, type NamedMoves, outcomeOf, type Preview, type Problem } from '@toyback/core/catalog/changes';
 import { type Cents, formatDollars } from '@toyback/core/money/cents';
 import { LARGE_MOVE } from '@toyback/core/pricing/price';
-import { describeRule } from '@toyback/core/pricing/rules';
+import { describeRule, droppedRules } from '@toyback/core/pricing/rules';
 import { formatCount, plural } from '@toyback/core/text/plural';
 
 const MAX_LISTED = 20;
@@ -37,6 +37,7 @@ export function spellPreview({ counts, examples, largeMoves, badRows, warnings, 
   const items = counts.added + counts.changed + counts.removed;
   return [
     ...section('Rules', rules?.after.map((rule, at) => `${at + 1}. ${describeRule(rule)}`) ?? []),
+    ...section('Rules that go', rules ? droppedRules(rules).map(describeRule) : []),
     ...section('Changes', examples.slice(0, MAX_LISTED).map(spellItem), items),
     ...section(`Large price moves (${LARGE_MOVE}), largest first`, largeMoves.map(spellItem), counts.largeMoves),
     ...section('Warnings', warnings.map(spellProblem), counts.warnings),

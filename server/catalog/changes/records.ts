@@ -52,13 +52,13 @@ export const toHeading = ({ actorId, name, ...change }: HeadingRow): ChangeHeadi
 });
 
 export async function presentChange(db: Database, id: string): Promise<CatalogChange> {
-  const { source, preview, progress, notice, ...heading } = await headings(db)
-    .select(['source', 'preview', 'progress', 'notice'])
+  const { source, preview, progress, notice, previewId, ...heading } = await headings(db)
+    .select(['source', 'preview', 'progress', 'notice', 'draftId as previewId'])
     .where('change.id', '=', id)
     .executeTakeFirstOrThrow(() => notFound('change'));
   const made = fromJson(source);
   const listOnly = made.kind === 'import' && made.listOnly;
-  return { ...toHeading(heading), progress, notice, listOnly, preview: preview && fromJson(preview) };
+  return { ...toHeading(heading), progress, notice, listOnly, previewId, preview: preview && fromJson(preview) };
 }
 
 /** Every change but the edits of single items, which are in their items' histories. */

@@ -61,7 +61,10 @@ export function changeRoutes(api: Api): void {
   );
 
   api.handle(routes.applyChange, ({ ctx, params, body }) =>
-    resume(ctx, params.id, ({ preview }) => {
+    resume(ctx, params.id, ({ preview, draftId }) => {
+      if (body.previewId && body.previewId !== draftId) {
+        throw conflict('preview_replaced', 'Somebody had this preview worked out again. Check the new one first.');
+      }
       const badRows = preview ? fromJson(preview).counts.badRows : 0;
       if (badRows === 0 || body.skipBadRows) return { state: 'applying' };
       throw conflict('bad_rows', `The file has ${plural(badRows, 'bad row')}. Correct it, or apply only the rest.`);

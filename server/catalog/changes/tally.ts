@@ -37,10 +37,8 @@ export class Tally {
     for (const { from, to } of offerMovesOf(diff)) {
       if (from === null) this.counts.started++;
       else if (to === null) this.counts.stopped++;
-      else {
-        this.counts[to > from ? 'raised' : 'lowered']++;
-        if (isLargeMove(from, to)) size = Math.max(size, Math.abs(to - from));
-      }
+      else this.counts[to > from ? 'raised' : 'lowered']++;
+      if (isLargeMove(from, to)) size = Math.max(size, Math.abs((to ?? 0) - (from ?? 0)));
     }
     if (size === 0) return;
     this.counts.largeMoves++;

@@ -45,7 +45,7 @@ async function* diffRows(db: Database, draftId: string): AsyncGenerator<Cell[][]
           `Offer, ${condition}`,
           from && { cents: from },
           to && { cents: to },
-          from && to && isLargeMove(from, to) ? 'yes' : '',
+          effect === 'changed' && isLargeMove(from, to) ? 'yes' : '',
         ]),
         ...details.map(({ label, from, to }) => [label, from, to, '']),
       ];

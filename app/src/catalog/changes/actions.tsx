@@ -9,7 +9,7 @@ import { ActionBar } from '../action-bar';
 import { openChange, rememberChange } from './open-change';
 
 function Undo({ id }: CatalogChange): ReactElement {
-  const undo = useRouteMutation(undoChange, { onSuccess: openChange });
+  const undo = useRouteMutation(undoChange, { onSuccess: openChange, onError: () => refresh(getChange) });
   return (
     <>
       <ErrorBanner error={undo.error} />
@@ -25,15 +25,17 @@ function Undo({ id }: CatalogChange): ReactElement {
   );
 }
 
-function ApplyOrDiscard({ id, state, preview }: CatalogChange): ReactElement {
-  const apply = useRouteMutation(applyChange, { onSuccess: rememberChange, onError: () => refresh(getChange) });
-  const discard = useRouteMutation(discardChange, { refreshes: [listChanges], onSuccess: goBack });
+function ApplyOrDiscard({ id, state, preview, previewId }: CatalogChange): ReactElement {
+  // Somebody else may have the same change open, and have moved it on.
+  const onError = (): Promise<void> => refresh(getChange);
+  const apply = useRouteMutation(applyChange, { onSuccess: rememberChange, onError });
+  const discard = useRouteMutation(discardChange, { refreshes: [listChanges], onSuccess: goBack, onError });
   const canApply = state === 'ready' && preview && !changesNothing(preview);
   const skipBadRows = Boolean(preview?.counts.badRows);
   const main = {
     label: skipBadRows ? 'Apply the good rows' : 'Apply',
     busy: apply.isPending,
-    onPress: () => apply.mutate({ params: { id }, body: { skipBadRows } }),
+    onPress: () => apply.mutate({ params: { id }, body: { skipBadRows, previewId } }),
   };
   return (
     <>

@@ -1,6 +1,6 @@
 import type { NamedMoves, Preview, Problem } from '@toyback/core/catalog/changes';
 import { LARGE_MOVE } from '@toyback/core/pricing/price';
-import { describeScope, describeShare } from '@toyback/core/pricing/rules';
+import { describeScope, describeShare, droppedRules } from '@toyback/core/pricing/rules';
 import { formatCount } from '@toyback/core/text/plural';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -74,6 +74,9 @@ export function PreviewLists({ counts, rules, badRows, largeMoves, warnings, exa
     const title = `${at + 1}. ${describeScope(rule)}`;
     return <Row key={title} title={title} detail={describeShare(rule)} />;
   });
+  const droppedRows = (rules ? droppedRules(rules) : []).map((rule) => (
+    <Row key={JSON.stringify(rule)} tone="quiet" title={describeScope(rule)} detail={describeShare(rule)} />
+  ));
   return (
     <>
       <Folded
@@ -82,6 +85,7 @@ export function PreviewLists({ counts, rules, badRows, largeMoves, warnings, exa
         rows={badRows.map(problemRow(<Icon glyph={CircleAlert} tone="bad" />))}
       />
       <Folded title="Rules" rows={ruleRows} />
+      <Folded title="Rules that go" rows={droppedRows} />
       <Folded
         title="Large price moves"
         total={counts.largeMoves}
