@@ -1,4 +1,4 @@
-import { button } from './support/locators';
+import { button, field, firstShown, heading } from './support/locators';
 import { expectAccessible, screenshot } from './support/looks';
 import { expect, test } from './support/test';
 
@@ -34,6 +34,59 @@ test('staff turn a search that found nothing into a nickname, and dismiss a barc
   await button(page, 'Dismiss').click();
   await expect(page.getByText('Nothing is missing')).toBeVisible();
   await screenshot(page, 'no-misses');
+});
+
+test('staff go from what was not found to a new item, to one that lacks its barcode, or to a hidden one', async ({
+  page,
+  api,
+  openAs,
+}) => {
+  await api.items(
+    { name: 'Tin Zeppelin', sealed: '25.00', barcodes: '96385074' },
+    { name: 'Quillon the Brave', sealed: '9.00', active: 'false' },
+  );
+  for (const q of ['clockwork narwhal', 'quillon']) expect(await found(api, q)).toEqual([]);
+  for (const code of ['4006381333931', '036000291452']) await api.guest.get(`/api/catalog/barcodes/${code}`);
+  await openAs(await api.staff(), '/staff/not-found');
+
+  await button(page, /^clockwork narwhal/).click();
+  await button(page, 'Add a new item').click();
+  await expect(field(page, 'Name')).toHaveValue('Clockwork Narwhal');
+  await button(page, /^Category:/).click();
+  await page.getByRole('radio', { name: 'Dolls' }).click();
+  await field(page, 'Sealed').fill('12');
+  await button(page, 'Add item').click();
+  await expect(heading(page, 'Clockwork Narwhal')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, /^quillon/)).toBeVisible();
+  await expect(button(page, /^clockwork narwhal/)).toBeHidden();
+
+  await button(page, /^quillon/).click();
+  await expect(firstShown(page, "we aren't buying it")).toBeVisible();
+  await expectAccessible(page);
+  await screenshot(page, 'miss-hidden', ['small', 'deskDark']);
+  await button(page, 'Open the item').click();
+  await expect(heading(page, 'Quillon the Brave')).toBeVisible();
+  await button(page, 'Back').click();
+
+  await page.getByRole('radio', { name: 'Barcodes' }).click();
+  await button(page, /^036000291452/).click();
+  await button(page, 'Add a new item').click();
+  await expect(field(page, 'Barcodes')).toHaveValue('036000291452');
+  await button(page, 'Back').click();
+
+  await button(page, /^4006381333931/).click();
+  await button(page, 'Give it to an item').click();
+  await page.getByRole('searchbox').fill('zeppelin');
+  await expect(button(page, /Tin Zeppelin/)).toBeVisible();
+  await expectAccessible(page);
+  await screenshot(page, 'miss-barcode', ['dark', 'desk']);
+  await button(page, /Tin Zeppelin/).click();
+  await button(page, 'Add barcode').click();
+  await expect(button(page, /^036000291452/)).toBeVisible();
+  await expect(button(page, /^4006381333931/)).toBeHidden();
+  const { items } = await api.guest.get('/api/catalog/barcodes/4006381333931');
+  expect(items).toMatchObject([{ name: 'Tin Zeppelin', barcodes: ['96385074', '4006381333931'] }]);
 });
 
 test('staff add, change and remove a nickname, and a refusal keeps what they typed', async ({ page, api, openAs }) => {

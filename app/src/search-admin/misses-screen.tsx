@@ -1,56 +1,22 @@
-import { dismissMiss, listMisses, type Miss, type MissKind } from '@toyback/core/search/staff-routes';
-import { plural } from '@toyback/core/text/plural';
-import Languages from 'lucide-react-native/icons/languages';
+import { listMisses, type Miss, type MissKind } from '@toyback/core/search/staff-routes';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Search from 'lucide-react-native/icons/search';
 import SearchCheck from 'lucide-react-native/icons/search-check';
 import { type ReactElement, useState } from 'react';
-import { useRouteMutation, useRouteQuery } from '../api/queries';
-import { ErrorBanner } from '../ui/banner';
-import { Button } from '../ui/button';
+import { useRouteQuery } from '../api/queries';
 import { Segmented } from '../ui/choice';
-import { formatDate } from '../ui/dates';
 import { Stack } from '../ui/layout';
 import { List } from '../ui/list';
 import { QueryView } from '../ui/query-view';
 import { Row } from '../ui/row';
 import { Screen } from '../ui/screen';
-import { Sheet } from '../ui/sheet';
 import { EmptyState } from '../ui/states';
-import { Text } from '../ui/text';
-import { NicknameSheet } from './nickname-sheet';
+import { describeMiss, MissSheet } from './miss-sheet';
 
 const KINDS = [
   { value: 'search', label: 'Searches' },
   { value: 'barcode', label: 'Barcodes' },
 ] as const;
-
-/** With a time and no zone, the day is read as the device's own. */
-const describe = ({ count, lastDay }: Miss): string =>
-  `${plural(count, 'time')} · last on ${formatDate(`${lastDay}T12:00`)}`;
-
-function MissSheet({ miss, onClose }: { miss: Miss; onClose: () => void }): ReactElement {
-  const [isNaming, setNaming] = useState(false);
-  const dismissal = useRouteMutation(dismissMiss, { refreshes: [listMisses], onSuccess: onClose });
-  if (isNaming) return <NicknameSheet draft={{ nickname: miss.text, meaning: '' }} onClose={onClose} />;
-  return (
-    <Sheet title={miss.text} onClose={onClose}>
-      <Text tone="quiet">{describe(miss)}. It leaves the list by itself once it finds an item.</Text>
-      <ErrorBanner error={dismissal.error} />
-      <Stack gap={2}>
-        {miss.kind === 'search' && (
-          <Button icon={Languages} label="Make it a nickname" onPress={() => setNaming(true)} />
-        )}
-        <Button
-          kind="plain"
-          label="Dismiss"
-          busy={dismissal.isPending}
-          onPress={() => dismissal.mutate({ params: { id: miss.id } })}
-        />
-      </Stack>
-    </Sheet>
-  );
-}
 
 export function MissesScreen(): ReactElement {
   const [kind, setKind] = useState<MissKind>('search');
@@ -72,7 +38,7 @@ export function MissesScreen(): ReactElement {
               <Row
                 icon={kind === 'search' ? Search : ScanBarcode}
                 title={item.text}
-                detail={describe(item)}
+                detail={describeMiss(item)}
                 onPress={() => setOpened(item)}
               />
             )}

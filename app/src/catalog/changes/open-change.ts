@@ -3,7 +3,7 @@ import { getItem } from '@toyback/core/catalog/routes';
 import { getChange, getItemHistory, getStaffItem, listChanges } from '@toyback/core/catalog/staff-routes';
 import { getRules } from '@toyback/core/pricing/routes';
 import { searchCatalog } from '@toyback/core/search/routes';
-import { searchWholeCatalog } from '@toyback/core/search/staff-routes';
+import { listMisses, searchWholeCatalog } from '@toyback/core/search/staff-routes';
 import { refresh, setAnswer } from '../../api/queries';
 import { go } from '../../navigation/go';
 
@@ -15,6 +15,16 @@ export function openChange(change: CatalogChange): void {
   go('CatalogChange', { id: change.id });
 }
 
-/** Everything on this device that shows items or prices. */
+/** Everything on this device that shows items or prices, or what the catalog lacks. */
 export const refreshCatalog = (): Promise<void> =>
-  refresh(searchWholeCatalog, searchCatalog, getItem, getStaffItem, getItemHistory, getRules, listChanges, getChange);
+  refresh(
+    searchWholeCatalog,
+    searchCatalog,
+    getItem,
+    getStaffItem,
+    getItemHistory,
+    getRules,
+    listChanges,
+    getChange,
+    listMisses,
+  );

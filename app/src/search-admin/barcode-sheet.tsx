@@ -1,0 +1,69 @@
+import { keepPreviousData, useMutation } from '@tanstack/react-query';
+import type { CatalogItem } from '@toyback/core/catalog/item';
+import { editItem, getStaffItem } from '@toyback/core/catalog/staff-routes';
+import { searchWholeCatalog } from '@toyback/core/search/staff-routes';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactElement, useState } from 'react';
+import { call } from '../api/client';
+import { useRouteQuery } from '../api/queries';
+import { rememberItem } from '../catalog/item/remember-item';
+import { ErrorBanner } from '../ui/banner';
+import { confirm } from '../ui/confirm';
+import { ItemRow } from '../ui/item-row';
+import { Stack } from '../ui/layout';
+import { List } from '../ui/list';
+import { QueryView } from '../ui/query-view';
+import { SearchField } from '../ui/search-field';
+import { Sheet } from '../ui/sheet';
+import { EmptyState } from '../ui/states';
+import { toast } from '../ui/toast';
+
+function Choices({ q, onChoose }: { q: string; onChoose: (item: CatalogItem) => void }): ReactElement {
+  const query = useRouteQuery(searchWholeCatalog, { query: { q } }, { placeholderData: keepPreviousData });
+  return (
+    <QueryView query={query}>
+      {({ items }) => (
+        <List
+          data={items}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => (
+            <ItemRow item={item} caption={item.sku} muted={!item.active} onPress={() => onChoose(item)} />
+          )}
+          ListEmptyComponent={<EmptyState icon={SearchX} title="Nothing matches" message="Try fewer words." />}
+        />
+      )}
+    </QueryView>
+  );
+}
+
+/** Most barcodes that find nothing belong to an item that is listed without one. */
+export function BarcodeSheet({ barcode, onClose }: { barcode: string; onClose: () => void }): ReactElement {
+  const [text, setText] = useState('');
+  const giving = useMutation({
+    async mutationFn(id: string) {
+      // A search result may be older than the item's last change.
+      const { barcodes } = await call(getStaffItem, { params: { id } });
+      return call(editItem, { params: { id }, body: { barcodes: [...barcodes, barcode] } });
+    },
+    onSuccess(item) {
+      rememberItem(item);
+      toast(`${barcode} now finds ${item.name}`);
+      onClose();
+    },
+  });
+
+  async function choose({ id, name }: CatalogItem): Promise<void> {
+    const message = `Sellers who scan ${barcode} will see the offers for ${name}.`;
+    if (await confirm({ title: 'Give it this barcode?', message, action: 'Add barcode' })) giving.mutate(id);
+  }
+
+  return (
+    <Sheet title={`Which item is ${barcode}?`} inset={false} scroll={false} onClose={onClose}>
+      <Stack inset gap={2}>
+        <SearchField label="Name or SKU" value={text} onChangeText={setText} autoFocus />
+        <ErrorBanner error={giving.error} />
+      </Stack>
+      {text.trim() !== '' && <Choices q={text.trim()} onChoose={choose} />}
+    </Sheet>
+  );
+}
