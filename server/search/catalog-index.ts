@@ -9,7 +9,8 @@ import { Shortlist } from './engine/shortlist';
 import { WordIndex } from './engine/word-index';
 import { ItemStore } from './storage/item-store';
 import { type KeyedItem, KeyedItems } from './storage/keyed-items';
-import { titleKeysOf } from './titles';
+import { restoreState, stateOf } from './storage/state';
+import { TitleIndex } from './title-index';
 import { wordsOf } from './words';
 
 export interface SearchOptions extends Filter {
@@ -32,14 +33,28 @@ export class CatalogIndex {
   private readonly items = new ItemStore((packed) => this.unpack(packed));
   private readonly shelf = new Shelf();
   private readonly words = new WordIndex();
-  private readonly finder = new Finder(this.words, this.shelf);
+  private finder = new Finder(this.words, this.shelf);
+  private nicknames: NewNickname[] = [];
   private readonly ids = new KeyedItems(this.items, (item) => [item.id]);
   private readonly gtins = new KeyedItems(this.items, (item) => item.barcodes.flatMap(gtinsOf));
-  private readonly titles = new KeyedItems(this.items, titleKeysOf);
-  /** Titles are keyed last, so that a large import shows in searches sooner. */
-  private readonly untitled = new Set<number>();
-  /** All that is worth keeping across a restart. */
-  protected readonly storage = [this.items, this.shelf, this.words, this.ids, this.gtins, this.titles];
+  protected readonly titles = new TitleIndex(this.items);
+  private readonly storage = [this.items, this.shelf, this.words, this.ids, this.gtins, this.titles];
+
+  get size(): number {
+    return this.shelf.size;
+  }
+
+  /** All that it knows of the items, not copied. */
+  protected get state(): unknown[] {
+    return stateOf(this.storage);
+  }
+
+  protected set state(state: unknown[]) {
+    restoreState(this.storage, state);
+    // The old finder remembers words by their old numbers.
+    this.finder = new Finder(this.words, this.shelf);
+    this.finder.setNicknames(this.nicknames);
+  }
 
   /** `packed` is the item as `unpack` reads it. */
   put(item: CatalogItem, packed = JSON.stringify(item)): void {
@@ -50,22 +65,23 @@ export class CatalogIndex {
     this.shelf.put(slot, item);
     if (!before || !isDescribedAlike(before, item)) {
       this.words.put(slot, item);
-      this.forgetTitle(slot, before);
-      this.untitled.add(slot);
+      if (before) this.titles.remove(slot, before);
+      this.titles.add(slot);
     }
     if (!before) this.ids.change(slot, before, item);
-    if (!before || before.barcodes.join() !== item.barcodes.join()) this.gtins.change(slot, before, item);
+    if ((before?.barcodes.join() ?? '') !== item.barcodes.join()) this.gtins.change(slot, before, item);
   }
 
   remove(id: string): void {
     for (const { slot, item } of this.ids.find(id)) {
-      this.forgetTitle(slot, item);
+      this.titles.remove(slot, item);
       for (const keyed of [this.ids, this.gtins]) keyed.change(slot, item, undefined);
       for (const part of [this.items, this.shelf, this.words]) part.remove(slot);
     }
   }
 
   setNicknames(nicknames: NewNickname[]): void {
+    this.nicknames = nicknames;
     this.finder.setNicknames(nicknames);
   }
 
@@ -103,27 +119,11 @@ export class CatalogIndex {
 
   /** Every item under a `titleKey`, whether or not we still buy it, and rarely a stranger: the caller weighs each. */
   byTitle(key: string): CatalogItem[] {
-    this.keyTitles(Infinity);
     return this.open(this.titles.likelySlots(key));
   }
 
   protected unpack(packed: string): CatalogItem {
     return JSON.parse(packed);
-  }
-
-  /** Keys up to so many of the waiting titles, and returns whether any are left. */
-  protected keyTitles(limit: number): boolean {
-    let left = limit;
-    for (const slot of this.untitled) {
-      if (left-- === 0) return true;
-      this.untitled.delete(slot);
-      this.titles.change(slot, undefined, this.items.get(slot));
-    }
-    return false;
-  }
-
-  private forgetTitle(slot: number, item: CatalogItem | undefined): void {
-    if (!this.untitled.delete(slot)) this.titles.change(slot, item, undefined);
   }
 
   private open(slots: number[]): CatalogItem[] {

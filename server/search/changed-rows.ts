@@ -1,5 +1,9 @@
 import { type AliasedRawBuilder, sql } from 'kysely';
-import type { CatalogRow } from '../catalog/tables';
+import type { Announcement } from '../catalog/changes/announcement';
+import { diffsOf } from '../catalog/changes/diffs';
+import type { CatalogRow, Diff } from '../catalog/tables';
+import { ABSENT } from '../catalog/values';
+import { fromJson } from '../database/columns';
 import { isPostgres } from '../database/open';
 import type { Database } from '../database/tables';
 
@@ -28,24 +32,28 @@ const rowFrom = (values: unknown[]) =>
     revision: values[17],
   }) as CatalogRow;
 
-const COLUMNS = sql.raw(
-  Object.keys(rowFrom([]))
-    .map((column) => `"${column}"`)
-    .join(', '),
-);
+const NAMES = Object.keys(rowFrom([])) as (keyof CatalogRow)[];
+const COLUMNS = sql.raw(NAMES.map((name) => `"${name}"`).join(', '));
 
 const packed = (db: Database): AliasedRawBuilder<string, 'packed'> =>
   sql<string>`cast(${sql.raw(isPostgres(db) ? 'json_build_array' : 'json_array')}(${COLUMNS}) as text)`.as('packed');
 
 export const unpackRow = (row: string): CatalogRow => rowFrom(JSON.parse(row));
 
-export async function packedRow(db: Database, id: string): Promise<string | undefined> {
-  return (await db.selectFrom('catalog').select(packed(db)).where('id', '=', id).executeTakeFirst())?.packed;
+/** A row both ways: to be read, and to be kept. */
+export interface TravellingRow {
+  row: CatalogRow;
+  packed: string;
 }
 
-/** The rows that follow `lastRow` in the order of their changes. */
-export async function changedRows(db: Database, lastRow: string | undefined, limit: number): Promise<string[]> {
-  const { revision, id } = lastRow === undefined ? { revision: -1, id: '' } : unpackRow(lastRow);
+export async function storedRow(db: Database, id: string): Promise<CatalogRow | undefined> {
+  const found = await db.selectFrom('catalog').select(packed(db)).where('id', '=', id).executeTakeFirst();
+  return found && unpackRow(found.packed);
+}
+
+/** The rows that follow `last` in the order of their changes. */
+export async function changedRows(db: Database, last: CatalogRow | undefined, limit: number): Promise<TravellingRow[]> {
+  const { revision, id } = last ?? { revision: -1, id: '' };
   const rows = await db
     .selectFrom('catalog')
     .select(packed(db))
@@ -54,5 +62,36 @@ export async function changedRows(db: Database, lastRow: string | undefined, lim
     .orderBy('id')
     .limit(limit)
     .execute();
-  return rows.map((row) => row.packed);
+  return rows.map(({ packed }) => ({ row: unpackRow(packed), packed }));
+}
+
+const ABSENT_VALUES = NAMES.map((name) => (ABSENT as Partial<CatalogRow>)[name]);
+const [ID, UPDATED_AT, REVISION] = [NAMES.indexOf('id'), NAMES.indexOf('updatedAt'), NAMES.indexOf('revision')];
+
+/** What `changedRows` will give for an announced change, once it is committed. */
+export async function comingRows(
+  db: Database,
+  { draftId, revision, at }: Announcement,
+  afterId: string,
+  limit: number,
+): Promise<TravellingRow[]> {
+  const diffs = await diffsOf(db, draftId)
+    .select(['itemId', 'diff'])
+    .select((eb) => eb.selectFrom('catalog').select(packed(db)).whereRef('id', '=', 'itemId').as('stored'))
+    .where('itemId', '>', afterId)
+    .orderBy('itemId')
+    .limit(limit)
+    .execute();
+  return diffs.map(({ itemId, diff, stored }) => {
+    const values: unknown[] = stored ? JSON.parse(stored) : [...ABSENT_VALUES];
+    const moves = fromJson(diff);
+    for (const field in moves) {
+      const place = NAMES.indexOf(field as keyof Diff);
+      if (place >= 0) values[place] = moves[field as keyof Diff]?.[1];
+    }
+    values[ID] = itemId;
+    values[UPDATED_AT] = at;
+    values[REVISION] = revision;
+    return { row: rowFrom(values), packed: JSON.stringify(values) };
+  });
 }

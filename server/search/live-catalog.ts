@@ -1,62 +1,47 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
-import type { CatalogItem } from '@toyback/core/catalog/item';
-import { toCatalogItem } from '../catalog/items';
-import type { Installation } from '../context';
+import { isDeepStrictEqual } from 'node:util';
+import { fateOf, latestAnnouncement } from '../catalog/changes/announcement';
 import { readFact } from '../database/facts';
-import { CatalogIndex } from './catalog-index';
-import { changedRows, unpackRow } from './changed-rows';
+import { CatalogCopy } from './catalog-copy';
 import { MissTally } from './miss-tally';
 import { NICKNAMES_EDITION, storedNicknames } from './nicknames';
-import { readSavedIndex, writeSavedIndex } from './saved-index';
-import { restoreState, stateOf } from './storage/state';
-
-/** A few milliseconds of work, after which waiting requests get their turn. */
-const SLICE = 500;
-
-/** Fewer rows than this are read from the database in no time. */
-export const ROWS_WORTH_SAVING = 5000;
+import { isWorthRehearsing, Rehearsal } from './rehearsal';
 
 /** The index, kept in step with the database whichever process writes to it. */
-export class LiveCatalog extends CatalogIndex {
+export class LiveCatalog extends CatalogCopy {
   readonly misses = new MissTally();
-  private lastRow: string | undefined;
-  private unsavedRows = 0;
   private nicknamesEdition: string | undefined = 'unread';
+  private rehearsal: Rehearsal | undefined;
   private queue: Promise<void> = Promise.resolve();
 
-  constructor(private readonly installation: Installation) {
-    super();
+  override async load(): Promise<void> {
+    await this.inTurn(() => super.load());
+    await this.follow();
   }
 
-  /** The first filling: from the copy on disk where there is one, then from the database. */
-  async load(): Promise<void> {
-    const saved = await readSavedIndex(this.installation);
-    if (saved) restoreState(this.storage, saved.state);
-    this.lastRow = saved?.lastRow;
-    await this.inTurn(() => this.catchUp());
-  }
-
-  /** Resolves once the index holds everything that was committed before the call. */
-  refresh(): Promise<void> {
+  /** Resolves once searches find everything that was committed before the call. */
+  follow(): Promise<void> {
     return this.inTurn(async () => {
-      await this.catchUp();
-      await this.catchUpTitles();
+      await this.followNicknames();
+      await this.followItems();
     });
+  }
+
+  /** Like `follow`, and readies the titles too. */
+  async refresh(): Promise<void> {
+    await this.follow();
+    await this.catchUpTitles();
   }
 
   /** Renews the copy on disk, if much has changed. Searches go on meanwhile. */
-  save(): Promise<void> {
-    return this.inTurn(async () => {
-      if (this.lastRow === undefined || this.unsavedRows < ROWS_WORTH_SAVING) return;
-      this.unsavedRows = 0;
-      await this.catchUpTitles();
-      await writeSavedIndex(this.installation, { lastRow: this.lastRow, state: stateOf(this.storage) });
-    });
+  async save(): Promise<void> {
+    await this.catchUpTitles();
+    await this.inTurn(() => this.saveIfMuchChanged());
   }
 
-  /** Rows are kept as the database sent them, which is smaller than an item's JSON and costs nothing to make. */
-  protected override unpack(packed: string): CatalogItem {
-    return toCatalogItem(unpackRow(packed));
+  async stopRehearsing(): Promise<void> {
+    const { rehearsal } = this;
+    this.rehearsal = undefined;
+    await rehearsal?.abandon();
   }
 
   private inTurn(task: () => Promise<void>): Promise<void> {
@@ -64,27 +49,27 @@ export class LiveCatalog extends CatalogIndex {
     return this.queue;
   }
 
-  private async catchUpTitles(): Promise<void> {
-    while (this.keyTitles(SLICE)) await letOthersRun();
-  }
-
-  private async catchUp(): Promise<void> {
+  private async followNicknames(): Promise<void> {
     const { db } = this.installation;
     const edition = await readFact(db, NICKNAMES_EDITION);
     if (edition !== this.nicknamesEdition) this.setNicknames(await storedNicknames(db));
     this.nicknamesEdition = edition;
+  }
 
-    for (;;) {
-      const rows = await changedRows(db, this.lastRow, SLICE);
-      for (const packed of rows) {
-        const row = unpackRow(packed);
-        if (row.removed) this.remove(row.id);
-        else this.put(toCatalogItem(row), packed);
-      }
-      this.lastRow = rows.at(-1) ?? this.lastRow;
-      this.unsavedRows += rows.length;
-      if (rows.length < SLICE) return;
-      await letOthersRun();
+  private async followItems(): Promise<void> {
+    const { installation, rehearsal } = this;
+    const latest = await latestAnnouncement(installation.db);
+    const coming = latest && isWorthRehearsing(latest, this.size, installation.now()) ? latest : undefined;
+    if (rehearsal) {
+      const fate = await fateOf(installation.db, rehearsal.announcement);
+      if (fate === 'pending' && isDeepStrictEqual(coming, rehearsal.announcement)) return;
+      const rehearsed = fate === 'committed' && (await rehearsal.result);
+      if (rehearsed) this.become(rehearsed);
+      await this.stopRehearsing();
+    }
+    await this.catchUp();
+    if (coming && (await fateOf(installation.db, coming)) === 'pending') {
+      this.rehearsal = new Rehearsal(installation, coming);
     }
   }
 }

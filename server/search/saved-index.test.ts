@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { nextRevision } from '../catalog/revision';
 import { transact } from '../database/transact';
 import { startTestServer } from '../testing/server';
-import { ROWS_WORTH_SAVING } from './live-catalog';
+import { MANY_ROWS } from './catalog-copy';
 import { savedIndexFile } from './saved-index';
 import { skus } from './testing/items';
 
@@ -15,7 +15,7 @@ async function startSaved() {
   const row = await db.selectFrom('catalog').selectAll().executeTakeFirstOrThrow();
   await transact(server.ctx, async ({ db }) => {
     const lander = { ...row, name: 'Lander', barcodes: '', revision: await nextRevision(db) };
-    const rows = Array.from({ length: ROWS_WORTH_SAVING }, (_, n) => ({
+    const rows = Array.from({ length: MANY_ROWS }, (_, n) => ({
       ...lander,
       id: `itm_${n}`,
       sku: `s${n}`,

@@ -41,13 +41,14 @@ export const search: Subject = {
     const stopping = new AbortController();
     const loops = [
       warmUp(ctx.catalog, stopping.signal),
-      repeat(ctx, stopping.signal, POLL_MS, 'could not follow the catalog', () => ctx.catalog.refresh()),
+      repeat(ctx, stopping.signal, POLL_MS, 'could not follow the catalog', () => ctx.catalog.follow()),
       repeat(ctx, stopping.signal, SETTLE_MS, 'could not save misses', () => saveMisses(ctx, SETTLE_MS)),
       repeat(ctx, stopping.signal, SAVE_CHECK_MS, 'could not save the search index', () => ctx.catalog.save()),
     ];
     return async () => {
       stopping.abort();
       await Promise.all(loops);
+      await ctx.catalog.stopRehearsing();
       await Promise.all([saveMisses(ctx, 0), ctx.catalog.save()]).catch((err: unknown) =>
         ctx.log.warn({ err }, 'could not save before stopping'),
       );

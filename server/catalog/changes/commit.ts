@@ -6,6 +6,7 @@ import { isPostgres } from '../../database/open';
 import type { Database } from '../../database/tables';
 import { storedRules, storeRules } from '../../pricing/stored-rules';
 import { nextRevision } from '../revision';
+import { announce } from './announcement';
 import { diffsOf, rangesOf } from './diffs';
 import type { OnProgress } from './draft';
 import { type Drafted, draftedChange } from './records';
@@ -15,6 +16,8 @@ const RANGE_ITEMS = 5000;
 
 /** Rolls the transaction back. */
 class Outdated extends Error {}
+
+const sizeOf = ({ counts }: Preview): number => counts.added + counts.changed + counts.removed;
 
 /** Whether anything that the draft rests on has changed. Edits to other items don't count. */
 async function isOutdated(db: Database, change: Drafted, preview: Preview, revision: number): Promise<boolean> {
@@ -52,7 +55,7 @@ async function write(db: Database, id: string, now: Instant, onProgress: OnProgr
 
   const { draftId } = change;
   const writing = { draftId, fields: fromJson(change.fields), revision, now };
-  const total = preview.counts.added + preview.counts.changed + preview.counts.removed;
+  const total = sizeOf(preview);
   // With room for the indexes, SQLite writes each page once. A change this large has a connection of its own.
   if (total > RANGE_ITEMS && !isPostgres(db)) await sql`pragma cache_size = -256000`.execute(db);
   let written = 0;
@@ -75,6 +78,8 @@ async function write(db: Database, id: string, now: Instant, onProgress: OnProgr
 
 /** Applies a change's draft in one transaction. Returns false, with nothing changed, where it must be drafted again. */
 export async function commitChange(db: Database, id: string, now: Instant, onProgress: OnProgress): Promise<boolean> {
+  const { draftId, preview, fields } = await draftedChange(db, id);
+  await announce(db, { draftId, size: sizeOf(fromJson(preview)), fields: fromJson(fields), at: now });
   try {
     await db.transaction().execute((transaction) => write(transaction, id, now, onProgress));
     return true;

@@ -7,7 +7,7 @@ import type { Phrase, Vocabulary } from './vocabulary';
 /** Where a word stands in its item. The first three are all in the name: an aside is in brackets. */
 const [NAME, ASIDE, MINOR, NUMBER, SERIES, BRAND, YEAR, CATEGORY] = [0, 1, 2, 3, 4, 5, 6, 7];
 
-export { MINOR, NAME, NUMBER, SERIES };
+export { ASIDE, MINOR, NAME, NUMBER, SERIES };
 
 /** A token is a term and its role in one integer. */
 const tokenOf = (term: number, role: number): number => (term << 3) | role;
@@ -45,21 +45,21 @@ export class Tokenizer {
   tokensOf({ name, number, series, brand, year, category }: Described): number[] {
     const tokens = this.read(name, NAME, []);
     this.read(number, NUMBER, tokens);
-    for (const term of this.termsOfShared(series)) tokens.push(tokenOf(term, SERIES));
-    for (const term of this.termsOfShared(brand)) tokens.push(tokenOf(term, BRAND));
-    if (year !== null) tokens.push(tokenOf(this.vocabulary.add(String(year)), YEAR));
+    this.readShared(series, SERIES, tokens);
+    this.readShared(brand, BRAND, tokens);
+    if (year !== null) this.readShared(String(year), YEAR, tokens);
     tokens.push(tokenOf(this.vocabulary.add(CATEGORY_TERMS[category]), CATEGORY));
     return tokens.length > MAX_TOKENS ? tokens.slice(0, MAX_TOKENS) : tokens;
   }
 
-  private termsOfShared(text: string): number[] {
-    let terms = this.remembered.get(text);
-    if (!terms) {
+  private readShared(text: string, field: number, tokens: number[]): void {
+    let known = this.remembered.get(text);
+    if (!known) {
       if (this.remembered.size === MAX_REMEMBERED) this.remembered.clear();
-      terms = this.read(text, SERIES, []).map(termIn);
-      this.remembered.set(text, terms);
+      known = this.read(text, field, []);
+      this.remembered.set(text, known);
     }
-    return terms;
+    for (const token of known) tokens.push(tokenOf(termIn(token), field));
   }
 
   /** Goes letter by letter, since this loop is most of the time that a start takes. */

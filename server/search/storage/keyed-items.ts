@@ -26,10 +26,13 @@ export class KeyedItems {
     return this.index.candidates(key);
   }
 
-  find(key: string, isWanted: (slot: number) => boolean = () => true): KeyedItem[] {
-    return this.likelySlots(key)
-      .filter(isWanted)
-      .map((slot) => ({ slot, item: this.items.get(slot) }))
-      .filter(({ item }) => this.keysOf(item).includes(key));
+  find(key: string, isWanted?: (slot: number) => boolean): KeyedItem[] {
+    const found: KeyedItem[] = [];
+    for (const slot of this.likelySlots(key)) {
+      if (isWanted && !isWanted(slot)) continue;
+      const item = this.items.get(slot);
+      if (this.keysOf(item).includes(key)) found.push({ slot, item });
+    }
+    return found;
   }
 }

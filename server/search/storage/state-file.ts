@@ -70,18 +70,22 @@ export function readState(path: string): Promise<unknown[]> {
   return withFile(path, 'r', async (file) => {
     const { buffer: preamble } = await file.read(Buffer.alloc(PREAMBLE_BYTES));
     const { buffer: outline } = await file.read(Buffer.alloc(preamble.readUInt32LE(4)));
-    const arrays: ArrayBufferView[] = [];
-    const state = mapDeep(deserialize(outline), (leaf) => {
-      if (!isPlaceholder(leaf)) return leaf;
-      const array =
-        leaf.holds === 'integers' ? new Int32Array(leaf.byteLength / 4) : Buffer.allocUnsafeSlow(leaf.byteLength);
-      arrays.push(array);
-      return array;
-    });
+    // One block, since the system takes a large one back when it is let go, and keeps small ones.
+    const block = new ArrayBuffer((await file.stat()).size - PREAMBLE_BYTES - outline.length);
     let checksum = crc32(outline);
-    for (const chunk of chunksOf(arrays))
+    for (const chunk of chunksOf([new Uint8Array(block)]))
       checksum = crc32(chunk.subarray(0, (await file.read(chunk)).bytesRead), checksum);
     if (checksum !== preamble.readUInt32LE()) throw new Error('The saved index is damaged.');
-    return state as unknown[];
+
+    let used = 0;
+    return mapDeep(deserialize(outline), (leaf) => {
+      if (!isPlaceholder(leaf)) return leaf;
+      const { holds, byteLength } = leaf;
+      const offset = used;
+      used += byteLength;
+      return holds === 'integers'
+        ? new Int32Array(block, offset, byteLength / 4)
+        : Buffer.from(block, offset, byteLength);
+    }) as unknown[];
   });
 }

@@ -23,8 +23,12 @@ export function stateOf(parts: object[]): unknown[] {
   return state;
 }
 
-/** `parts` must be of the same classes as those that the state was taken from. */
+/** `parts` must be of the same classes as those that the state was taken from. What they held is destroyed. */
 export function restoreState(parts: object[], state: unknown[]): void {
+  const arrays = stateOf(parts).flat().filter(ArrayBuffer.isView);
   let at = 0;
   walk(parts, () => state[at++]);
+  // Moved to a copy that nobody keeps, their memory is freed at once, and not at the next full garbage collection.
+  const transfer = [...new Set(arrays.map(({ buffer }) => buffer as ArrayBuffer))];
+  structuredClone(transfer, { transfer });
 }

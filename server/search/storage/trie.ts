@@ -111,8 +111,11 @@ export class Trie {
     this.used += NODE_SIZE;
     this.nodes = withRoom(this.nodes, this.used);
     this.nodes[node + LETTER] = letter;
-    this.nodes[node + SIBLING] = this.read(parent, FIRST_CHILD);
-    this.nodes[parent + FIRST_CHILD] = node;
+    // Last among its siblings, so that the common letters, which came early, are met first.
+    let link = parent + FIRST_CHILD;
+    for (let child = this.read(parent, FIRST_CHILD); child !== NONE; child = this.read(child, SIBLING))
+      link = child + SIBLING;
+    this.nodes[link] = node;
     return node;
   }
 }
