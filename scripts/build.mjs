@@ -24,7 +24,8 @@ async function buildServer() {
     format: 'esm',
     platform: 'node',
     target: 'node20.19',
-    external: Object.keys(dependencies),
+    // Kysely's hundreds of small files would take a fifth of every start.
+    external: Object.keys(dependencies).filter((name) => name !== 'kysely'),
     logLevel: 'warning',
   });
 }

@@ -1,9 +1,10 @@
 import { type Environment, readConfig } from '../config/config';
-import { type Server, type ServerOptions, startServer } from '../server';
-import { pooledThreads } from '../threads/pool';
+import type { Server, ServerOptions } from '../server';
 import type { Cli } from './cli';
 
 async function serve(environment: Environment, options: ServerOptions): Promise<Server> {
+  // Loaded only now, so that the other commands start sooner.
+  const [{ startServer }, { pooledThreads }] = await Promise.all([import('../server'), import('../threads/pool')]);
   const server = await startServer(readConfig(environment, options.serving), { ...options, threads: pooledThreads() });
   server.ctx.worker.start();
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.stop());

@@ -26,6 +26,10 @@ export async function* rangesOf(db: Database, draftId: string, size: number): As
 export const diffsIn = (db: Database, draftId: string, { after, last }: Range): Promise<Tables['catalogDiffs'][]> =>
   diffsOf(db, draftId).selectAll().where('itemId', '>', after).where('itemId', '<=', last).orderBy('itemId').execute();
 
+export async function insertDiffs(db: Database, rows: Tables['catalogDiffs'][]): Promise<void> {
+  await db.insertInto('catalogDiffs').values(rows).execute();
+}
+
 export async function deleteDiffs(db: Database, draftId: string): Promise<void> {
   for await (const { last } of rangesOf(db, draftId, 2000)) {
     await db.deleteFrom('catalogDiffs').where('draftId', '=', draftId).where('itemId', '<=', last).execute();

@@ -5,9 +5,11 @@ import { newId } from '../../database/ids';
 import type { Database, Tables } from '../../database/tables';
 import type { CatalogRow, Field, Values } from '../tables';
 import { ABSENT, diffOf, reprice } from '../values';
+import { insertDiffs } from './diffs';
 import { Tally } from './tally';
 
-const MAX_ROWS_AT_ONCE = 5000;
+/** Each write waits for the disk, and holds up other writers for some hundredths of a second. */
+const ROWS_A_WRITE = 8000;
 
 /** Hears how far some work has come, from 0 to 1. */
 export type OnProgress = (share: number) => void;
@@ -17,8 +19,8 @@ export class Draft {
   readonly tally = new Tally();
   readonly fields = new Set<Field>();
   #rulesBefore?: PricingRule[];
-  #unsaved: Omit<Tables['catalogDiffs'], 'draftId'>[] = [];
-  #saving?: Promise<void>;
+  #unsaved: Tables['catalogDiffs'][] = [];
+  #writing?: Promise<void>;
 
   constructor(
     readonly db: Database,
@@ -44,29 +46,26 @@ export class Draft {
     }
     this.tally.count(values, diff);
     for (const field in diff) this.fields.add(field as Field);
-    if (this.id) this.#unsaved.push({ itemId: stored?.id ?? newId('itm'), diff: toJson(diff) });
+    if (this.id) this.#unsaved.push({ draftId: this.id, itemId: stored?.id ?? newId('itm'), diff: toJson(diff) });
   }
 
   /** Call after every few thousand proposals. PostgreSQL stores them while the next are worked out. */
   async save(share: number): Promise<void> {
-    await this.#saving;
-    this.#saving = this.#store();
-    // The next call, or `finish`, throws it.
-    this.#saving.catch(() => {});
+    while (this.#unsaved.length >= ROWS_A_WRITE) await this.#beginWrite();
     this.onProgress(Math.min(share, 1));
   }
 
-  async #store(): Promise<void> {
-    const draftId = this.id;
-    while (draftId && this.#unsaved.length > 0) {
-      const rows = this.#unsaved.splice(0, MAX_ROWS_AT_ONCE).map((row) => ({ draftId, ...row }));
-      await this.db.insertInto('catalogDiffs').values(rows).execute();
-    }
+  async #beginWrite(): Promise<void> {
+    await this.#writing;
+    this.#writing = insertDiffs(this.db, this.#unsaved.splice(0, ROWS_A_WRITE));
+    // The next write, or `finish`, throws it.
+    this.#writing.catch(() => {});
   }
 
   async finish(): Promise<Preview> {
-    await this.save(1);
-    await this.#saving;
+    while (this.#unsaved.length > 0) await this.#beginWrite();
+    await this.#writing;
+    this.onProgress(1);
     return { ...this.tally.preview(), rules: this.#rulesBefore && { before: this.#rulesBefore, after: this.rules } };
   }
 }

@@ -19,12 +19,12 @@ function postgresTypeOf(field: Field): string {
   return typeof ABSENT[field] === 'string' || field === 'buyLimitResetAt' ? 'text' : 'integer';
 }
 
-/** The value that the diff `d` gives a field, or else `otherwise`. Only here do the engines differ. */
-function valueOr(db: Database, field: Field, otherwise: RawBuilder<unknown>): RawBuilder<unknown> {
-  const [touched, value] = isPostgres(db)
+/** Whether the diff `d` touches a field, and the value that it gives. Only here do the engines differ. */
+function lookUp(db: Database, field: Field): Record<'isTouched' | 'value', RawBuilder<unknown>> {
+  const [isTouched, value] = isPostgres(db)
     ? [`d.diff ? '${field}'`, `(d.diff #>> '{${field},1}')::${postgresTypeOf(field)}`]
     : [`json_type(d.diff, '$.${field}') is not null`, `d.diff ->> '$.${field}[1]'`];
-  return sql`case when ${sql.raw(touched)} then ${sql.raw(value)} else ${otherwise} end`;
+  return { isTouched: sql.raw(isTouched), value: sql.raw(value) };
 }
 
 /**
@@ -41,14 +41,17 @@ export async function writeDiffs(db: Database, writing: Writing, { after, last }
       and substr(diff, 1, 6) ${sql.raw(newItems ? '=' : '<>')} '{"sku"'
     order by "itemId")`;
 
-  const assignments = fields.map((field) => sql`${sql.ref(field)} = ${valueOr(db, field, sql.ref(field))},`);
+  const assignments = fields.map((field) => {
+    const { isTouched, value } = lookUp(db, field);
+    return sql`${sql.ref(field)} = case when ${isTouched} then ${value} else ${sql.ref(field)} end,`;
+  });
   const updated = await sql`${diffs(false)}
     update catalog set ${sql.join(assignments, sql` `)} revision = ${revision}, "updatedAt" = ${now}
     from d where id = d."itemId" and id > ${after} and id <= ${last}`.execute(db);
 
   const values = FIELDS.map((field) => {
     const absent = sql.lit(ABSENT[field]);
-    return fields.includes(field) ? valueOr(db, field, absent) : absent;
+    return fields.includes(field) ? sql`coalesce(${lookUp(db, field).value}, ${absent})` : absent;
   });
   const inserted = await sql`${diffs(true)}
     insert into catalog (id, revision, "updatedAt", ${sql.join(FIELDS.map((field) => sql.ref(field)))})
