@@ -2,7 +2,7 @@ import type { NewNickname } from '@toyback/core/search/staff-routes';
 
 /** Each meaning, with what collectors call it. Where catalogs spell a meaning in two ways, both are here. */
 const CALLED: Record<string, string[]> = {
-  Playstation: ['PS1', 'PSX', 'PS One', 'Playstation 1'],
+  Playstation: ['PS1', 'PSX', 'PS One', 'Playstation 1', 'Playstation One'],
   'Playstation 2': ['PS2'],
   'Playstation 3': ['PS3'],
   'Playstation 4': ['PS4'],
@@ -35,17 +35,14 @@ const CALLED: Record<string, string[]> = {
   'Call of Duty': ['CoD'],
   'Metal Gear Solid': ['MGS'],
   'Mortal Kombat': ['MK'],
+  'Resident Evil': ['RE'],
+  'Red Dead Redemption': ['RDR'],
+  'Modern Warfare': ['MW'],
+  'Donkey Kong': ['DK'],
   'Need for Speed': ['NFS'],
   'Breath of the Wild': ['BotW'],
   'Tears of the Kingdom': ['TotK'],
   'Ocarina of Time': ['OoT'],
-  Bros: ['Brothers'],
-  vs: ['Versus'],
-  Dr: ['Doctor'],
-  Doctor: ['Dr'],
-  Mr: ['Mister'],
-  Gray: ['Grey'],
-  Grey: ['Gray'],
   'Dragon Ball Z': ['DBZ'],
   'Lord of the Rings': ['LotR'],
   'Teenage Mutant Ninja Turtles': ['TMNT'],
@@ -56,11 +53,41 @@ const CALLED: Record<string, string[]> = {
   'Glow in the Dark': ['GITD'],
   'Ultimate Collector Series': ['UCS'],
   Minifigures: ['Minifig', 'Minifigs'],
+  'San Diego Comic Con': ['SDCC'],
+  'New York Comic Con': ['NYCC'],
+  δ: ['Delta'],
   'Hot Wheels': ['HW'],
   Gundam: ['Gunpla'],
 };
 
+/** Catalogs and collectors write these either way, so each stands for the other. */
+const EITHER_WAY = Object.entries({
+  Bros: 'Brothers',
+  Capt: 'Captain',
+  Chevy: 'Chevrolet',
+  Dr: 'Doctor',
+  Ep: 'Episode',
+  Gray: 'Grey',
+  Jr: 'Junior',
+  Lt: 'Lieutenant',
+  Mk: 'Mark',
+  Mr: 'Mister',
+  Prof: 'Professor',
+  Pt: 'Part',
+  Sgt: 'Sergeant',
+  Sr: 'Senior',
+  St: 'Saint',
+  Vol: 'Volume',
+  vs: 'Versus',
+  VW: 'Volkswagen',
+  Xmas: 'Christmas',
+});
+
 /** The nicknames that a new installation starts with. From then on they are the staff's to edit. */
-export const FIRST_NICKNAMES: NewNickname[] = Object.entries(CALLED).flatMap(([meaning, nicknames]) =>
-  nicknames.map((nickname) => ({ nickname, meaning })),
-);
+export const FIRST_NICKNAMES: NewNickname[] = [
+  ...Object.entries(CALLED).flatMap(([meaning, nicknames]) => nicknames.map((nickname) => ({ nickname, meaning }))),
+  ...EITHER_WAY.flatMap(([one, other]) => [
+    { nickname: one, meaning: other },
+    { nickname: other, meaning: one },
+  ]),
+];

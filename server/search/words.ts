@@ -1,12 +1,16 @@
 import { plainNumber } from './numerals';
 
 const NEEDS_FOLDING = /[^ -&(-_a-~]/;
+const UNSPACED_LETTER = /[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}]/gu;
 const WORD = /[\p{L}\p{N}]+/gu;
 
 /** Letters that Unicode does not take apart into a plain letter and an accent. */
 const PLAIN_LETTERS: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i' };
 
-/** Lower case, without accents or apostrophes. A trademark sign becomes a word, and an emoji a space. */
+/**
+ * Lower case, without accents or apostrophes. An emoji becomes a space. A trademark sign becomes a word, and so does
+ * each letter of Chinese and Japanese, which have no spaces to show where a word begins.
+ */
 export function fold(text: string): string {
   if (!NEEDS_FOLDING.test(text)) return text.toLowerCase();
   return text
@@ -16,6 +20,7 @@ export function fold(text: string): string {
     .toLowerCase()
     .replace(/\p{M}/gu, '')
     .replace(/[\u{10000}-\u{10ffff}]/gu, ' ')
+    .replace(UNSPACED_LETTER, ' $& ')
     .replace(/[ßæœøłđı]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
 }
 
@@ -24,6 +29,15 @@ export const typedWords = (text: string): string[] => fold(text).match(WORD) ?? 
 
 /** Words for comparing two texts: "Final Fantasy VII" and "final fantasy 07" give the same. */
 export const wordsOf = (text: string): string[] => typedWords(text).map(plainNumber);
+
+/** The word as a plural if it is none, and as a singular if it is one. Some of the guesses are no words. */
+export function inflectionsOf(word: string): string[] {
+  if (word.endsWith('ies')) return [word.slice(0, -1), `${word.slice(0, -3)}y`];
+  if (/(s|x|ch|sh|o)es$/.test(word)) return [word.slice(0, -1), word.slice(0, -2)];
+  if (word.endsWith('y')) return [`${word}s`, `${word.slice(0, -1)}ies`];
+  const plain = word.endsWith('s') ? word.slice(0, -1) : `${word}s`;
+  return /(s|x|ch|sh|o)$/.test(word) ? [plain, `${word}es`] : [plain];
+}
 
 /** Words that people leave out of a name, or put in, without meaning anything by it. */
 export const MINOR_WORDS: ReadonlySet<string> = new Set(['the', 'a', 'an', 'and', 'of', 'with', 'in', 'for', 'tm']);

@@ -27,11 +27,13 @@ export class Completions {
   private collect(prefix: string): ByCost {
     const { vocabulary } = this;
     const usesAsTyped = vocabulary.usesOf(vocabulary.termOf(prefix));
+    const isDigit = /^\d$/.test(prefix);
     const byCost: ByCost = new Map();
     for (const term of vocabulary.trie.completions(prefix)) {
       const uses = vocabulary.usesOf(term);
       const lettersLeft = Math.min(vocabulary.wordOf(term).length - prefix.length, 4);
-      const cost = (uses * 8 < usesAsTyped ? COST.unlikelyCompletion : 0) + 2 * lettersLeft + rarityCost(uses);
+      const doubt = uses * 8 < usesAsTyped ? COST.unlikelyCompletion : 0;
+      const cost = (isDigit ? COST.unfinishedDigit : doubt) + 2 * lettersLeft + rarityCost(uses);
       const terms = byCost.get(cost);
       if (terms) terms.push(term);
       else byCost.set(cost, [term]);

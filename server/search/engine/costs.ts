@@ -5,16 +5,18 @@
 export const COST = {
   // Reading a typed word as something else.
   joinedOrSplit: 12,
-  nickname: 10,
+  nickname: 13,
   otherNumeral: 14,
-  /** On top, where a number typed as a box prints it, "03", is found as the "3" of a name. */
-  boxNumberInName: 60,
   /** "10" for "X", which is as often a letter. */
   doubtfulNumeral: 64,
+  /** "67" for "1967", and the reverse. */
+  otherYear: 80,
   plural: 90,
   unfinished: 40,
   /** On top, where the word as typed is far commoner than its completion. */
   unlikelyCompletion: 130,
+  /** In its place, for a single digit, which is far more often a sequel than the start of a number. */
+  unfinishedDigit: 230,
   unfinishedMidway: 200,
   typo: 400,
   /** On top, for a slip that fingers and spelling seldom make. */
@@ -56,6 +58,22 @@ export const FIELD_COST = Int32Array.of(
   COST.year,
   COST.category,
 );
+
+const NEVER = 1 << 20;
+
+/** By role, what a reading costs on top in the places that do not suit it. */
+export const SURCHARGE = {
+  none: Int32Array.of(0, 0, 0, 0, 0, 0, 0, 0),
+  /** "03" is a box's number sooner than a sequel, and hardly a console. */
+  unpadded: Int32Array.of(60, 60, 60, 0, 200, 200, 0, 0),
+  /** A platform that is repeated in brackets counts for less than the series itself. */
+  nickname: Int32Array.of(0, COST.series + 5, 0, 0, 0, 0, 0, 0),
+  /** Set 1967 is not set 67. */
+  year: Int32Array.of(0, 0, 0, NEVER, NEVER, NEVER, 0, 0),
+} as const;
+
+/** A word with no more uses than this may be a misspelling that the catalog happens to share. */
+export const RARE = 3;
 
 /** Among guesses, the commoner word is the likelier. */
 export const rarityCost = (uses: number): number => (uses >= 64 ? 0 : uses >= 8 ? 4 : 8);

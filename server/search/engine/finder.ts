@@ -1,9 +1,10 @@
 import type { NewNickname } from '@toyback/core/search/staff-routes';
+import { isYear } from '../numerals';
 import { MINOR_WORDS } from '../words';
 import { COST } from './costs';
 import { nicknameKey, Phrasebook } from './phrasebook';
 import type { Skipping } from './placement';
-import { type QueryWord, queryWords } from './query-words';
+import { type QueryWord, queryWords, separated } from './query-words';
 import { Ranker } from './ranker';
 import { Reader, type Reading } from './readings';
 import type { Shelf } from './shelf';
@@ -13,15 +14,29 @@ import type { WordIndex } from './word-index';
 
 /** Worse than a short name with one typo would be. */
 const POOR_FIT = COST.typo + COST.untypedName;
-const FEWEST_WORDS_TO_SKIP_ONE = 3;
+/** As long as a set's number, which says which item it is with no help from the name. */
+const LONG_NUMBER = /^\d{4,}$/;
+
+type Leeway = Omit<Skipping, 'minors' | 'fillers'>;
+const NO_LEEWAY: Leeway = { skippable: 0, maxSkips: 0, needsWholeName: false };
 
 const maskWhere = (words: QueryWord[], holds: (word: QueryWord) => boolean): number =>
   words.reduce((mask, word, at) => (holds(word) ? mask | (1 << at) : mask), 0);
 
-const countNeeded = (words: QueryWord[]): number => words.filter((word) => !word.isFiller).length;
-
 const countMistyped = (words: QueryWord[], readings: Reading[]): number =>
   words.filter((_, at) => !readings.some(({ from, to, cost }) => from <= at && at < to && cost < COST.typo)).length;
+
+/** Fewer than half of the words may go, or a year. No other number may: it is what tells one item from the next. */
+function leewayFor(words: QueryWord[]): Leeway {
+  const needed = words.filter((word) => !word.isFiller);
+  const years = maskWhere(words, (word) => isYear(word.text));
+  if (needed.length === 2) return { skippable: years, maxSkips: years === 0 ? 0 : 1, needsWholeName: true };
+  return {
+    skippable: years | maskWhere(words, (word) => !/\d/.test(word.text)),
+    maxSkips: (needed.length - 1) >> 1,
+    needsWholeName: !needed.some(({ text }) => LONG_NUMBER.test(text) && !isYear(text)),
+  };
+}
 
 /** Finds slots by words, assuming as little as it can about what was meant. */
 export class Finder {
@@ -47,19 +62,26 @@ export class Finder {
     return meanings.filter((meaning) => !Object.values(CATEGORY_TERMS).includes(meaning));
   }
 
-  /** Takes the words at face value; failing that, doubts each; failing that, lets one go. */
+  /** Takes the words at face value; failing that, doubts each; failing that, lets some go. */
   search(text: string, kinds: number, limit: number): number[] {
-    const words = queryWords(text, this.index.vocabulary, this.phrasebook);
-    const trusting = this.reader.read(words, { doubtful: false, typing: true });
+    const { vocabulary } = this.index;
+    const read = (words: QueryWord[], doubtful: boolean): Reading[] =>
+      this.reader.read(words, { doubtful, typing: true });
+    const words = queryWords(text, vocabulary, this.phrasebook);
+    const trusting = read(words, false);
     const plainly = this.rank(words, trusting, kinds, limit);
     if (plainly.bestCost < POOR_FIT + COST.typo * countMistyped(words, trusting)) return plainly.slots;
 
-    const repaired = this.rank(words, this.reader.read(words, { doubtful: true, typing: true }), kinds, limit).slots;
-    if (repaired.length > 0 || countNeeded(words) < FEWEST_WORDS_TO_SKIP_ONE) return repaired;
+    let best = this.rank(words, read(words, true), kinds, limit);
+    const parts = separated(words, vocabulary, this.phrasebook);
+    if (parts.length > words.length) {
+      const apart = this.rank(parts, read(parts, false), kinds, limit);
+      if (apart.bestCost + COST.plural < best.bestCost) best = apart;
+    }
+    if (best.slots.length > 0) return best.slots;
 
-    // A number is never let go: it is what tells one item from the next.
-    const skippable = maskWhere(words, (word) => !/\d/.test(word.text));
-    return this.rank(words, trusting, kinds, limit, { skippable, maxSkips: 1, needsWholeName: true }).slots;
+    const leeway = leewayFor(words);
+    return leeway.maxSkips > 0 ? this.rank(words, trusting, kinds, limit, leeway).slots : [];
   }
 
   /** For a finished name from another catalog, which has no typos to repair. */
@@ -69,22 +91,9 @@ export class Finder {
     return this.rank(words, readings, kinds, limit).slots;
   }
 
-  private rank(
-    words: QueryWord[],
-    readings: Reading[],
-    kinds: number,
-    limit: number,
-    leeway: Partial<Skipping> = {},
-  ): Shortlist {
-    const { skippable = 0, maxSkips = 0, needsWholeName = false } = leeway;
+  private rank(words: QueryWord[], readings: Reading[], kinds: number, limit: number, leeway = NO_LEEWAY): Shortlist {
     const minors = maskWhere(words, (word) => MINOR_WORDS.has(word.text));
-    const skipping = {
-      minors,
-      fillers: maskWhere(words, (word) => word.isFiller),
-      skippable,
-      maxSkips,
-      needsWholeName,
-    };
+    const skipping = { minors, fillers: maskWhere(words, (word) => word.isFiller), ...leeway };
     const hasDigits = words.some((word) => /\d/.test(word.text));
     return this.ranker.rank({ readings, wordCount: words.length, skipping, kinds, limit, hasDigits });
   }

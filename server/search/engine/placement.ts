@@ -1,6 +1,6 @@
 import { COST, FIELD_COST, UNTYPED_COST, untypedNameCost, untypedNameCostByNumber } from './costs';
 import type { Reading } from './readings';
-import { fieldIn, MAX_TOKENS, NAME, NUMBER, roleIn, SERIES } from './tokens';
+import { ASIDE, fieldIn, MAX_TOKENS, NAME, NUMBER, roleIn, SERIES } from './tokens';
 
 /** Words that repeat in both the search and the name can be paired in very many ways. The first few will do. */
 const MAX_STEPS = 150;
@@ -17,7 +17,7 @@ export interface Skipping {
   /** The other words, of which an item may lack `maxSkips`. */
   skippable: number;
   maxSkips: number;
-  /** An item that lacks a word must have had all of its own name typed, asides excepted. */
+  /** An item that lacks a word must have had all of its own name typed; one that lacks more, its asides too. */
   needsWholeName: boolean;
 }
 
@@ -71,7 +71,7 @@ export class Placement {
   private place(word: number, cost: number, next: number, skips: number): void {
     if (cost >= this.best || this.steps++ > MAX_STEPS) return;
     if (word === this.wordCount) {
-      this.best = Math.min(this.best, cost + this.untypedCost(skips > 0 && this.skipping.needsWholeName));
+      this.best = Math.min(this.best, cost + this.untypedCost(this.skipping.needsWholeName ? skips : 0));
       return;
     }
     for (let hit = 0; hit < this.hitCount; hit++) {
@@ -79,8 +79,8 @@ export class Placement {
       if (reading?.from !== word) continue;
       const at = this.hitPlaces[hit] ?? 0;
       const after = at + 1 + reading.tail.length;
-      const zeros = reading.dropsZeros && this.fieldAt(at) === NAME ? COST.boxNumberInName : 0;
-      const added = reading.cost + zeros + this.arrivalCost(at, next) + this.use(at, after, 1);
+      const surcharge = reading.surcharges[roleIn(this.tokens[at] ?? 0)] ?? 0;
+      const added = reading.cost + surcharge + this.arrivalCost(at, next) + this.use(at, after, 1);
       this.place(reading.to, cost + added, after, skips);
       this.use(at, after, -1);
     }
@@ -115,7 +115,7 @@ export class Placement {
     return cost;
   }
 
-  private untypedCost(needsWholeName: boolean): number {
+  private untypedCost(skips: number): number {
     let nameWeight = 0;
     let untypedSeries = 0;
     let typedFields = 0;
@@ -124,7 +124,7 @@ export class Placement {
       if (this.timesUsed[at - this.start] !== 0) {
         if (role !== NUMBER || this.fieldAt(at - 1) !== NUMBER) typedFields |= 1 << this.fieldAt(at);
       } else if (role === SERIES) untypedSeries++;
-      else if (role === NAME && needsWholeName) return this.best;
+      else if ((role === NAME && skips > 0) || (role === ASIDE && skips > 1)) return this.best;
       else nameWeight += UNTYPED_COST[role] ?? 0;
     }
     const byNumber = (typedFields & ((1 << NAME) | (1 << NUMBER))) === 1 << NUMBER;

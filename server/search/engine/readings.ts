@@ -1,9 +1,10 @@
-import { isDigits, otherNumerals } from '../numerals';
+import { isDigits, otherNumerals, otherYears } from '../numerals';
+import { inflectionsOf } from '../words';
 import { Completions } from './completions';
-import { COST, rarityCost } from './costs';
+import { COST, RARE, rarityCost, SURCHARGE } from './costs';
 import { LONGEST_NICKNAME, type Phrasebook } from './phrasebook';
 import type { QueryWord } from './query-words';
-import { type Splitting, splitsOf } from './splits';
+import { mistypedSplitsOf, type Splitting, splitsOf } from './splits';
 import { type Repair, repairsOf } from './typos';
 import type { Phrase, Vocabulary } from './vocabulary';
 
@@ -14,12 +15,10 @@ export interface Reading {
   heads: number[];
   tail: Phrase;
   cost: number;
-  /** It reads "03" as "3". */
-  dropsZeros: boolean;
+  /** By the role of the word that it is found as. */
+  surcharges: Int32Array;
 }
 
-/** A word with no more uses than this may be a misspelling that the catalog happens to share. */
-const RARE = 3;
 /** Fewer letters than this say too little to build a guess on. */
 const SHORTEST_STEM = 3;
 
@@ -31,6 +30,7 @@ export class Reader {
   private readings: Reading[] = [];
   private from = 0;
   private to = 0;
+  private inCompany = false;
 
   constructor(
     private readonly vocabulary: Vocabulary,
@@ -44,6 +44,7 @@ export class Reader {
     { doubtful, typing, literal }: { doubtful: boolean; typing: boolean; literal?: true },
   ): Reading[] {
     this.readings = [];
+    this.inCompany = words.filter((word) => !word.isFiller).length > 1;
     for (let from = 0; from < words.length; from++) {
       let joined = '';
       for (let to = from + 1; to <= Math.min(words.length, from + LONGEST_NICKNAME); to++) {
@@ -65,52 +66,61 @@ export class Reader {
     this.addTerm(this.vocabulary.termOf(word), 0);
     this.addNumerals(word);
     if (isOpen) this.addCompletions(word, COST.unfinished);
+    if (!literal && this.inCompany) this.addWords(otherYears(word), COST.otherYear, SURCHARGE.year);
     if (isDigits(word) || literal) return;
 
     const isUnknown = this.readings.length === before && this.phrasebook.meaningsOf(word).length === 0;
     const thorough = doubtful || isUnknown;
     const isRare = this.vocabulary.usesOf(this.vocabulary.termOf(word)) <= RARE;
     if (word.length >= SHORTEST_STEM) {
-      this.addTerm(this.vocabulary.termOf(word.endsWith('s') ? word.slice(0, -1) : `${word}s`), COST.plural);
+      for (const form of inflectionsOf(word)) this.addTerm(this.vocabulary.termOf(form), COST.plural);
       if (thorough && !isOpen) this.addCompletions(word, COST.unfinishedMidway);
     }
-    this.addSplits(word, {
-      maxParts: thorough ? 4 : 2,
-      shortestPart: thorough || isRare ? 1 : SHORTEST_STEM,
-      unfinished: thorough && isOpen,
-    });
+    const shortestPart = thorough || isRare ? 1 : SHORTEST_STEM;
+    this.addSplits(word, { maxParts: thorough ? 4 : 2, shortestPart, unfinished: thorough && isOpen }, 0);
     if (!doubtful && !isRare) return;
-    const repaired = this.addRepairs(word, { thorough: doubtful, isRare, unfinished: isOpen }, 0);
-    if (!repaired && isUnknown && !doubtful) this.addRepairs(word, { thorough, isRare, unfinished: isOpen }, 0);
+    const manner = { thorough: doubtful, isRare, unfinished: isOpen, inCompany: this.inCompany };
+    const repaired = this.addRepairs(word, manner, 0);
+    if (!isUnknown) return;
+    if (doubtful) this.addMistypedSplits(word);
+    else if (!repaired) this.addRepairs(word, { ...manner, thorough }, 0);
   }
 
   private readJoined(joined: string, isOpen: boolean, doubtful: boolean): void {
     this.addTerm(this.vocabulary.termOf(joined), COST.joinedOrSplit);
     if (this.to - this.from > 2) return;
+    if (/\d$/.test(joined)) this.addWords(otherNumerals(joined), COST.joinedOrSplit + COST.otherNumeral);
     if (isOpen) this.addCompletions(joined, COST.joinedOrSplit + COST.unfinished);
-    if (doubtful) this.addRepairs(joined, {}, COST.joinedOrSplit + COST.unlikelyTypo);
+    if (!doubtful) return;
+    this.addRepairs(joined, {}, COST.joinedOrSplit + COST.unlikelyTypo);
+    // The space may have come a letter early or late.
+    this.addSplits(joined, { maxParts: 2, shortestPart: 2, unfinished: false }, COST.typo);
   }
 
   private readMeanings(meanings: string[][], cost: number): void {
     const termOf = (word: string): number => this.vocabulary.termOf(word);
-    for (const words of meanings) this.addPhrase(words.map(termOf), cost);
+    for (const words of meanings) this.addPhrase(words.map(termOf), cost, SURCHARGE.nickname);
   }
 
   private addNumerals(word: string): void {
     for (const numeral of otherNumerals(word)) {
       const cost = isLetter(word) || isLetter(numeral) ? COST.doubtfulNumeral : COST.otherNumeral;
-      const term = this.vocabulary.termOf(numeral);
-      if (this.vocabulary.usesOf(term) > 0)
-        this.add([term], [], cost, word.startsWith('0') && !numeral.startsWith('0'));
+      const dropsZeros = word.startsWith('0') && !numeral.startsWith('0');
+      this.addWords([numeral], cost, dropsZeros ? SURCHARGE.unpadded : SURCHARGE.none);
     }
   }
 
   /** A split whose last part had to be completed is as wild a guess as a typo. */
-  private addSplits(word: string, splitting: Splitting): void {
+  private addSplits(word: string, splitting: Splitting, baseCost: number): void {
     for (const split of splitsOf(this.vocabulary, word, splitting)) {
       const letters = split.reduce((sum, part) => sum + this.vocabulary.wordOf(part).length, 0);
-      this.addPhrase(split, COST.joinedOrSplit + (letters === word.length ? 0 : COST.typo));
+      this.addPhrase(split, baseCost + COST.joinedOrSplit + (letters === word.length ? 0 : COST.typo));
     }
+  }
+
+  private addMistypedSplits(word: string): void {
+    for (const [split, cost] of mistypedSplitsOf(this.vocabulary, word))
+      this.addPhrase(split, COST.joinedOrSplit + cost);
   }
 
   /** Returns whether there were any. */
@@ -140,11 +150,16 @@ export class Reader {
     for (const parts of this.vocabulary.partsOf(term)) this.addPhrase(parts, cost + COST.joinedOrSplit);
   }
 
-  private addPhrase(phrase: Phrase, cost: number): void {
-    if (phrase.every((term) => this.vocabulary.usesOf(term) > 0)) this.add(phrase.slice(0, 1), phrase.slice(1), cost);
+  private addWords(words: string[], cost: number, surcharges = SURCHARGE.none): void {
+    for (const word of words) this.addPhrase([this.vocabulary.termOf(word)], cost, surcharges);
   }
 
-  private add(heads: number[], tail: Phrase, cost: number, dropsZeros = false): void {
-    this.readings.push({ from: this.from, to: this.to, heads, tail, cost, dropsZeros });
+  private addPhrase(phrase: Phrase, cost: number, surcharges = SURCHARGE.none): void {
+    if (phrase.every((term) => this.vocabulary.usesOf(term) > 0))
+      this.add(phrase.slice(0, 1), phrase.slice(1), cost, surcharges);
+  }
+
+  private add(heads: number[], tail: Phrase, cost: number, surcharges = SURCHARGE.none): void {
+    this.readings.push({ from: this.from, to: this.to, heads, tail, cost, surcharges });
   }
 }

@@ -1,8 +1,10 @@
 import { LONGEST_WORD } from '../storage/trie';
+import { repairsOf } from './typos';
 import type { Phrase, Vocabulary } from './vocabulary';
 
 const MAX_SPLITS = 12;
 const COMPLETIONS_TRIED = 4;
+const SHORTEST_PART = 3;
 
 export interface Splitting {
   maxParts: number;
@@ -39,5 +41,18 @@ export function splitsOf(
   };
 
   for (let parts = 2; parts <= maxParts; parts++) extend([], word, parts);
+  return splits;
+}
+
+/** The ways to read a run of letters as two words of which one has a typo, with its cost: "hotweels", "fianlfantasy". */
+export function mistypedSplitsOf(vocabulary: Vocabulary, word: string): [Phrase, number][] {
+  const splits: [Phrase, number][] = [];
+  if (word.length > LONGEST_WORD) return splits;
+  for (let cut = SHORTEST_PART; cut <= word.length - SHORTEST_PART; cut++) {
+    const [before, after] = [word.slice(0, cut), word.slice(cut)];
+    const [first, second] = [vocabulary.termOf(before), vocabulary.termOf(after)];
+    if (first) for (const [term, cost] of repairsOf(vocabulary, after, {})) splits.push([[first, term], cost]);
+    if (second) for (const [term, cost] of repairsOf(vocabulary, before, {})) splits.push([[term, second], cost]);
+  }
   return splits;
 }
