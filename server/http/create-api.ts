@@ -5,15 +5,18 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import * as v from 'valibot';
 import { type Caller, identify } from '../accounts/sessions';
 import type { Context } from '../context';
-import { type Api, type Download, RawJson } from './api';
-import { checked, checkedBody, idempotencyKeyOf, uploadOf } from './input';
+import { type Api, type Download, RawJson, type Upload } from './api';
+import { checked, checkedBody, idempotencyKeyOf } from './input';
 import { type Limit, networkOf, throttle } from './throttle';
+import { Uploads } from './uploads';
 
 declare module 'fastify' {
   interface FastifyRequest {
     caller?: Caller;
   }
 }
+
+type Input = { params: Record<string, string> } & Record<string, unknown>;
 
 const JSON_TYPE = 'application/json; charset=utf-8';
 
@@ -44,34 +47,40 @@ function contextFor(ctx: Context, route: Route, request: FastifyRequest, params:
   return { ...ctx, actor };
 }
 
-async function callOf(ctx: Context, route: Route, request: FastifyRequest, limit?: Limit): Promise<object> {
-  const { ip, headers } = request;
+/** All of the input but its file, which is read only once the rest has passed. */
+async function inputOf(ctx: Context, route: Route, request: FastifyRequest, limit?: Limit): Promise<Input> {
+  const { ip } = request;
   const params = request.params as Record<string, string>;
   // PostgreSQL can't even compare a text that holds a NUL.
   if (Object.values(params).some((value) => value.includes('\0'))) throw notFound('address');
   if (limit) await throttle(ctx, `${route.method} ${route.path} ${request.caller?.user.id ?? networkOf(ip)}`, limit);
-  const input = {
+  return {
+    ip,
+    params,
     query: route.query && checked(route.query, request.query),
     body: route.body && checkedBody(route.body, request),
-    file: route.upload && (await uploadOf(request, route.upload.maxBytes)),
     idempotencyKey: route.idempotent && idempotencyKeyOf(request),
   };
+}
+
+async function callOf(ctx: Context, route: Route, request: FastifyRequest, input: Input): Promise<object> {
   // A body can take minutes to arrive, and the session or the role may have ended meanwhile.
   if (request.caller && route.method !== 'GET')
-    request.caller = await identify(ctx, headers.authorization, route.access);
-  return { ...request.caller, ...input, ctx: contextFor(ctx, route, request, params), params, ip };
+    request.caller = await identify(ctx, request.headers.authorization, route.access);
+  return { ...request.caller, ...input, ctx: contextFor(ctx, route, request, input.params) };
 }
 
 /** `declared` collects every route that is handled, for the OpenAPI document. */
 export function createApi(fastify: FastifyInstance, ctx: Context, declared: Route[]): Api {
   fastify.decorateRequest('caller');
+  const uploads = new Uploads();
   return {
     ctx,
     declared,
     fastify,
     handle(route, handler, options) {
       declared.push(route);
-      const { method, path: url, access } = route;
+      const { method, path: url, access, upload } = route;
       // Before the body is read, so that a stranger's upload costs nothing.
       const admit = async (request: FastifyRequest): Promise<void> => {
         request.caller = await identify(ctx, request.headers.authorization, access);
@@ -81,8 +90,10 @@ export function createApi(fastify: FastifyInstance, ctx: Context, declared: Rout
         url,
         onRequest: access === 'public' ? [] : [admit],
         handler: async (request, reply) => {
-          const call = await callOf(ctx, route, request, options?.limit);
-          return send(reply, route, await handler(call as Parameters<typeof handler>[0]));
+          const input = await inputOf(ctx, route, request, options?.limit);
+          const work = async (file?: Upload): Promise<unknown> =>
+            handler((await callOf(ctx, route, request, { ...input, file })) as Parameters<typeof handler>[0]);
+          return send(reply, route, await (upload ? uploads.receive(request, access, upload.maxBytes, work) : work()));
         },
       });
     },

@@ -1,7 +1,6 @@
-import { invalid, Refusal } from '@toyback/core/api/refusal';
+import { invalid } from '@toyback/core/api/refusal';
 import type { FastifyRequest } from 'fastify';
 import * as v from 'valibot';
-import type { Upload } from './api';
 
 /** Stands in for valibot's own messages, which quote the input and are written for programmers. */
 const UNWORDED = 'unworded';
@@ -36,24 +35,6 @@ const FORM_BYTES = 16 * 1024;
 export function checkedBody(schema: v.GenericSchema, { body, headers }: FastifyRequest): unknown {
   const isForm = Number(headers['content-length']) <= FORM_BYTES;
   return checked(schema, body ?? {}, { abortEarly: !isForm });
-}
-
-export async function uploadOf(request: FastifyRequest, maxBytes: number): Promise<Upload> {
-  const tooLarge = new Refusal(413, {
-    code: 'too_large',
-    message: `That file is too large. The limit is ${Math.floor(maxBytes / 2 ** 20)} MB.`,
-  });
-  const multipartOverhead = 4096;
-  if (Number(request.headers['content-length']) > maxBytes + multipartOverhead) throw tooLarge;
-  const unreadable = (): never => {
-    throw invalid('no_file', 'Send the file as a multipart part named "file".');
-  };
-  const options = { limits: { fileSize: maxBytes, files: 1, fields: 10 }, throwFileSizeLimit: false };
-  const part = request.isMultipart() ? await request.file(options).catch(unreadable) : undefined;
-  if (part?.fieldname !== 'file') return unreadable();
-  const bytes = await part.toBuffer().catch(unreadable);
-  if (part.file.truncated) throw tooLarge;
-  return { bytes, filename: (part.filename ?? '').replace(/\p{Cc}/gu, '').slice(0, 200) };
 }
 
 export function idempotencyKeyOf(request: FastifyRequest): string {

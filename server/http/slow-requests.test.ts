@@ -19,7 +19,7 @@ async function beginPost(server, caller, path, content) {
   // Long enough for the server to let the caller in. Were it too short, they would be refused all the same.
   await sleep(200);
   return async () => {
-    sending.end(body.subarray(half));
+    await once(sending.end(body.subarray(half)), 'finish');
     return (await answered)[0].resume().statusCode;
   };
 }
@@ -50,4 +50,15 @@ test('a file that is still uploading when its account is deleted is not stored',
   await seller.delete('/api/me', { confirm: 'DELETE', password: PASSWORD });
   expect(await finish()).toBe(401);
   expect(await server.ctx.db.selectFrom('imports').selectAll().execute()).toEqual([]);
+});
+
+test('stalled uploads give way to another, and are told why once they have sent the rest', async () => {
+  const server = await startTestServer();
+  const seller = await server.addSeller();
+  // Larger than a socket's buffers, so that the rest goes out only if the server reads it.
+  const large = fileForm(`name,other\n${`Kite,${'x'.repeat(10_000)}\n`.repeat(2000)}`);
+  const finishFirst = await beginPost(server, seller, '/api/collection/files', large);
+  const finishSecond = await beginPost(server, seller, '/api/collection/files', fileForm('name\nTop\n'.repeat(99)));
+  expect((await seller.post('/api/collection/files', fileForm('name\nComet\n'))).items).toHaveLength(1);
+  expect([await finishFirst(), await finishSecond()]).toEqual([429, 200]);
 });

@@ -1,0 +1,88 @@
+import type { Readable } from 'node:stream';
+import { Refusal } from '@toyback/core/api/refusal';
+import pLimit from 'p-limit';
+
+interface Capacity {
+  bytes: number;
+  uploadsAnAccount: number;
+}
+
+/** Working on a file takes many times its size, so the others wait. */
+const AT_WORK = 4;
+
+/** What an upload costs before its first byte. It bounds their number too. */
+const OVERHEAD_BYTES = 2 ** 19;
+
+interface Stay {
+  userId: string;
+  since: number;
+  bytes: number;
+  /** Only while the file is arriving. */
+  arriving?: Readable;
+}
+
+const busy = (): Refusal =>
+  new Refusal(503, {
+    code: 'uploads_busy',
+    message: "We're taking in too many files right now. Please send yours again in a minute.",
+    retryAfterSeconds: 60,
+  });
+
+const tooMany = (): Refusal =>
+  new Refusal(429, {
+    code: 'too_many_uploads',
+    message: "You're sending too many files at once. Send this one again when the others are done.",
+    retryAfterSeconds: 10,
+  });
+
+/**
+ * The memory that uploads may hold, from their first byte until their work is done. Nothing is reserved ahead, and when
+ * it runs out, the unfinished upload that has held the most for the longest gives way. So a stalled one keeps nobody out.
+ */
+export class UploadRoom {
+  readonly #stays = new Set<Stay>();
+  readonly #inTurn = pLimit(AT_WORK);
+  #held = 0;
+
+  constructor(private readonly capacity: Capacity) {}
+
+  /** Gathers `file`, which it destroys if that must give way, and then has `work` done on it. */
+  async host<Result>(userId: string, file: Readable, work: (bytes: Buffer) => Promise<Result>): Promise<Result> {
+    const stay: Stay = { userId, since: performance.now(), bytes: 0, arriving: file };
+    try {
+      this.#stays.add(stay);
+      const own = [...this.#stays].filter((other) => other.userId === userId);
+      if (own.length > this.capacity.uploadsAnAccount) this.#turnOutOneOf(own, tooMany());
+      this.#grow(stay, OVERHEAD_BYTES);
+      const chunks: Buffer[] = [];
+      for await (const chunk of file) {
+        chunks.push(chunk);
+        this.#grow(stay, chunk.length);
+      }
+      stay.arriving = undefined;
+      return await this.#inTurn(work, Buffer.concat(chunks.splice(0)));
+    } finally {
+      this.#release(stay);
+    }
+  }
+
+  #grow(stay: Stay, bytes: number): void {
+    if (!this.#stays.has(stay)) return;
+    stay.bytes += bytes;
+    this.#held += bytes;
+    while (this.#held > this.capacity.bytes) this.#turnOutOneOf([...this.#stays], busy());
+  }
+
+  /** At least one is still arriving: the one that has just come or grown. */
+  #turnOutOneOf(stays: Stay[], refusal: Refusal): void {
+    const now = performance.now();
+    const burden = ({ bytes, since }: Stay): number => bytes * (now - since);
+    const heaviest = stays.filter(({ arriving }) => arriving).reduce((a, b) => (burden(b) > burden(a) ? b : a));
+    this.#release(heaviest);
+    heaviest.arriving?.destroy(refusal);
+  }
+
+  #release(stay: Stay): void {
+    if (this.#stays.delete(stay)) this.#held -= stay.bytes;
+  }
+}
