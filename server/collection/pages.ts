@@ -26,7 +26,7 @@ export class PageWriter {
       throw invalid('too_many_rows', `A collection can have at most ${formatCount(MAX_IMPORT_ROWS)} rows.`);
     }
     const { items, skipped } = readRow(++this.count, cells, this.customs);
-    this.open.items.push(...items.map((holding) => ({ ...holding, key: this.keyOf(holding) })));
+    this.open.items.push(...items.map((holding) => Object.assign(holding, { key: this.keyOf(holding) })));
     this.open.skipped.push(...skipped);
     if (this.count % ROWS_PER_PAGE === 0) this.closePage();
   }

@@ -144,5 +144,8 @@ export function readRow(record: number, cells: Cells, customs: Customs): Rows<Ho
   // "Near Mint" and its like describe a single card out of its pack.
   const isSingleCard = category === 'tradingCard' && number !== '';
   const condition = conditionOf(cells, customs) ?? (isSingleCard ? 'loose' : undefined);
-  return { items: lotsOf(cells, qty ?? 0, condition).map((lot) => ({ ...holding, ...lot })), skipped: [] };
+  return {
+    items: lotsOf(cells, qty ?? 0, condition).map(({ qty, condition }) => ({ qty, condition, ...holding })),
+    skipped: [],
+  };
 }

@@ -8,6 +8,9 @@ const SEARCH_LIMIT = 10;
 
 const MAX_WORDS_DROPPED = 3;
 
+/** Leaving out each word in turn costs the square of a title's length, and a longer one is a description. */
+const MAX_TITLE_WORDS = 30;
+
 /** By barcode, and a set by its number. */
 export function byCodes(catalog: CatalogIndex, { barcodes, number }: Holding, row: Description): CatalogItem[] {
   const mayBeSet = row.category ? row.category === 'buildingSet' && number !== '' : /^\d{3,}$/.test(number);
@@ -30,7 +33,7 @@ export const byTitle = (catalog: CatalogIndex, name: string, number: string): Ca
 function shortenings(title: string[]): Set<string> {
   const most = Math.min(MAX_WORDS_DROPPED, title.length >> 1);
   const atEnds = Array.from({ length: most }, (_, at) => [title.slice(at + 1), title.slice(0, -at - 1)]).flat();
-  const anyOne = most > 0 ? title.map((_, at) => title.toSpliced(at, 1)) : [];
+  const anyOne = most > 0 && title.length <= MAX_TITLE_WORDS ? title.map((_, at) => title.toSpliced(at, 1)) : [];
   return new Set([...atEnds, ...anyOne].map((words) => words.join('')));
 }
 

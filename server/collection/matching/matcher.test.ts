@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { indexOf, item } from '../../search/testing/items';
 import { readFile } from '../testing/read';
 import { Matcher } from './matcher';
@@ -119,6 +119,13 @@ test.each([
   ['a number with two versions', 'Number,Name', '4200,Red Barn', 'choose barn later-barn'],
 ])('%s', async (_, header, row, expected) => {
   expect(await match(header, row)).toBe(expected);
+});
+
+test('a name of 200 words costs no more look-ups than an ordinary one', async () => {
+  const byTitle = vi.spyOn(catalog, 'byTitle');
+  const letters = Array.from({ length: 200 }, (_, at) => 'bcdfg'[at % 5]);
+  expect(await match('Name', letters.join(' '))).toBe('none');
+  expect(byTitle.mock.calls.length).toBeLessThan(10);
 });
 
 test('a seller can say that their games are U.S. releases', async () => {

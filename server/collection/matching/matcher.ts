@@ -30,11 +30,11 @@ const isOpen = ({ verdict }: Candidate): boolean => verdict !== 'related';
 /** The candidates that the row does not rule out. Those that it names in full leave out those that it doesn't. */
 function contendersAmong(row: Row, candidates: Candidate[]): Candidate[] {
   const open = candidates.filter(isOpen);
-  const named = open.filter(({ described }) => sameName(row, described));
-  if (named.length === 0) return open;
+  const named = new Set(open.filter(({ described }) => sameName(row, described)));
+  if (named.size === 0) return open;
   const mayBeMeant = ({ described }: Candidate): boolean =>
     !row.namesVariants && [...row.words].every((word) => described.words.has(word));
-  return open.filter((candidate) => named.includes(candidate) || mayBeMeant(candidate));
+  return open.filter((candidate) => named.has(candidate) || mayBeMeant(candidate));
 }
 
 function ranked(row: Row, candidates: Candidate[]): Candidate[] {
@@ -64,7 +64,8 @@ export class Matcher {
   constructor(private readonly catalog: CatalogIndex) {}
 
   match(holding: Holding): Match {
-    const row = { ...describeHolding(holding), namesVariants: holding.namesVariants };
+    // A spread that adds a field is several times slower, here and at every later use of the row.
+    const row = Object.assign(describeHolding(holding), { namesVariants: holding.namesVariants });
     const candidates = this.candidatesFor(row, holding);
     const [only, rival] = contendersAmong(row, candidates);
     if (only?.verdict === 'proven' && !rival && !holding.doubtful) return { exact: true, candidateIds: [only.item.id] };
@@ -106,8 +107,10 @@ export class Matcher {
   }
 
   private describe(item: CatalogItem): Description {
+    const known = this.descriptions.get(item.id);
+    if (known) return known;
     if (this.descriptions.size === MAX_REMEMBERED) this.descriptions.clear();
-    const described = this.descriptions.get(item.id) ?? describeItem(item);
+    const described = describeItem(item);
     this.descriptions.set(item.id, described);
     return described;
   }
