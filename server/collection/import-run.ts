@@ -11,7 +11,7 @@ const REPORT_EVERY_MS = 250;
 /** A run that has been silent for this long died with its server. */
 const SILENCE_MS = MINUTE;
 
-const replaced = (): Refusal =>
+export const replaced = (): Refusal =>
   conflict('import_replaced', 'This import was stopped by a newer change to your collection.');
 
 /**

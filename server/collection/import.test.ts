@@ -7,6 +7,7 @@ import { createClient, fileForm } from '../testing/client';
 import { PASSWORD } from '../testing/people';
 import { startTestServer } from '../testing/server';
 import { cartLine, submitCart } from '../testing/shipments';
+import { presentCollection } from './present';
 import { link } from './testing/link';
 
 const SHEET = 'Name,UPC,Qty,Status\nSpace Ranger,012345678905,2,\nComet,889698470971,1,\nGnome,,1,\nDragon,,1,Wishlist';
@@ -89,6 +90,18 @@ test('a large import is read a page at a time, and the pages are the whole', asy
   const pages = await Promise.all([1, 2, 3, 4].map((page) => seller.get(`/api/collection?page=${page}`)));
   expect(pages.map(({ items }) => items.length)).toEqual([1000, 1000, 1, 0]);
   expect(pages.flatMap(({ items }) => items)).toEqual((await seller.get('/api/collection')).items);
+});
+
+test('a whole answer is read as it is sent, and breaks off if its import is replaced meanwhile', async () => {
+  const { server, seller } = await setUp();
+  const wishes = Array.from({ length: 2500 }, (_, at) => `Thing ${at},${at % 2 ? 'Wishlist' : ''}`);
+  expect(await upload(seller, `Name,Status\n${wishes.join('\n')}`)).toMatchObject({
+    items: { length: 1250 },
+    skipped: { length: 1250 },
+  });
+  const unread = await presentCollection(server.ctx, seller.id);
+  await upload(seller, numbered(2500));
+  await expect(unread.text.toArray()).rejects.toMatchObject({ code: 'import_replaced' });
 });
 
 test.each([

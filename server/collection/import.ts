@@ -20,7 +20,8 @@ function storedItem(holding: KeyedHolding, matcher: Matcher): StoredItem {
   const [barcode] = holding.barcodes;
   const name = holding.name || number || barcode || 'No name';
   const detail = [series, number && `#${number}`, variant, region].filter(Boolean).join(' · ');
-  return { record, key, externalId, name, detail, barcode, qty, condition, warning, ...matcher.match(holding) };
+  const { exact, candidateIds } = matcher.match(holding);
+  return { record, key, externalId, name, detail, barcode, qty, condition, warning, exact, candidateIds };
 }
 
 async function matchPages(ctx: Context, run: ImportRun, pages: HoldingPages): Promise<StoredImport['pages']> {
@@ -52,7 +53,7 @@ export async function importCollection(
   userId: string,
   stage: ImportProgress['stage'],
   fetchRows: (run: ImportRun) => Promise<Fetched>,
-): Promise<StoredImport> {
+): Promise<void> {
   const run = new ImportRun(ctx, userId);
   await run.begin(stage);
   try {
@@ -63,7 +64,6 @@ export async function importCollection(
       await run.claim(db);
       await replaceImport(db, userId, stored);
     });
-    return stored;
   } catch (error) {
     await run.end(ctx.db);
     throw error;

@@ -1,12 +1,14 @@
 import { Readable } from 'node:stream';
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { type CatalogItem, offeredConditions } from '@toyback/core/catalog/item';
-import type { ImportedItem } from '@toyback/core/collection/import';
+import type { ImportedItem, ImportSummary } from '@toyback/core/collection/import';
 import type { Context } from '../context';
 import { fromJson } from '../database/columns';
 import { RawJson } from '../http/api';
 import { choicesAmong } from './choices';
-import type { StoredImport } from './stored-import';
+import type { Rows } from './holding';
+import { replaced } from './import-run';
+import { readImport } from './stored-import';
 import type { StoredItem } from './tables';
 
 /** A few milliseconds of work. */
@@ -28,28 +30,54 @@ async function withTodaysOffers(ctx: Context, userId: string, stored: StoredItem
     const chosen = ifWeBuy(ctx, choices.get(row.key));
     const match = candidates.length === 0 ? 'none' : exact ? 'exact' : 'choose';
     const matchedCatalogItemId = (chosen ?? (exact ? candidates[0] : undefined))?.id;
-    return { ...row, match, candidates, chosen, matchedCatalogItemId };
+    return Object.assign(row, { match, candidates, chosen, matchedCatalogItemId } as const);
   });
 }
 
 const withoutBrackets = (list: unknown[]): string => JSON.stringify(list).slice(1, -1);
 
-async function* collectionJson(ctx: Context, userId: string, stored?: StoredImport): AsyncGenerator<string> {
-  yield `{"import":${JSON.stringify(stored?.summary ?? null)},"items":[`;
-  const allSkipped = [];
+type Pages = () => AsyncIterable<Rows<StoredItem>>;
+
+async function* collectionJson(
+  ctx: Context,
+  userId: string,
+  summary: ImportSummary | null,
+  pages: Pages,
+): AsyncGenerator<string> {
+  yield `{"import":${JSON.stringify(summary)},"items":[`;
   let separator = '';
-  for (const page of stored?.pages ?? []) {
-    const { items, skipped } = fromJson(page);
-    if (skipped.length > 0) allSkipped.push(withoutBrackets(skipped));
+  for await (const { items } of pages()) {
     for (let at = 0; at < items.length; at += SLICE) {
       yield separator + withoutBrackets(await withTodaysOffers(ctx, userId, items.slice(at, at + SLICE)));
       separator = ',';
       await letOthersRun();
     }
   }
-  yield `],"skipped":[${allSkipped.join()}]}`;
+  yield '],"skipped":[';
+  separator = '';
+  for await (const { skipped } of pages()) {
+    await letOthersRun();
+    if (skipped.length === 0) continue;
+    yield separator + withoutBrackets(skipped);
+    separator = ',';
+  }
+  yield ']}';
 }
 
-/** Streamed, since a whole collection at the limit is tens of megabytes. */
-export const presentCollection = (ctx: Context, userId: string, stored?: StoredImport): RawJson =>
-  new RawJson(Readable.from(collectionJson(ctx, userId, stored), { objectMode: false }));
+/**
+ * One page, or all. A whole collection at the limit is tens of megabytes, so it is streamed, and each page is read only
+ * when the caller is ready for it. If the import is replaced meanwhile, the answer breaks off rather than mix the two.
+ */
+export async function presentCollection(ctx: Context, userId: string, page?: number): Promise<RawJson> {
+  const first = await readImport(ctx.db, userId, page ?? 1);
+  async function* pages(): ReturnType<Pages> {
+    if (!first) return;
+    yield* first.pages.map(fromJson);
+    for (let next = 2; page === undefined && next <= first.summary.pages; next++) {
+      const stored = await readImport(ctx.db, userId, next);
+      if (stored?.summary.id !== first.summary.id) throw replaced();
+      yield* stored.pages.map(fromJson);
+    }
+  }
+  return new RawJson(Readable.from(collectionJson(ctx, userId, first?.summary ?? null, pages), { objectMode: false }));
+}

@@ -9,10 +9,9 @@ import {
   refreshCollection,
 } from '@toyback/core/collection/routes';
 import { ABANDONED } from '@toyback/core/shipments/status';
-import type { Context } from '../context';
 import type { Database } from '../database/tables';
 import { transact } from '../database/transact';
-import type { Api, RawJson } from '../http/api';
+import type { Api } from '../http/api';
 import { checked } from '../http/input';
 import { throttle } from '../http/throttle';
 import { saveChoice } from './choices';
@@ -22,7 +21,7 @@ import { importLinked } from './links/refresh';
 import { servicesOf } from './links/services';
 import { linksOf } from './links/stored-links';
 import { presentCollection } from './present';
-import { deleteImport, readImport, type StoredImport, summaryOf } from './stored-import';
+import { deleteImport, summaryOf } from './stored-import';
 
 const IMPORTS = { limit: { max: 200, minutes: 60 } };
 
@@ -40,10 +39,6 @@ async function unitsSold(db: Database, sellerId: string): Promise<Record<string,
   return Object.fromEntries(lines.map(({ catalogItemId, units }) => [catalogItemId, Number(units)]));
 }
 
-function presentFresh(ctx: Context, userId: string, { summary, pages }: StoredImport, page?: number): RawJson {
-  return presentCollection(ctx, userId, { summary, pages: pages.filter((_, at) => (page ?? at + 1) === at + 1) });
-}
-
 export async function forgetRows(db: Database, userId: string): Promise<void> {
   await deleteImport(db, userId);
   for (const table of ['importRuns', 'importChoices'] as const)
@@ -55,7 +50,7 @@ export function collectionRoutes(api: Api): void {
     // All pages at once cost about as much as an import.
     if (query.page === undefined) await throttle(ctx, `whole collection ${user.id}`, IMPORTS.limit);
     await ctx.catalog.refresh();
-    return presentCollection(ctx, user.id, await readImport(ctx.db, user.id, query.page));
+    return presentCollection(ctx, user.id, query.page);
   });
 
   api.handle(getCollectionStatus, async ({ ctx, user }) => {
@@ -72,7 +67,7 @@ export function collectionRoutes(api: Api): void {
   api.handle(
     importFile,
     async ({ ctx, user, file, query: { page, ...corrections } }) => {
-      const stored = await importCollection(ctx, user.id, 'reading', async (run) => {
+      await importCollection(ctx, user.id, 'reading', async (run) => {
         const { format, ...read } = await ctx.threads.run(
           'readCollectionFile',
           { bytes: file.bytes, ...corrections },
@@ -82,15 +77,17 @@ export function collectionRoutes(api: Api): void {
         const guessed = !format && !corrections.columns;
         return { ...read, service: null, source: format ?? 'Your sheet', filename: file.filename, guessed };
       });
-      return presentFresh(ctx, user.id, stored, page);
+      return presentCollection(ctx, user.id, page);
     },
     IMPORTS,
   );
 
   api.handle(
     refreshCollection,
-    async ({ ctx, user, body, query }) =>
-      presentFresh(ctx, user.id, await importLinked(ctx, user.id, body.service), query.page),
+    async ({ ctx, user, body, query }) => {
+      await importLinked(ctx, user.id, body.service);
+      return presentCollection(ctx, user.id, query.page);
+    },
     IMPORTS,
   );
 

@@ -5,7 +5,6 @@ import type { Context } from '../../context';
 import { throttle } from '../../http/throttle';
 import { importCollection } from '../import';
 import { PageWriter } from '../pages';
-import type { StoredImport } from '../stored-import';
 import type { CollectionService } from './service';
 import { bricksetOf, hobbyDbOf } from './services';
 import { linksOf, renewCredentials } from './stored-links';
@@ -13,14 +12,14 @@ import { linksOf, renewCredentials } from './stored-links';
 /** All sellers share the daily quota of our one key. */
 const BRICKSET_REFRESHES = { max: 5, minutes: 24 * 60 };
 
-export async function importLinked(ctx: Context, userId: string, wanted?: Service): Promise<StoredImport> {
+export async function importLinked(ctx: Context, userId: string, wanted?: Service): Promise<void> {
   const link = (await linksOf(ctx.db, userId)).find(({ service }) => service === (wanted ?? service));
   if (!link) throw conflict('not_linked', 'Link a collection service first, or import its export file.');
   const { service } = link;
   const source: CollectionService = service === 'brickset' ? bricksetOf(ctx) : hobbyDbOf(ctx);
   if (service === 'brickset') await throttle(ctx, `brickset ${userId}`, BRICKSET_REFRESHES);
 
-  return importCollection(ctx, userId, 'fetching', async (run) => {
+  await importCollection(ctx, userId, 'fetching', async (run) => {
     const writer = new PageWriter(source.customs);
     const keep = (renewed: string): Promise<void> => renewCredentials(ctx, link, renewed);
     for await (const rows of source.pages(decrypt(ctx.keys, link.credentials), keep)) {
