@@ -55,12 +55,18 @@ test("an account's dead connections give way to its next try, but its files at w
   expect(await begin(room, 'bob', 1).finish()).toBe(1);
 });
 
-test('four files are worked on at once, and the others wait', async () => {
+test('four files are worked on at once, and the smallest of the others is next', async () => {
   const [room, job] = [openRoom(), longWork()];
-  const outcomes = [...'abcdef'].map((userId) => begin(room, userId, 1, job.work).finish());
-  await expect.poll(() => job.begun).toBe(4);
+  const order = [];
+  const outcomes = [
+    ...[...'abcd'].map((userId) => begin(room, userId, 0.5, job.work).finish()),
+    ...[2, 1].map((size) => begin(room, `late ${size}`, size, async () => order.push(size)).finish()),
+  ];
+  await sleep(50);
+  expect([job.begun, order]).toEqual([4, []]);
   job.end();
-  expect(await Promise.all(outcomes)).toEqual([1, 1, 1, 1, 1, 1]);
+  await Promise.all(outcomes);
+  expect(order).toEqual([1, 2]);
 });
 
 test('a broken upload and failed work leave nothing behind', async () => {

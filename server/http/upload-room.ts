@@ -1,13 +1,12 @@
 import type { Readable } from 'node:stream';
 import { Refusal } from '@toyback/core/api/refusal';
-import pLimit from 'p-limit';
 
 interface Capacity {
   bytes: number;
   uploadsAnAccount: number;
 }
 
-/** Working on a file takes many times its size, so the others wait. */
+/** Working on a file takes many times its size, so the others wait, the smallest first. */
 const AT_WORK = 4;
 
 /** What an upload costs before its first byte. It bounds their number too. */
@@ -41,7 +40,8 @@ const tooMany = (): Refusal =>
  */
 export class UploadRoom {
   readonly #stays = new Set<Stay>();
-  readonly #inTurn = pLimit(AT_WORK);
+  readonly #waiting: { bytes: number; begin(): void }[] = [];
+  #atWork = 0;
   #held = 0;
 
   constructor(private readonly capacity: Capacity) {}
@@ -63,6 +63,18 @@ export class UploadRoom {
       return await this.#inTurn(work, Buffer.concat(chunks.splice(0)));
     } finally {
       this.#release(stay);
+    }
+  }
+
+  async #inTurn<Result>(work: (bytes: Buffer) => Promise<Result>, file: Buffer): Promise<Result> {
+    if (this.#atWork < AT_WORK) this.#atWork++;
+    else await new Promise<void>((begin) => this.#waiting.push({ bytes: file.length, begin }));
+    try {
+      return await work(file);
+    } finally {
+      const next = this.#waiting.sort((a, b) => a.bytes - b.bytes).shift();
+      if (next) next.begin();
+      else this.#atWork--;
     }
   }
 
