@@ -2,11 +2,13 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, Suspense, use } from 'react';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { SignInAgainSheet } from './accounts/entry/sign-in-again-sheet';
 import { queryClient } from './api/query-client';
 import { serverAddress } from './api/server-address';
 import { watchDevice } from './api/watch-device';
 import { SandboxStrip } from './business/sandbox-strip';
 import { Navigator } from './navigation/navigator';
+import { useLapsed } from './session/lapse';
 import { restoreSession } from './session/session';
 import { SessionKeeper } from './session/session-keeper';
 import { ConfirmHost } from './ui/confirm';
@@ -25,10 +27,13 @@ async function start(): Promise<void> {
 
 const started = start();
 
+/** One at a time, since a phone can't show two sheets side by side. */
+const Question = (): ReactElement => (useLapsed() ? <SignInAgainSheet /> : <ConfirmHost />);
+
 const OVERLAYS = (
   <>
     <ToastHost />
-    <ConfirmHost />
+    <Question />
   </>
 );
 

@@ -3,7 +3,7 @@ import type * as v from 'valibot';
 type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
 /** `public` needs no token, `user` any session, `staff` a session whose account has the role. */
-export type Access = 'public' | 'user' | 'staff';
+type Access = 'public' | 'user' | 'staff';
 
 /** A route's one declaration: the server's checks, the app's client and the OpenAPI document read it. */
 export interface Route {

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { ADDRESS, PASSWORD } from '../testing/people';
 import { startTestServer } from '../testing/server';
 import { submitBox } from '../testing/shipments';
-import { DAY } from '../time';
+import { DAY, HOUR } from '../time';
 import { signToken } from './tokens';
 
 const EMAIL = 'collector@example.com';
@@ -54,6 +54,37 @@ test('signing out ends one session, a password change all of them, and time the 
   expect(await statuses(second, third, fresh)).toEqual([401, 401, 200]);
   server.skip(90 * DAY);
   expect(await statuses(fresh)).toEqual([401]);
+});
+
+test('live, a staff session lapses after twelve hours, however busy, and can then only be ended', async () => {
+  const server = await startTestServer({ live: true, env: { STAFF_SESSION_HOURS: '' } });
+  const [staff, seller] = [await server.addStaff(), await server.addSeller()];
+  server.skip(12 * HOUR - 1000);
+  await staff.get('/api/staff/members');
+  server.skip(1000);
+  const lapsed = { status: 401, code: 'session_lapsed' };
+  await expect(staff.get('/api/staff/members')).rejects.toMatchObject(lapsed);
+  // This would give a new session without the authenticator's code.
+  const change = { password: PASSWORD, newPassword: 'eleven more tin robots' };
+  await expect(staff.post('/api/me/password', change)).rejects.toMatchObject(lapsed);
+  await staff.delete('/api/sessions/current');
+  await expect(staff.get('/api/me')).rejects.toMatchObject({ code: 'signed_out' });
+
+  expect((await seller.get('/api/me')).role).toBe('seller');
+  await (await server.addStaff()).post('/api/staff/members', { email: seller.email });
+  await expect(seller.get('/api/me')).rejects.toMatchObject(lapsed);
+});
+
+test("the sandbox's staff stay signed in, unless it is told otherwise", async () => {
+  for (const [STAFF_SESSION_HOURS, status] of [
+    ['', 200],
+    ['8', 401],
+  ]) {
+    const server = await startTestServer({ env: { STAFF_SESSION_HOURS } });
+    const staff = await server.addStaff();
+    server.skip(DAY);
+    expect((await staff.send('GET', '/api/staff/members')).status).toBe(status);
+  }
 });
 
 test('a token made for another purpose, or not signed, is no session', async () => {

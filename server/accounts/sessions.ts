@@ -1,15 +1,19 @@
-import { forbidden } from '@toyback/core/api/refusal';
-import type { Access } from '@toyback/core/api/route';
+import { signOut } from '@toyback/core/accounts/routes';
+import { forbidden, Refusal } from '@toyback/core/api/refusal';
+import type { Route } from '@toyback/core/api/route';
 import type { Installation } from '../context';
 import { newId } from '../database/ids';
 import type { Change } from '../database/transact';
-import { after, DAY } from '../time';
+import { after, DAY, HOUR } from '../time';
 import type { UserRow } from './tables';
 import { readToken, signToken } from './tokens';
 import { hasAuthenticator, signedOut } from './users';
 
 /** Longer than a sale takes, from label to payment. */
 const SESSION_MS = 90 * DAY;
+
+/** A long shift. It is not counted from the last call, since an open screen keeps calling by itself. */
+const STAFF_SESSION_HOURS = 12;
 
 export interface Caller {
   user: UserRow;
@@ -33,8 +37,11 @@ export async function endSessions({ db }: Change, userId: string, exceptId = '')
 export const hasStaffAccess = ({ sandbox }: Installation, user: UserRow): boolean =>
   user.role === 'staff' && (sandbox || hasAuthenticator(user));
 
+const staffSessionMs = ({ config, sandbox }: Installation): number =>
+  (config.STAFF_SESSION_HOURS ?? (sandbox ? Number.POSITIVE_INFINITY : STAFF_SESSION_HOURS)) * HOUR;
+
 /** Reads the session and the role afresh for each call, so that taking either away works at once. */
-export async function identify(ctx: Installation, authorization: string | undefined, access: Access): Promise<Caller> {
+export async function identify(ctx: Installation, authorization: string | undefined, route: Route): Promise<Caller> {
   const claims = readToken(ctx, 'session', /^bearer (.+)$/i.exec(authorization ?? '')?.[1] ?? '');
   if (!claims) throw signedOut();
   const user = await ctx.db
@@ -44,8 +51,15 @@ export async function identify(ctx: Installation, authorization: string | undefi
     .where('sessions.id', '=', claims.nonce)
     .executeTakeFirst();
   if (!user) throw signedOut();
-  if (access === 'staff' && user.role !== 'staff') throw forbidden('staff_only', 'Only staff can do that.');
-  if (access === 'staff' && !hasStaffAccess(ctx, user)) {
+  // Told apart from `signed_out`, so that the app keeps what was being done and asks for the password over it.
+  if (user.role === 'staff' && claims.ageMs >= staffSessionMs(ctx) && route !== signOut) {
+    throw new Refusal(401, {
+      code: 'session_lapsed',
+      message: 'Your staff session has run out. Please sign in again.',
+    });
+  }
+  if (route.access === 'staff' && user.role !== 'staff') throw forbidden('staff_only', 'Only staff can do that.');
+  if (route.access === 'staff' && !hasStaffAccess(ctx, user)) {
     throw forbidden('authenticator_required', 'Set up an authenticator app under Account first.');
   }
   return { user, sessionId: claims.nonce };

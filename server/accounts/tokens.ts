@@ -21,11 +21,15 @@ export const signToken = (ctx: Installation, purpose: Purpose, claims: Claims, l
     expiresIn: lifetimeMs / 1000,
   });
 
-export function readToken(ctx: Installation, purpose: Purpose, token: string): Claims | undefined {
+export function readToken(
+  ctx: Installation,
+  purpose: Purpose,
+  token: string,
+): (Claims & { ageMs: number }) | undefined {
   try {
     const options = { algorithms: ['HS256' as const], audience: purpose, clockTimestamp: secondsNow(ctx) };
-    const { sub, jti } = jwt.verify(token, ctx.keys.signing, options) as jwt.JwtPayload;
-    return sub && jti ? { userId: sub, nonce: jti } : undefined;
+    const { sub, jti, iat = 0 } = jwt.verify(token, ctx.keys.signing, options) as jwt.JwtPayload;
+    return sub && jti ? { userId: sub, nonce: jti, ageMs: (options.clockTimestamp - iat) * 1000 } : undefined;
   } catch {
     return undefined;
   }

@@ -23,16 +23,20 @@ const ProviderUrl = v.pipe(
 const oneOf = <const Options extends string[]>(...options: Options) =>
   v.picklist(options, `must be one of: ${options.join(', ')}`);
 
-const PORT_RANGE = 'must be a number from 0 to 65535';
+function wholeNumber(least: number, most: number) {
+  const message = `must be a number from ${least} to ${most}`;
+  return v.pipe(Text, v.digits(message), v.transform(Number), v.minValue(least, message), v.maxValue(most, message));
+}
 
 export const GENERAL = v.object({
   HOST: v.optional(Text, '127.0.0.1'),
-  PORT: v.optional(v.pipe(Text, v.digits(PORT_RANGE), v.transform(Number), v.maxValue(65_535, PORT_RANGE)), '4000'),
+  PORT: v.optional(wholeNumber(0, 65_535), '4000'),
   PUBLIC_URL: v.optional(address('https', 'http')),
   DATA_DIR: v.optional(Text, './data'),
   WEB_DIR: v.optional(Text),
   DATABASE_URL: v.optional(address('postgres', 'postgresql')),
   SECRET: v.optional(v.pipe(Text, v.minLength(32, 'must have at least 32 characters'))),
+  STAFF_SESSION_HOURS: v.optional(wholeNumber(1, 2160)),
   RATE_LIMIT: v.optional(oneOf('on', 'off'), 'on'),
   TRUSTED_PROXIES: v.optional(
     v.pipe(

@@ -66,7 +66,7 @@ async function inputOf(ctx: Context, route: Route, request: FastifyRequest, limi
 async function callOf(ctx: Context, route: Route, request: FastifyRequest, input: Input): Promise<object> {
   // A body can take minutes to arrive, and the session or the role may have ended meanwhile.
   if (request.caller && route.method !== 'GET')
-    request.caller = await identify(ctx, request.headers.authorization, route.access);
+    request.caller = await identify(ctx, request.headers.authorization, route);
   return { ...request.caller, ...input, ctx: contextFor(ctx, route, request, input.params) };
 }
 
@@ -83,7 +83,7 @@ export function createApi(fastify: FastifyInstance, ctx: Context, declared: Rout
       const { method, path: url, access, upload } = route;
       // Before the body is read, so that a stranger's upload costs nothing.
       const admit = async (request: FastifyRequest): Promise<void> => {
-        request.caller = await identify(ctx, request.headers.authorization, access);
+        request.caller = await identify(ctx, request.headers.authorization, route);
       };
       fastify.route({
         method,

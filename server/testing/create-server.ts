@@ -25,6 +25,8 @@ const LIVE_SETTINGS = {
   EASYPOST_URL: 'http://127.0.0.1:9',
   SMTP_URL: 'smtp://127.0.0.1:9',
   MAIL_FROM: 'mail@toyback.example',
+  // The clock jumps by weeks.
+  STAFF_SESSION_HOURS: '2160',
 };
 
 interface Options {

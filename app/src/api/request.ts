@@ -1,7 +1,8 @@
 import { Refusal, RefusalBody } from '@toyback/core/api/refusal';
 import * as v from 'valibot';
-import { currentToken, endSession } from '../session/session';
-import { NetworkError } from './errors';
+import { waitOutLapse } from '../session/lapse';
+import { currentToken, currentUser, endSession } from '../session/session';
+import { isRefusal, NetworkError } from './errors';
 import { serverAddress } from './server-address';
 
 const TIMEOUT_MS = 20_000;
@@ -25,8 +26,7 @@ export function authorizationFor(url: string, token = currentToken()): Record<st
   return token && url.startsWith(urlOf('/')) ? { authorization: `Bearer ${token}` } : {};
 }
 
-/** Throws a `Refusal` where the server said no, and a `NetworkError` where it said nothing that we can read. */
-export async function request<Answer>(
+async function attempt<Answer>(
   { path, method, headers, body, signal, timeoutMs = TIMEOUT_MS }: ServerRequest,
   read: (response: Response) => Promise<Answer>,
 ): Promise<Answer> {
@@ -50,5 +50,24 @@ export async function request<Answer>(
     throw error;
   } finally {
     clearTimeout(timer);
+  }
+}
+
+/**
+ * Throws a `Refusal` where the server said no, and a `NetworkError` where it said nothing that we can read. A request
+ * that meets a lapsed session waits, and is sent again if the same person signs in.
+ */
+export async function request<Answer>(
+  sent: ServerRequest,
+  read: (response: Response) => Promise<Answer>,
+): Promise<Answer> {
+  const [token, userId] = [currentToken(), currentUser()?.id];
+  try {
+    return await attempt(sent, read);
+  } catch (error) {
+    if (!isRefusal(error, 'session_lapsed') || !userId) throw error;
+    if (token === currentToken()) await waitOutLapse();
+    if (userId !== currentUser()?.id) throw error;
+    return request(sent, read);
   }
 }

@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
+import { useInFront } from '../navigation/use-in-front';
 
 export interface KeyboardScannerOptions {
   /** Turn it off while a sheet is open. It is always off while its screen is covered. */
@@ -19,7 +19,7 @@ export function useKeyboardScanner(
   onScan: (code: string) => void,
   { enabled = true }: KeyboardScannerOptions = {},
 ): ReactElement | null {
-  const listening = useIsFocused() && enabled;
+  const listening = useInFront() && enabled;
   const box = useRef<TextInput>(null);
 
   useEffect(() => {

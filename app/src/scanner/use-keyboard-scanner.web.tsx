@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
+import { useInFront } from '../navigation/use-in-front';
 import type { KeyboardScannerOptions } from './use-keyboard-scanner';
 
 /** A key that nothing follows this soon was pressed by a person. */
@@ -16,7 +16,7 @@ export function useKeyboardScanner(
   onScan: (code: string) => void,
   { enabled = true, onKey }: KeyboardScannerOptions = {},
 ): null {
-  const listening = useIsFocused() && enabled;
+  const listening = useInFront() && enabled;
   const latest = useRef({ onScan, onKey });
   latest.current = { onScan, onKey };
 

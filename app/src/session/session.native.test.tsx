@@ -5,7 +5,7 @@ import { call } from '../api/client';
 import { NetworkError } from '../api/errors';
 import { queryClient } from '../api/query-client';
 import { answerWith, json, userNamed } from '../testing/fake-server';
-import { currentUser, endSession, onSessionEnd, restoreSession, startSession } from './session';
+import { currentUser, endSession, onSessionEnd, replaceToken, restoreSession, startSession } from './session';
 import { signInWith, signOutHere } from './sign-in';
 
 jest.mock('expo-secure-store', () => {
@@ -80,6 +80,24 @@ test("a late refusal of an earlier session's request leaves the present one alon
   await expect(call(getMe)).rejects.toMatchObject({ code: 'signed_out' });
 
   expect(currentUser().name).toBe('ben');
+});
+
+test.each([
+  ['is sent again once its owner has signed in', () => replaceToken('new'), 'Bearer new'],
+  ['is never sent as somebody else', () => startSession('new', userNamed('ben')), 'session_lapsed'],
+  ['is dropped at sign-out', () => endSession('signedOut'), 'session_lapsed'],
+])('a request that meets a lapsed session %s', async (_, next, outcome) => {
+  await startSession('old', ada);
+  const fetch = answerWith(() => {
+    const { authorization } = fetch.mock.lastCall[1].headers;
+    return authorization === 'Bearer old' ? json({ code: 'session_lapsed', message: 'No.' }, 401) : json(authorization);
+  });
+  const waiting = call(getMe).catch(({ code }) => code);
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect(currentUser()).toEqual(ada);
+  await next();
+
+  expect(await waiting).toBe(outcome);
 });
 
 test('signing out with no signal erases the account from the device, though a listener fails', async () => {

@@ -4,7 +4,8 @@ import { atom, getDefaultStore, useAtomValue } from 'jotai';
 import * as v from 'valibot';
 import { openCache, wipeCache } from '../api/persisted-cache';
 import { forgetSavedFiles } from '../api/save-file';
-import { eraseToken, readToken, writeToken } from './token-storage';
+import { endLapse } from './lapse';
+import { eraseToken, onTokenReplaced, readToken, writeToken } from './token-storage';
 
 const USER_KEY = 'toyback.user';
 const GUEST = 'guest';
@@ -49,13 +50,22 @@ export async function restoreSession(): Promise<void> {
 export async function startSession(newToken: string, user: User): Promise<void> {
   await wipeCache();
   await AsyncStorage.setItem(USER_KEY, JSON.stringify(user));
-  await replaceToken(newToken);
+  token = newToken;
+  await writeToken(newToken);
   await openCache(user.id);
   store.set(userAtom, user);
+  endLapse();
 }
 
-export async function replaceToken(newToken: string): Promise<void> {
+function takeToken(newToken: string): void {
   token = newToken;
+  endLapse();
+}
+
+onTokenReplaced(takeToken);
+
+export async function replaceToken(newToken: string): Promise<void> {
+  takeToken(newToken);
   await writeToken(newToken);
 }
 
@@ -71,6 +81,7 @@ export async function endSession(reason: SessionEnd['reason'], userId = currentU
   if (!userId) return;
   token = null;
   store.set(userAtom, null);
+  endLapse();
   // One step that fails must not keep the others from erasing their part.
   const steps = [...listeners, eraseToken, wipeCache, forgetSavedFiles, () => AsyncStorage.removeItem(USER_KEY)];
   await Promise.allSettled(steps.map(async (step: SessionEndListener) => step({ userId, reason })));

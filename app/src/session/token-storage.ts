@@ -8,3 +8,6 @@ const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE
 export const readToken = (): Promise<string | null> => SecureStore.getItemAsync(KEY, OPTIONS);
 export const writeToken = (token: string): Promise<void> => SecureStore.setItemAsync(KEY, token, OPTIONS);
 export const eraseToken = (): Promise<void> => SecureStore.deleteItemAsync(KEY, OPTIONS);
+
+/** Only a browser has other tabs that may do so. */
+export const onTokenReplaced = (_listener: (token: string) => void): void => {};

@@ -8,13 +8,14 @@ import { Inline, Stack, useWide } from './layout';
 import { OverlayOutlet, useSheetCovered } from './overlays';
 import { Scroller } from './scroller';
 import { Text } from './text';
-import { FLOATING, GUTTER, makeStyles, radius, space } from './theme';
+import { FLOATING, GUTTER, makeStyles, radius, space, TARGET } from './theme';
 
 interface SheetProps {
   /** Leave it out where the sheet is mounted only while it is open. */
   open?: boolean;
   title: string;
-  onClose: () => void;
+  /** Leave it out where the sheet must be answered. */
+  onClose?: () => void;
   /** Buttons that stay in view while the content scrolls. */
   footer?: ReactNode;
   /** False where the children are rows. */
@@ -69,7 +70,7 @@ function OpenSheet({
               <Text level={2} variant="heading" style={styles.fill}>
                 {title}
               </Text>
-              <IconButton icon={X} label="Close" onPress={onClose} />
+              {onClose && <IconButton icon={X} label="Close" onPress={onClose} />}
             </Inline>
             {scroll ? (
               <Scroller>
@@ -112,6 +113,6 @@ const useStyles = makeStyles((colors) => ({
   dialog: { borderRadius: radius.sheet },
   fill: { flex: 1 },
   ringless: { outlineWidth: 0, boxShadow: 'none' },
-  header: { padding: space[2], paddingLeft: GUTTER },
+  header: { minHeight: TARGET + 2 * space[2], padding: space[2], paddingLeft: GUTTER },
   footer: { paddingTop: space[4] },
 }));

@@ -1,12 +1,12 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import type { View } from 'react-native';
+import { useInFront } from '../../navigation/use-in-front';
 import type { KeyActions } from './keyboard';
 
 export const HAS_KEYBOARD: boolean = matchMedia('(any-pointer: fine)').matches;
 
 export function useCommandKeys(actions: KeyActions, enabled = true): void {
-  const listening = useIsFocused() && enabled;
+  const listening = useInFront() && enabled;
   const hear = useEffectEvent((event: KeyboardEvent) => {
     const { key, target, altKey, ctrlKey, metaKey, repeat } = event;
     const isArrow = key.startsWith('Arrow');
