@@ -66,9 +66,11 @@ test('a number that could be thousands or decimals is not guessed', async () => 
   const textAndNumber = [
     ['RANGER', '1.646'],
     ['QUEST', 1.646],
+    ['DRAKE', '1,646'],
   ];
   const { preview } = await desk.preview.buyList(await buffer(writeXlsx(columns, [textAndNumber])));
-  expect(preview).toMatchObject({ badRows: unsure, examples: [{ sku: 'QUEST', offers: [{ to: 165 }] }] });
+  expect(preview.badRows).toMatchObject(unsure);
+  expect(preview.examples).toMatchObject([{ offers: [{ to: 165 }] }, { offers: [{ to: 164_600 }] }]);
 });
 
 test("a spreadsheet's number formats are read", async () => {

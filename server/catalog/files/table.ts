@@ -52,9 +52,12 @@ export function shiftIn({ header, separator }: Sheet, { cells }: Row): string | 
   return `It has ${cells.length} cells, and the header ${header.length}. Put quotation marks around text that holds a "${separator}".`;
 }
 
-/** Whether "1.250" surely has decimals. Other files, and text in a worksheet, may come from where it has thousands. */
-export const isPointSureIn = ({ separator }: Sheet, { numbers }: Row, at = -1): boolean =>
-  numbers ? numbers.includes(at) : separator === ',';
+/**
+ * Whether a cell's marks are read the American way without asking. A file that is not split at commas may come from
+ * where they are swapped, and so may the text "1.250" in a worksheet.
+ */
+export const isPointSureIn = ({ separator }: Sheet, { cells, numbers }: Row, at = -1): boolean =>
+  numbers ? numbers.includes(at) || !cells[at]?.includes('.') : separator === ',';
 
 export interface SkuRow extends Row {
   sku: string;
