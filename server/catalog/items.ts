@@ -1,11 +1,11 @@
 import { notFound } from '@toyback/core/api/refusal';
 import type { Category } from '@toyback/core/catalog/categories';
 import type { CatalogItem } from '@toyback/core/catalog/item';
-import { type SelectQueryBuilder, sql } from 'kysely';
+import { type AliasedRawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import { isPostgres } from '../database/open';
 import type { Database, Tables } from '../database/tables';
 import type { CatalogRow } from './tables';
-import { FIELDS } from './values';
+import { ABSENT } from './values';
 
 export const toCatalogItem = (row: CatalogRow): CatalogItem => ({
   id: row.id,
@@ -28,12 +28,24 @@ export const toCatalogItem = (row: CatalogRow): CatalogItem => ({
   updatedAt: row.updatedAt,
 });
 
-const PAIRS = [...FIELDS, 'id', 'revision', 'updatedAt'].map((column) => `'${column}', "${column}"`).join();
+/** Selects columns as one JSON array: the drivers take twice as long to hand them over separately. */
+export function packedColumns(db: Database, names: string[]): AliasedRawBuilder<string, 'packed'> {
+  const list = names.map((name) => `"${name}"`).join();
+  return sql.raw<string>(`cast(${isPostgres(db) ? 'json_build_array' : 'json_array'}(${list}) as text)`).as('packed');
+}
 
-/** Each row travels as one JSON text: the drivers take twice as long to hand over separate columns. */
+const BLANK_ROW: CatalogRow = { ...ABSENT, id: '', revision: 0, updatedAt: '' };
+const COLUMNS = Object.keys(BLANK_ROW);
+
 async function rowsOf(db: Database, query: SelectQueryBuilder<Tables, 'catalog', object>): Promise<CatalogRow[]> {
-  const packed = sql.raw<string>(`cast(${isPostgres(db) ? 'json_build_object' : 'json_object'}(${PAIRS}) as text)`);
-  return (await query.select(packed.as('packed')).execute()).map((row) => JSON.parse(row.packed));
+  return (await query.select(packedColumns(db, COLUMNS)).execute()).map(({ packed }) => {
+    const values: unknown[] = JSON.parse(packed);
+    const row: CatalogRow & Record<string, unknown> = { ...BLANK_ROW };
+    COLUMNS.forEach((column, at) => {
+      row[column] = values[at];
+    });
+    return row;
+  });
 }
 
 async function rowsBy(db: Database, key: 'id' | 'sku', values: readonly string[]): Promise<Map<string, CatalogRow>> {

@@ -1,13 +1,10 @@
-import { type AliasedRawBuilder, sql } from 'kysely';
 import type { Announcement } from '../catalog/changes/announcement';
 import { diffsOf } from '../catalog/changes/diffs';
+import { packedColumns } from '../catalog/items';
 import type { CatalogRow, Diff } from '../catalog/tables';
 import { ABSENT } from '../catalog/values';
 import { fromJson } from '../database/columns';
-import { isPostgres } from '../database/open';
 import type { Database } from '../database/tables';
-
-// Rows travel packed, each as one JSON array: the drivers take twice as long to hand over separate columns.
 
 /** What an item is made from, and where its row stands among the changes. */
 const rowFrom = (values: unknown[]) =>
@@ -33,10 +30,6 @@ const rowFrom = (values: unknown[]) =>
   }) as CatalogRow;
 
 const NAMES = Object.keys(rowFrom([])) as (keyof CatalogRow)[];
-const COLUMNS = sql.raw(NAMES.map((name) => `"${name}"`).join(', '));
-
-const packed = (db: Database): AliasedRawBuilder<string, 'packed'> =>
-  sql<string>`cast(${sql.raw(isPostgres(db) ? 'json_build_array' : 'json_array')}(${COLUMNS}) as text)`.as('packed');
 
 export const unpackRow = (row: string): CatalogRow => rowFrom(JSON.parse(row));
 
@@ -47,7 +40,7 @@ export interface TravellingRow {
 }
 
 export async function storedRow(db: Database, id: string): Promise<CatalogRow | undefined> {
-  const found = await db.selectFrom('catalog').select(packed(db)).where('id', '=', id).executeTakeFirst();
+  const found = await db.selectFrom('catalog').select(packedColumns(db, NAMES)).where('id', '=', id).executeTakeFirst();
   return found && unpackRow(found.packed);
 }
 
@@ -56,7 +49,7 @@ export async function changedRows(db: Database, last: CatalogRow | undefined, li
   const { revision, id } = last ?? { revision: -1, id: '' };
   const rows = await db
     .selectFrom('catalog')
-    .select(packed(db))
+    .select(packedColumns(db, NAMES))
     .where((eb) => eb(eb.refTuple('revision', 'id'), '>', eb.tuple(revision, id)))
     .orderBy('revision')
     .orderBy('id')
@@ -77,7 +70,9 @@ export async function comingRows(
 ): Promise<TravellingRow[]> {
   const diffs = await diffsOf(db, draftId)
     .select(['itemId', 'diff'])
-    .select((eb) => eb.selectFrom('catalog').select(packed(db)).whereRef('id', '=', 'itemId').as('stored'))
+    .select((eb) =>
+      eb.selectFrom('catalog').select(packedColumns(db, NAMES)).whereRef('id', '=', 'itemId').as('stored'),
+    )
     .where('itemId', '>', afterId)
     .orderBy('itemId')
     .limit(limit)

@@ -1,4 +1,8 @@
+import { CompiledQuery } from 'kysely';
+import type { Json } from '../../database/columns';
+import { isPostgres } from '../../database/open';
 import type { Database, Tables } from '../../database/tables';
+import type { Diff } from '../tables';
 
 export const diffsOf = (db: Database, draftId: string) => db.selectFrom('catalogDiffs').where('draftId', '=', draftId);
 
@@ -26,8 +30,15 @@ export async function* rangesOf(db: Database, draftId: string, size: number): As
 export const diffsIn = (db: Database, draftId: string, { after, last }: Range): Promise<Tables['catalogDiffs'][]> =>
   diffsOf(db, draftId).selectAll().where('itemId', '>', after).where('itemId', '<=', last).orderBy('itemId').execute();
 
-export async function insertDiffs(db: Database, rows: Tables['catalogDiffs'][]): Promise<void> {
-  await db.insertInto('catalogDiffs').values(rows).execute();
+export type ItemDiff = [itemId: string, diff: Json<Diff>];
+
+/** In plain SQL: for thousands of rows, building the query would take as long as running it. */
+export async function insertDiffs(db: Database, draftId: string, diffs: ItemDiff[]): Promise<void> {
+  const [rows, parameters] = isPostgres(db)
+    ? ['$1, * from unnest($2::text[], $3::text[])', [diffs.map(([id]) => id), diffs.map(([, diff]) => diff)]]
+    : [`?, * from (values ${diffs.map(() => '(?, ?)').join()})`, diffs.flat()];
+  const insert = `insert into "catalogDiffs" ("draftId", "itemId", diff) select ${rows}`;
+  await db.executeQuery(CompiledQuery.raw(insert, [draftId, ...parameters]));
 }
 
 export async function deleteDiffs(db: Database, draftId: string): Promise<void> {

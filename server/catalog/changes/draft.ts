@@ -2,10 +2,10 @@ import type { Preview } from '@toyback/core/catalog/changes';
 import type { PricingRule } from '@toyback/core/pricing/rules';
 import { toJson } from '../../database/columns';
 import { newId } from '../../database/ids';
-import type { Database, Tables } from '../../database/tables';
+import type { Database } from '../../database/tables';
 import type { CatalogRow, Field, Values } from '../tables';
 import { ABSENT, diffOf, reprice } from '../values';
-import { insertDiffs } from './diffs';
+import { type ItemDiff, insertDiffs } from './diffs';
 import { Tally } from './tally';
 
 /** Each write waits for the disk, and holds up other writers for some hundredths of a second. */
@@ -19,7 +19,7 @@ export class Draft {
   readonly tally = new Tally();
   readonly fields = new Set<Field>();
   #rulesBefore?: PricingRule[];
-  #unsaved: Tables['catalogDiffs'][] = [];
+  #unsaved: ItemDiff[] = [];
   #writing?: Promise<void>;
 
   constructor(
@@ -46,7 +46,7 @@ export class Draft {
     }
     this.tally.count(values, diff);
     for (const field in diff) this.fields.add(field as Field);
-    if (this.id) this.#unsaved.push({ draftId: this.id, itemId: stored?.id ?? newId('itm'), diff: toJson(diff) });
+    if (this.id) this.#unsaved.push([stored?.id ?? newId('itm'), toJson(diff)]);
   }
 
   /** Call after every few thousand proposals. PostgreSQL stores them while the next are worked out. */
@@ -57,7 +57,8 @@ export class Draft {
 
   async #beginWrite(): Promise<void> {
     await this.#writing;
-    this.#writing = insertDiffs(this.db, this.#unsaved.splice(0, ROWS_A_WRITE));
+    if (!this.id) return;
+    this.#writing = insertDiffs(this.db, this.id, this.#unsaved.splice(0, ROWS_A_WRITE));
     // The next write, or `finish`, throws it.
     this.#writing.catch(() => {});
   }
