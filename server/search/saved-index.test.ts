@@ -1,10 +1,13 @@
+import { existsSync } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { nextRevision } from '../catalog/revision';
 import { transact } from '../database/transact';
 import { startTestServer } from '../testing/server';
 import { MANY_ROWS } from './catalog-copy';
 import { savedIndexFile } from './saved-index';
+import { readState, writeState } from './storage/state-file';
 import { skus } from './testing/items';
 
 /** A server that has saved its index. Row 7 is then renamed with no new revision, so only a full read can see it. */
@@ -60,4 +63,15 @@ test('a saved index of a database with another history is ignored', async () => 
   await server.ctx.db.updateTable('catalog').set({ updatedAt: '2027-01-01T00:00:00.000Z' }).execute();
   await server.restart();
   expect(found('zeppelin')).toEqual(['s7']);
+});
+
+test('servers that share a folder can save at the same time', async () => {
+  const { server } = await startSaved();
+  const file = savedIndexFile(server.ctx.config.DATA_DIR);
+  const states = [1, 2].map((n) => [new Int32Array(n * 3_000_000).fill(n)]);
+  const first = writeState(file, states[0]);
+  while (!existsSync(`${file}.part`)) await nextTurn();
+  await Promise.all([first, writeState(file, states[1])]);
+  const [saved] = await readState(file);
+  expect([saved.length, saved.at(-1)]).toEqual([saved[0] * 3_000_000, saved[0]]);
 });

@@ -1,4 +1,4 @@
-import { type FileHandle, open, rename } from 'node:fs/promises';
+import { type FileHandle, open, rename, rm } from 'node:fs/promises';
 import { deserialize, serialize } from 'node:v8';
 import { crc32 } from 'node:zlib';
 
@@ -50,7 +50,10 @@ export async function writeState(path: string, state: unknown[]): Promise<void> 
       } satisfies Placeholder;
     }),
   );
-  await withFile(`${path}.part`, 'w', async (file) => {
+  // Servers that share a folder save at the same time. The last to begin takes the name, and either renames its file.
+  const part = `${path}.part`;
+  await rm(part, { force: true });
+  await withFile(part, 'w', async (file) => {
     const preamble = Buffer.alloc(PREAMBLE_BYTES);
     await file.writeFile(preamble);
     let checksum = 0;
@@ -62,7 +65,9 @@ export async function writeState(path: string, state: unknown[]): Promise<void> 
     preamble.writeUInt32LE(outline.length, 4);
     await file.write(preamble, 0, PREAMBLE_BYTES, 0);
   });
-  await rename(`${path}.part`, path);
+  await rename(part, path).catch((error: NodeJS.ErrnoException) => {
+    if (error.code !== 'ENOENT') throw error;
+  });
 }
 
 /** Throws where the file is missing or damaged. */
