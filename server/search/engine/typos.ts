@@ -68,9 +68,11 @@ export function repairsOf(
   const isShortest = word.length + leeway === SHORTEST_REPAIRED;
   const { trie } = vocabulary;
 
-  for (const [term, edits] of trie.near(word, { maxEdits: 1, sameFirstLetter: true, unfinished: false })) {
+  const maxEdits = thorough && isRare && word.length >= SHORTEST_WITH_TWO_TYPOS ? 2 : 1;
+  for (const [term, edits] of trie.near(word, { maxEdits, unfinished: false })) {
     if (edits === 0) continue;
-    if (isLikelySlip(word, vocabulary.wordOf(term))) offer(term, COST.typo);
+    if (edits === 2) offer(term, 2 * COST.typo);
+    else if (isLikelySlip(word, vocabulary.wordOf(term))) offer(term, COST.typo);
     else if (!isShortest) offer(term, COST.typo + COST.unlikelyTypo);
   }
   if (!thorough) return costs;
@@ -78,14 +80,8 @@ export function repairsOf(
     const term = vocabulary.termOf(guess);
     if (term !== 0 && guess !== word) offer(term, COST.typo + COST.unlikelyTypo);
   }
-  if (!isRare) return costs;
-  if (word.length >= SHORTEST_WITH_TWO_TYPOS) {
-    for (const [term, edits] of trie.near(word, { maxEdits: 2, sameFirstLetter: true, unfinished: false })) {
-      if (edits === 2) offer(term, 2 * COST.typo);
-    }
-  }
-  if (unfinished && word.length + 2 * leeway >= SHORTEST_UNFINISHED) {
-    for (const [term, edits] of trie.near(word, { maxEdits: 1, sameFirstLetter: true, unfinished: true })) {
+  if (isRare && unfinished && word.length + 2 * leeway >= SHORTEST_UNFINISHED) {
+    for (const [term, edits] of trie.near(word, { maxEdits: 1, unfinished: true })) {
       if (edits === 1) offer(term, COST.typo + COST.unlikelyCompletion);
     }
   }

@@ -10,8 +10,6 @@ const ROW = LONGEST_WORD + 2;
 
 export interface Nearness {
   maxEdits: number;
-  /** Typists seldom miss the first letter, and trusting it spares most of the walk. */
-  sameFirstLetter: boolean;
   /** Also finds the words that merely begin with something near. */
   unfinished: boolean;
 }
@@ -42,8 +40,8 @@ export class Trie {
     return terms;
   }
 
-  /** Terms by their number of edits from `word`. An edit adds, drops or changes a letter, or swaps two. */
-  near(word: string, { maxEdits, sameFirstLetter, unfinished }: Nearness): Map<number, number> {
+  /** Terms with the same first letter, by their edits from `word`. An edit adds, drops or changes a letter, or swaps two. */
+  near(word: string, { maxEdits, unfinished }: Nearness): Map<number, number> {
     const found = new Map<number, number>();
     if (word.length > LONGEST_WORD) return found;
     for (let column = 0; column <= word.length; column++) this.rows[column] = column;
@@ -51,7 +49,8 @@ export class Trie {
     const walk = (parent: number, depth: number): void => {
       for (let node = this.read(parent, FIRST_CHILD); node !== NONE; node = this.read(node, SIBLING)) {
         const letter = this.read(node, LETTER);
-        if (depth === 1 && sameFirstLetter && letter !== word.charCodeAt(0)) continue;
+        // Trusting the first letter spares most of the walk.
+        if (depth === 1 && letter !== word.charCodeAt(0)) continue;
         if (this.fillRow(word, depth, letter, this.read(parent, LETTER), maxEdits) > maxEdits) continue;
         const edits = word.length - depth > maxEdits ? Infinity : (this.rows[depth * ROW + word.length] ?? 0);
         if (edits <= maxEdits) {
