@@ -165,6 +165,7 @@ test('rules and market values set the offers, and an item says why', async ({ pa
   await page.goto(`/staff/catalog/items/${(await ranger(api)).id}`);
   await expect(field(page, 'Sealed')).toHaveValue('55.00');
   await expect(firstShown(page, 'Rule 1 prices its market value of $100.00.')).toBeVisible();
+  await expect(button(page, /^Market values\s+values.csv\s+Demo Staff/)).toContainText('$55.00');
 });
 
 test('two members of staff on one change apply only what they have seen', async ({ page, api, openAs, secondPage }) => {

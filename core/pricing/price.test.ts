@@ -68,7 +68,9 @@ test('says why an offer is what it is', () => {
   expect(why({ marketCents: 5000 })).toBe(
     'Rule 3 prices its market value of $50.00. Video games, worth $20.00 or more: 50% of market.',
   );
-  expect(why({ marketCents: 5000, handCents: 900 })).toBe('Set by hand. Rule 3 would give $25.00.');
+  expect(why({ marketCents: 5000, handCents: 900 })).toBe(
+    'Set by hand. Rule 3 would give $25.00. Its market value is $50.00.',
+  );
   expect(why({ marketCents: 5000 }, 'doll')).toBe('From the buy list. No rule covers its market value of $50.00.');
   expect(describeRule(rule(40, { roundToCents: 25, floorCents: 100 }))).toBe(
     'Everything: 40% of market, rounded to the nearest $0.25, at least $1.00',

@@ -65,9 +65,10 @@ export function explainPrice(
   const automatic = decidePrice({ ...inputs, handCents: null }, category, condition, rules);
   const giver = automatic.ruleIndex === undefined ? 'The buy list' : `Rule ${automatic.ruleIndex + 1}`;
   const instead = automatic.offerCents === null ? '' : ` ${giver} would give ${formatDollars(automatic.offerCents)}.`;
+  const market = inputs.marketCents === null ? '' : ` Its market value is ${formatDollars(inputs.marketCents)}.`;
   const why =
     source === 'hand'
-      ? `${offerCents === null ? 'Stopped' : 'Set'} by hand.${instead}`
+      ? `${offerCents === null ? 'Stopped' : 'Set'} by hand.${instead}${market}`
       : automaticReason(inputs, automatic, rules);
   return { condition, source, offerCents, marketCents: inputs.marketCents, automaticCents: automatic.offerCents, why };
 }

@@ -37,7 +37,9 @@ test('a price set by hand wins until it is handed back', async () => {
   await desk.loadMarket('sku,market_sealed\nRANGER,120');
   await desk.setRules(rule(10));
   expect(await desk.sources('RANGER')).toEqual(['hand 7700', 'list 1750', 'hand null']);
-  expect((await desk.item('RANGER')).prices[0].why).toBe('Set by hand. Rule 1 would give $12.00.');
+  expect((await desk.item('RANGER')).prices[0].why).toBe(
+    'Set by hand. Rule 1 would give $12.00. Its market value is $120.00.',
+  );
 
   await desk.edit('RANGER', { handPrices: { sealed: null, loose: null } });
   expect(await desk.sources('RANGER')).toEqual(['rule 1200', 'list 1750', 'rule 200']);

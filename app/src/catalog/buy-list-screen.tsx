@@ -21,7 +21,8 @@ export function BuyListScreen(): ReactElement {
             <Section inset title="Import a buy list">
               <Text variant="small" tone="quiet">
                 Rows are matched by their sku column, and a new one needs a name and a category. Items and columns that
-                the file lacks stay as they are. An empty offer means that we don't buy that condition.
+                the file lacks stay as they are. An empty offer means that we don't buy that condition, and “auto”
+                leaves it to the rules.
               </Text>
               <Upload route={importBuyList} label="Choose a buy list" />
             </Section>

@@ -22,7 +22,7 @@ export function ItemHistory({ id }: { id: string }): ReactElement {
               <Row
                 key={change.id}
                 title={`${CHANGE_NAMES[change.kind]}${change.undoneBy ? ' (undone)' : ''}`}
-                detail={bylineOf(change)}
+                detail={change.kind === 'edit' ? bylineOf(change) : `${change.title}\n${bylineOf(change)}`}
                 onPress={() => go('CatalogChange', { id: change.id })}
               >
                 <Moves {...moves} />
