@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { expect, onTestFinished, test } from 'vitest';
 import { createPlace } from '../testing/place';
-import { runCommand } from '../testing/program';
+import { runCommand, startProgram } from '../testing/program';
 import { BUY_LIST } from './testing/desk';
 
 async function openTerminal(buyList = BUY_LIST) {
@@ -21,7 +21,7 @@ async function openTerminal(buyList = BUY_LIST) {
     return stdout;
   }
   await run('catalog import', file(buyList));
-  return { folder: env.DATA_DIR, file, attempt, run };
+  return { env, folder: env.DATA_DIR, file, attempt, run };
 }
 
 test('a buy list is previewed, refused for a bad row, applied without it, and undone', async () => {
@@ -41,7 +41,7 @@ test('a buy list is previewed, refused for a bad row, applied without it, and un
 
   await run('catalog import --skip-bad-rows', flawed);
   expect(await run('catalog history')).toMatch(/given.csv, by Command line: 1 item changed\n.*3 items added/);
-  await run('catalog undo');
+  expect(await run('catalog undo')).toMatch(/\nUndone.\n$/);
   expect(await run('catalog export')).toBe(before);
 });
 
@@ -62,6 +62,30 @@ test('prices come from market values and rules, and yield to one set by hand', a
   expect(await run('catalog show RANGER')).toMatch(
     /sealed: \$39.75. Rule 1 .*loose: no offer.*Bought: 0 of at most 4/s,
   );
+});
+
+test('what sellers did not find is listed by count, until it is added', async () => {
+  const { env, file, run } = await openTerminal();
+  const server = await startProgram(env);
+  onTestFinished(() => server.stop());
+  for (const path of ['search?q=zeppelin', 'search?q=kazoo', 'search?q=kazoo', 'barcodes/4006381333931']) {
+    await fetch(new URL(`/api/catalog/${path}`, server.url));
+  }
+  await server.stop();
+  const listed = async () =>
+    (await run('catalog not-found'))
+      .replace(/,[\d-]{10}$/gm, '')
+      .trim()
+      .split('\n');
+  expect(await listed()).toEqual([
+    'kind,text,count,last_day',
+    'search,kazoo,2',
+    'search,zeppelin,1',
+    'barcode,4006381333931,1',
+  ]);
+
+  await run('catalog import', file('sku,name,category,barcodes,offer_sealed\nK,Kazoo,doll,4006381333931,1'));
+  expect((await listed()).slice(1)).toEqual(['search,zeppelin,1']);
 });
 
 const hasCalc = spawnSync('soffice', ['--version']).status === 0;

@@ -3,6 +3,7 @@ import { advanceChange, expireChange, sweepDraft } from './changes/jobs';
 import { changeRoutes } from './changes/routes';
 import { catalogCommands } from './commands';
 import { itemCommands } from './item-commands';
+import { notFoundCommand } from './not-found-command';
 import { itemRoutes } from './routes';
 
 export const catalog: Subject = {
@@ -14,5 +15,6 @@ export const catalog: Subject = {
   commands(cli) {
     catalogCommands(cli);
     itemCommands(cli);
+    notFoundCommand(cli);
   },
 };

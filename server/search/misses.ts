@@ -52,7 +52,10 @@ const isPause = (miss: Miss, other: Miss): boolean =>
   /\p{L}/u.test(other.text.charAt(miss.text.length));
 
 /** The commonest misses. Those that the catalog has since learned to answer are dropped for good. */
-export async function commonestMisses({ db, catalog }: Context, kind?: MissKind): Promise<Miss[]> {
+export async function commonestMisses(
+  { db, catalog }: Pick<Context, 'db' | 'catalog'>,
+  kind?: MissKind,
+): Promise<Miss[]> {
   const all = byCount(db).selectAll();
   const standing: Miss[] = [];
   const answered: string[] = [];

@@ -43,6 +43,7 @@ export async function runAndPrint(ctx: Installation, request: Request): Promise<
     const advice = 'Correct the file, or add --skip-bad-rows to apply the rest.';
     throw invalid('bad_rows', `Nothing was applied: the file has ${plural(badRows, 'bad row')}. ${advice}`);
   }
-  if (id) console.log(`Applied. To take it back: toyback catalog undo ${id}`);
+  if (id)
+    console.log(request.source.kind === 'undo' ? 'Undone.' : `Applied. To take it back: toyback catalog undo ${id}`);
   else console.log(request.dryRun ? 'This was a dry run: nothing was applied.' : 'There was nothing to apply.');
 }
