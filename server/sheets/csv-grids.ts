@@ -3,6 +3,7 @@ import { Readable } from 'node:stream';
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { CsvError, type Options, parse } from 'csv-parse';
 import { parse as parseAtOnce } from 'csv-parse/sync';
+import { surelyHasMoreRows } from './count-rows';
 import { type Grid, HEAD_ROWS, type Row, tooManyRows, unreadable } from './sheet';
 
 const SEPARATORS = [',', ';', '\t', '|'];
@@ -56,19 +57,6 @@ function headOf(text: string, separator: string): Row[] {
   });
 }
 
-/** Far quicker than parsing. It counts only lines that are surely rows, and the parser holds the exact limit. */
-function refuseIfLong(chunks: Iterable<string>, maxRows: number): void {
-  let rows = -HEAD_ROWS;
-  let quoted = false;
-  for (const chunk of chunks) {
-    for (const [at, part] of chunk.split('"').entries()) {
-      if (at > 0) quoted = !quoted;
-      if (!quoted) rows += part.match(/\n(?=\w|$)/g)?.length ?? 0;
-    }
-    if (rows > maxRows * 1.01) throw tooManyRows(maxRows);
-  }
-}
-
 /** The text as each common separator splits it. */
 export function csvGrids(bytes: Uint8Array, maxRows: number): Grid[] {
   const encoding = getBOMEncoding(bytes) ?? (isUtf8(bytes) ? 'utf-8' : 'windows-1252');
@@ -92,6 +80,8 @@ export function csvGrids(bytes: Uint8Array, maxRows: number): Grid[] {
   }
 
   async function* rowsFrom(firstLine: number, separator: string): AsyncGenerator<Row[]> {
+    const header = start.split(LINE_END, firstLine)[firstLine - 2] ?? '';
+    if (surelyHasMoreRows(chunksFrom(firstLine), { maxRows, header, separator })) throw tooManyRows(maxRows);
     const { next, rowOf } = numberer(firstLine, separator);
     const parser = Readable.from(chunksFrom(firstLine), { highWaterMark: 1 }).pipe(parse(optionsFor(separator)));
     let batch: Row[] = [];
@@ -118,7 +108,6 @@ export function csvGrids(bytes: Uint8Array, maxRows: number): Grid[] {
   if (/^\s*(<[?!a-z]|[{[]\s*["{])/i.test(start)) {
     throw unreadable('That file holds a web page, XML or JSON, not a sheet. Save it as CSV or xlsx, and try again.');
   }
-  refuseIfLong(chunks(), maxRows);
 
   const declared = /^"?sep=(.)"?[\r\n]/i.exec(start)?.[1];
   return (declared ? [declared] : SEPARATORS).map((separator) => ({
