@@ -176,6 +176,28 @@ test('the best 30 are the first 30 of all that match', () => {
   }
 });
 
+test('two words find exactly the items that have both, in any field, whatever was searched before', () => {
+  const words = ['amber', 'brass', 'coral', 'denim', 'ebony'];
+  const items = Array.from({ length: 500 }, (_, n) =>
+    item(`s${n}`, `${words[n % 5]} ${words[(n >> 1) % 4]}`, {
+      series: words[(n >> 3) % 5],
+      brand: words[(n >> 6) % 3],
+    }),
+  );
+  const many = indexOf(items);
+  for (const pair of words.flatMap((one, at) => words.slice(at + 1).map((other) => [one, other]))) {
+    const both = items.filter((each) =>
+      pair.every((word) => `${each.name} ${each.series} ${each.brand}`.includes(word)),
+    );
+    expect(skus(many.search(pair.join(' '), { limit: 1000 })).sort()).toEqual(skus(both).sort());
+  }
+});
+
+test('letters find a name that begins with them before a number that does', () => {
+  const both = indexOf([item('coded', 'Tin Windmill Playset', { number: 'FRO12' }), item('named', 'Frog Prince')]);
+  expect(skus(both.search('fro'))).toEqual(['named', 'coded']);
+});
+
 test('a search that repeats itself over thousands of like items still answers', () => {
   const many = indexOf(
     Array.from({ length: 5000 }, (_, n) => item(`s${n}`, `Pop Vinyl Pop ${n}`, { series: 'Pop Vinyl' })),

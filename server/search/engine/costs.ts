@@ -59,6 +59,9 @@ export const FIELD_COST = Int32Array.of(
   COST.category,
 );
 
+/** The same for an item's first word, which has no order to break. */
+export const ENTRY_COST = FIELD_COST.with(0, 0);
+
 const NEVER = 1 << 20;
 
 /** By role, what a reading costs on top in the places that do not suit it. */
@@ -83,6 +86,10 @@ const LONG_NAME = 3 * COST.untypedName;
 /** Past a few words, more of them say little: a long name typed rightly must still beat a short one with a typo. */
 export const untypedNameCost = (weight: number): number =>
   weight <= LONG_NAME ? weight : LONG_NAME + ((weight - LONG_NAME) >> 3);
+
+/** The inverse: the most weight that may go untyped for this cost. */
+export const heaviestUntypedName = (cost: number): number =>
+  cost < LONG_NAME ? cost : LONG_NAME + ((cost - LONG_NAME) << 3) + 7;
 
 /** Whoever types only a number does not know the name, or has no need of it. */
 export const untypedNameCostByNumber = (weight: number): number => Math.min(weight >> 6, 8);

@@ -21,6 +21,14 @@ export interface Skipping {
   needsWholeName: boolean;
 }
 
+export interface Search {
+  readings: Reading[];
+  wordCount: number;
+  skipping: Skipping;
+  /** The search has a digit, so it may find an item by number, however long its name. */
+  hasDigits: boolean;
+}
+
 /** Finds the cheapest way to place each typed word on one item's tokens. One instance serves every item in turn. */
 export class Placement {
   private readonly hitReadings: Reading[] = [];
@@ -34,15 +42,17 @@ export class Placement {
   private steps = 0;
   private work = 0;
   private wordCount = 0;
+  private hasDigits = false;
   private skipping: Skipping = { fillers: 0, minors: 0, skippable: 0, maxSkips: 0, needsWholeName: false };
 
   get isExhausted(): boolean {
     return this.work > MAX_WORK;
   }
 
-  beginSearch(tokens: Int32Array, wordCount: number, skipping: Skipping): void {
+  beginSearch(tokens: Int32Array, { wordCount, skipping, hasDigits }: Search): void {
     this.tokens = tokens;
     this.wordCount = wordCount;
+    this.hasDigits = hasDigits;
     this.work = 0;
     this.skipping = skipping;
   }
@@ -127,7 +137,7 @@ export class Placement {
       else if ((role === NAME && skips > 0) || (role === ASIDE && skips > 1)) return this.best;
       else nameWeight += UNTYPED_COST[role] ?? 0;
     }
-    const byNumber = (typedFields & ((1 << NAME) | (1 << NUMBER))) === 1 << NUMBER;
+    const byNumber = this.hasDigits && (typedFields & ((1 << NAME) | (1 << NUMBER))) === 1 << NUMBER;
     const seriesCost =
       typedFields & (1 << SERIES) ? Math.min(untypedSeries, MAX_UNTYPED_SERIES) * COST.untypedSeries : 0;
     return seriesCost + (byNumber ? untypedNameCostByNumber(nameWeight) : untypedNameCost(nameWeight));

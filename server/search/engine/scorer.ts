@@ -1,6 +1,6 @@
 import { withRoom } from '../storage/with-room';
 import { COST, FIELD_COST, UNTYPED_COST, untypedNameCost } from './costs';
-import { Placement, type Skipping } from './placement';
+import { Placement, type Search } from './placement';
 import { MAX_WORDS } from './query-words';
 import type { Reading } from './readings';
 import { fieldIn, MINOR, NUMBER, roleIn, termIn } from './tokens';
@@ -30,6 +30,7 @@ export class Scorer {
   /** Its bit, unless it is a filler. Being unfinished, it has the most readings and the widest range of costs. */
   private lastWord = 0;
   private maxSkips = 0;
+  private unskippable = 0;
 
   constructor(private readonly index: WordIndex) {}
 
@@ -37,7 +38,8 @@ export class Scorer {
     return this.placement.isExhausted;
   }
 
-  begin(readings: Reading[], wordCount: number, skipping: Skipping): void {
+  begin(search: Search): void {
+    const { readings, wordCount, skipping } = search;
     for (const { heads, tail } of this.readings) {
       for (const term of heads) this.masks[term] = this.listNumbers[term] = 0;
       for (const term of tail) this.masks[term] = 0;
@@ -51,7 +53,8 @@ export class Scorer {
     this.required = maskOf(0, wordCount) & ~skipping.fillers;
     this.lastWord = this.required & (1 << (wordCount - 1));
     this.maxSkips = skipping.maxSkips;
-    this.placement.beginSearch(this.index.tokens.values, wordCount, skipping);
+    this.unskippable = this.required & ~skipping.skippable;
+    this.placement.beginSearch(this.index.tokens.values, search);
   }
 
   /** More than `ceiling` where the item does not fit that well, or at all. Its readings cost at least `readingCost`. */
@@ -83,6 +86,7 @@ export class Scorer {
       if (role === NUMBER && roleIn(tokens[at - 1] ?? 0) !== NUMBER) hasNumber = true;
     }
     const answered = answeredByName | answeredElsewhere;
+    if (this.unskippable & ~answered) return ceiling + 1;
     const skips = countBits(required & ~answered);
     if (skips > this.maxSkips) return ceiling + 1;
 
