@@ -36,7 +36,8 @@ export function pooledThreads({ filename, guardedMs } = DEFAULTS): Threads {
   // Ending the thread soon hands a large import's memory back.
   const long = pool(SECOND);
   // Held by time alone: on Node 24, a thread that meets a heap limit can end the whole process.
-  const guarded = pool(SECOND);
+  // Starting a thread costs as much as reading a usual file, and a seller who corrects its columns sends it again.
+  const guarded = pool(MINUTE);
   // Waiting for a turn must not use up a task's time.
   const inTurn = pLimit(THREADS_A_POOL);
 
