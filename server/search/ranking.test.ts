@@ -152,6 +152,7 @@ test.each([
   'night fairy jr silver foil',
   'lego 1933',
   'zart',
+  'zart zart',
   'constructor',
   '012345678912',
 ])('"%s" finds nothing', (text) => expect(index.search(text)).toEqual([]));

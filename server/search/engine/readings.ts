@@ -30,6 +30,7 @@ export class Reader {
   private readings: Reading[] = [];
   private from = 0;
   private to = 0;
+  /** The search has several words, and one of them is right as it stands. */
   private inCompany = false;
 
   constructor(
@@ -44,7 +45,8 @@ export class Reader {
     { doubtful, typing, literal }: { doubtful: boolean; typing: boolean; literal?: true },
   ): Reading[] {
     this.readings = [];
-    this.inCompany = words.filter((word) => !word.isFiller).length > 1;
+    const needed = words.filter((word) => !word.isFiller);
+    this.inCompany = needed.length > 1 && needed.some(({ text }) => this.vocabulary.termOf(text) !== 0);
     for (let from = 0; from < words.length; from++) {
       let joined = '';
       for (let to = from + 1; to <= Math.min(words.length, from + LONGEST_NICKNAME); to++) {
