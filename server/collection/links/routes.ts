@@ -74,7 +74,9 @@ export function linkRoutes(api: Api): void {
     const query = checked(CallbackQuery, request.query);
     const claims = readToken(api.ctx, 'collection-link', query.state);
     const attempts = api.ctx.db.selectFrom('linkAttempts').select('returnUrl');
-    const attempt = claims && (await attempts.where((eb) => eb.and({ ...claims })).executeTakeFirst());
+    const attempt =
+      claims &&
+      (await attempts.where((eb) => eb.and({ userId: claims.userId, nonce: claims.nonce })).executeTakeFirst());
     return reply.redirect(`${attempt?.returnUrl ?? WEB_RETURN_PATH}?${new URLSearchParams(query)}`, 303);
   });
 
