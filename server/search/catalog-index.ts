@@ -85,11 +85,6 @@ export class CatalogIndex {
     this.finder.setNicknames(nicknames);
   }
 
-  /** What a nickname stands for, as folded text: "PS 2" gives "playstation 2". */
-  meaningsOf(nickname: string): string[] {
-    return this.finder.meaningsOf(nickname);
-  }
-
   /** What a person typed: words or a barcode. Best first. */
   search(text: string, options: SearchOptions = {}): CatalogItem[] {
     return this.open(this.searchSlots(text, options));

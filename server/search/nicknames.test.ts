@@ -32,11 +32,12 @@ test('a nickname works as soon as it is added, changed or removed, on other serv
 test('a first nickname that staff remove stays removed', async () => {
   const server = await startTestServer();
   const staff = await server.addStaff();
-  expect(server.ctx.catalog.meaningsOf('snes')).toEqual(['super nintendo']);
+  await server.addItem({ sku: 'quest', name: 'Moon Quest', series: 'Super Nintendo' });
+  expect(skus(server.ctx.catalog.search('snes'))).toEqual(['quest']);
   const { id } = (await staff.get(PATH)).nicknames.find(({ nickname }) => nickname === 'SNES');
   await staff.delete(`${PATH}/${id}`);
   await server.restart();
-  expect(server.ctx.catalog.meaningsOf('snes')).toEqual([]);
+  expect(server.ctx.catalog.search('snes')).toEqual([]);
 });
 
 test.each([

@@ -2,14 +2,13 @@ import type { NewNickname } from '@toyback/core/search/staff-routes';
 import { isYear } from '../numerals';
 import { MINOR_WORDS } from '../words';
 import { COST } from './costs';
-import { nicknameKey, Phrasebook } from './phrasebook';
+import { Phrasebook } from './phrasebook';
 import type { Skipping } from './placement';
 import { type QueryWord, queryWords, separated } from './query-words';
 import { Ranker } from './ranker';
 import { Reader, type Reading } from './readings';
 import type { Shelf } from './shelf';
 import type { Shortlist } from './shortlist';
-import { CATEGORY_TERMS } from './tokens';
 import type { WordIndex } from './word-index';
 
 /** Worse than a short name with one typo would be. */
@@ -55,11 +54,6 @@ export class Finder {
   setNicknames(nicknames: NewNickname[]): void {
     this.phrasebook = new Phrasebook(nicknames);
     this.reader = new Reader(this.index.vocabulary, this.phrasebook);
-  }
-
-  meaningsOf(text: string): string[] {
-    const meanings = this.phrasebook.meaningsOf(nicknameKey(text)).map((words) => words.join(' '));
-    return meanings.filter((meaning) => !Object.values(CATEGORY_TERMS).includes(meaning));
   }
 
   /** Takes the words at face value; failing that, doubts each; failing that, lets some go. */
