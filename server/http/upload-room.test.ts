@@ -60,13 +60,22 @@ test('four files are worked on at once, and the smallest of the others is next',
   const order = [];
   const outcomes = [
     ...[...'abcd'].map((userId) => begin(room, userId, 0.5, job.work).finish()),
-    ...[2, 1].map((size) => begin(room, `late ${size}`, size, async () => order.push(size)).finish()),
+    ...[1, 0.5].map((size) => begin(room, `late ${size}`, size, async () => order.push(size)).finish()),
   ];
   await sleep(50);
   expect([job.begun, order]).toEqual([4, []]);
   job.end();
   await Promise.all(outcomes);
-  expect(order).toEqual([1, 2]);
+  expect(order).toEqual([0.5, 1]);
+});
+
+test('large files take turns, and small ones pass them', async () => {
+  const [room, job] = [openRoom(), longWork()];
+  const large = [...'abcd'].map((userId) => begin(room, userId, 1.5, job.work).finish());
+  expect(await begin(room, 'e', 1).finish()).toBe(1);
+  expect(job.begun).toBe(2);
+  job.end();
+  expect(await Promise.all(large)).toEqual([1.5, 1.5, 1.5, 1.5]);
 });
 
 test('a broken upload and failed work leave nothing behind', async () => {

@@ -1,5 +1,6 @@
 import type { Readable } from 'node:stream';
 import { Refusal } from '@toyback/core/api/refusal';
+import pLimit from 'p-limit';
 
 interface Capacity {
   bytes: number;
@@ -8,6 +9,9 @@ interface Capacity {
 
 /** Working on a file takes many times its size, so the others wait, the smallest first. */
 const AT_WORK = 4;
+
+/** Larger files get only half of the turns, so that small ones always move. */
+const LARGE_BYTES = 2 ** 20;
 
 /** What an upload costs before its first byte. It bounds their number too. */
 const OVERHEAD_BYTES = 2 ** 19;
@@ -41,6 +45,7 @@ const tooMany = (): Refusal =>
 export class UploadRoom {
   readonly #stays = new Set<Stay>();
   readonly #waiting: { bytes: number; begin(): void }[] = [];
+  readonly #largeTurns = pLimit(AT_WORK / 2);
   #atWork = 0;
   #held = 0;
 
@@ -60,17 +65,18 @@ export class UploadRoom {
         this.#grow(stay, chunk.length);
       }
       stay.arriving = undefined;
-      return await this.#inTurn(work, Buffer.concat(chunks.splice(0)));
+      const turn = (): Promise<Result> => this.#inTurn(stay, () => work(Buffer.concat(chunks.splice(0))));
+      return await (stay.bytes - OVERHEAD_BYTES > LARGE_BYTES ? this.#largeTurns(turn) : turn());
     } finally {
       this.#release(stay);
     }
   }
 
-  async #inTurn<Result>(work: (bytes: Buffer) => Promise<Result>, file: Buffer): Promise<Result> {
+  async #inTurn<Result>({ bytes }: Stay, work: () => Promise<Result>): Promise<Result> {
     if (this.#atWork < AT_WORK) this.#atWork++;
-    else await new Promise<void>((begin) => this.#waiting.push({ bytes: file.length, begin }));
+    else await new Promise<void>((begin) => this.#waiting.push({ bytes, begin }));
     try {
-      return await work(file);
+      return await work();
     } finally {
       const next = this.#waiting.sort((a, b) => a.bytes - b.bytes).shift();
       if (next) next.begin();
