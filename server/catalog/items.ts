@@ -5,7 +5,7 @@ import { type AliasedRawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import { isPostgres } from '../database/open';
 import type { Database, Tables } from '../database/tables';
 import type { CatalogRow } from './tables';
-import { ABSENT } from './values';
+import { ABSENT, filledFrom } from './values';
 
 export const toCatalogItem = (row: CatalogRow): CatalogItem => ({
   id: row.id,
@@ -35,17 +35,10 @@ export function packedColumns(db: Database, names: string[]): AliasedRawBuilder<
 }
 
 const BLANK_ROW: CatalogRow = { ...ABSENT, id: '', revision: 0, updatedAt: '' };
-const COLUMNS = Object.keys(BLANK_ROW);
 
 async function rowsOf(db: Database, query: SelectQueryBuilder<Tables, 'catalog', object>): Promise<CatalogRow[]> {
-  return (await query.select(packedColumns(db, COLUMNS)).execute()).map(({ packed }) => {
-    const values: unknown[] = JSON.parse(packed);
-    const row: CatalogRow & Record<string, unknown> = { ...BLANK_ROW };
-    COLUMNS.forEach((column, at) => {
-      row[column] = values[at];
-    });
-    return row;
-  });
+  const rows = await query.select(packedColumns(db, Object.keys(BLANK_ROW))).execute();
+  return rows.map(({ packed }) => filledFrom(BLANK_ROW, JSON.parse(packed)));
 }
 
 async function rowsBy(db: Database, key: 'id' | 'sku', values: readonly string[]): Promise<Map<string, CatalogRow>> {

@@ -2,10 +2,10 @@ import { conditionsOf } from '@toyback/core/catalog/categories';
 import type { HistoryEntry, StaffItem } from '@toyback/core/catalog/staff-routes';
 import { explainPrice } from '@toyback/core/pricing/price';
 import { sql } from 'kysely';
-import { fromJson } from '../database/columns';
 import type { Database } from '../database/tables';
 import { storedRules } from '../pricing/stored-rules';
 import { unitsBought } from '../shipments/buy-limits';
+import { readDiff } from './changes/diffs';
 import { movesOf } from './changes/moves';
 import { headings, toHeading } from './changes/records';
 import { findItem, toCatalogItem } from './items';
@@ -51,7 +51,7 @@ export async function historyOf(
   return {
     entries: page.map(({ diff, revision: _, ...change }) => ({
       change: toHeading(change),
-      ...movesOf(fromJson(diff)),
+      ...movesOf(readDiff(diff)),
     })),
     next: rows.length > PAGE_SIZE ? String(page.at(-1)?.revision) : null,
   };

@@ -72,7 +72,7 @@ export interface CatalogTables {
     preview: Json<Preview> | null;
   };
   /** Written for the preview, copied into `catalog` on apply, and then kept as each item's history. */
-  catalogDiffs: { draftId: string; itemId: string; diff: Json<Diff> };
+  catalogDiffs: { draftId: string; itemId: string; diff: Json<StoredDiff> };
 }
 
 /** What a change's draft is made from. A file is in the file store, under the change's id. */
@@ -90,3 +90,5 @@ export type ChangeRow = Selectable<CatalogTables['catalogChanges']>;
 export type Values = Omit<CatalogRow, 'id' | 'revision' | 'updatedAt'>;
 export type Field = keyof Values;
 export type Diff = { [F in Field]?: [from: Values[F], to: Values[F]] };
+/** A new item may be just the list of its values, which is half as much to write and to read. */
+export type StoredDiff = Diff | unknown[];

@@ -9,7 +9,7 @@ export const PRICE_FIELDS = {
   loose: { offer: 'offerLoose', hand: 'handLoose', market: 'marketLoose', list: 'listLoose' },
 } as const satisfies Record<Condition, Record<string, Field>>;
 
-/** An item before it is added. A new item's diff holds only what differs from this. */
+/** An item before it is added. The order of its fields is stored, by `listOf`: a new one goes at the end. */
 export const ABSENT: Values = {
   sku: '',
   name: '',
@@ -40,6 +40,16 @@ export const ABSENT: Values = {
 };
 
 export const FIELDS = Object.keys(ABSENT) as Field[];
+
+export const listOf = (values: Values): unknown[] => FIELDS.map((field) => values[field]);
+
+/** `blank` with its fields set from a list, in their order. */
+export function filledFrom<Row extends Values>(blank: Row, list: unknown[]): Row {
+  const row: Record<string, unknown> = { ...blank };
+  let at = 0;
+  for (const field in blank) if (at < list.length) row[field] = list[at++];
+  return row as Row;
+}
 
 export const fieldsOf = (diff: Diff): Field[] => Object.keys(diff) as Field[];
 

@@ -1,8 +1,8 @@
 import type { Announcement } from '../catalog/changes/announcement';
 import { diffsOf } from '../catalog/changes/diffs';
 import { packedColumns } from '../catalog/items';
-import type { CatalogRow, Diff } from '../catalog/tables';
-import { ABSENT } from '../catalog/values';
+import type { CatalogRow, Field, StoredDiff } from '../catalog/tables';
+import { FIELDS, fieldsOf } from '../catalog/values';
 import { fromJson } from '../database/columns';
 import type { Database } from '../database/tables';
 
@@ -58,8 +58,15 @@ export async function changedRows(db: Database, last: CatalogRow | undefined, li
   return rows.map(({ packed }) => ({ row: unpackRow(packed), packed }));
 }
 
-const ABSENT_VALUES = NAMES.map((name) => (ABSENT as Partial<CatalogRow>)[name]);
+const PLACES_IN_LIST = NAMES.map((name) => FIELDS.indexOf(name as Field));
 const [ID, UPDATED_AT, REVISION] = [NAMES.indexOf('id'), NAMES.indexOf('updatedAt'), NAMES.indexOf('revision')];
+
+function valuesAfter(diff: StoredDiff, stored: string | null): unknown[] {
+  if (Array.isArray(diff)) return PLACES_IN_LIST.map((place) => (place < 0 ? null : diff[place]));
+  const values: unknown[] = JSON.parse(stored ?? '[]');
+  for (const field of fieldsOf(diff)) if (NAMES.includes(field)) values[NAMES.indexOf(field)] = diff[field]?.[1];
+  return values;
+}
 
 /** What `changedRows` will give for an announced change, once it is committed. */
 export async function comingRows(
@@ -78,12 +85,7 @@ export async function comingRows(
     .limit(limit)
     .execute();
   return diffs.map(({ itemId, diff, stored }) => {
-    const values: unknown[] = stored ? JSON.parse(stored) : [...ABSENT_VALUES];
-    const moves = fromJson(diff);
-    for (const field in moves) {
-      const place = NAMES.indexOf(field as keyof Diff);
-      if (place >= 0) values[place] = moves[field as keyof Diff]?.[1];
-    }
+    const values = valuesAfter(fromJson(diff), stored);
     values[ID] = itemId;
     values[UPDATED_AT] = at;
     values[REVISION] = revision;

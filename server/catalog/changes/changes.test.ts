@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { DAY, HOUR } from '../../time';
 import { BUY_LIST, CHANGES, openDesk, rule } from '../testing/desk';
 import { commitChange } from './commit';
+import { readDiff } from './diffs';
 import { runChange } from './run';
 
 const manyRows = (count, price) =>
@@ -204,4 +205,15 @@ test('a change outlives a restart at each step', async () => {
   const applying = await desk.staff.post(`${CHANGES}/${id}/apply`);
   await desk.server.restart();
   expect([applying.state, (await desk.settled(applying)).state]).toEqual(['applying', 'applied']);
+});
+
+test("a new item's history is stored in an order that later releases must keep", async () => {
+  const stored =
+    '["S1","Kite","Orbit","doll","Sky","7",1999,"","",500,null,null,null,null,null,null,null,null,500,null,null,1,2,null,3.5,0]';
+  const desk = await openDesk(
+    'sku,name,brand,category,series,number,year,offer_sealed,buy_limit,weight_oz\nS1,Kite,Orbit,doll,Sky,7,1999,5,2,3.5',
+  );
+  const { diff } = await desk.server.ctx.db.selectFrom('catalogDiffs').select('diff').executeTakeFirstOrThrow();
+  expect(diff.slice(0, stored.length - 1)).toBe(stored.slice(0, -1));
+  expect(readDiff(stored)).toMatchObject({ name: ['', 'Kite'], listSealed: [null, 500], removed: [1, 0] });
 });

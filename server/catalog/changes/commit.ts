@@ -3,6 +3,7 @@ import type { Preview } from '@toyback/core/catalog/changes';
 import { sql } from 'kysely';
 import { fromJson } from '../../database/columns';
 import { isPostgres } from '../../database/open';
+import { renewStatistics } from '../../database/statistics';
 import type { Database } from '../../database/tables';
 import { storedRules, storeRules } from '../../pricing/stored-rules';
 import { nextRevision } from '../revision';
@@ -64,6 +65,7 @@ async function write(db: Database, id: string, now: Instant, onProgress: OnProgr
     onProgress(written / total);
   }
   if (written !== total) throw new Outdated();
+  if (total > RANGE_ITEMS) await renewStatistics(db, 'catalog', ['id', 'sku', 'revision']);
 
   if (preview.rules) await storeRules(db, { rules: preview.rules.after, revision });
   const source = fromJson(change.source);

@@ -1,8 +1,14 @@
 import { CompiledQuery } from 'kysely';
-import type { Json } from '../../database/columns';
+import { fromJson, type Json } from '../../database/columns';
 import { isPostgres } from '../../database/open';
 import type { Database, Tables } from '../../database/tables';
-import type { Diff } from '../tables';
+import type { Diff, StoredDiff } from '../tables';
+import { ABSENT, diffOf, filledFrom } from '../values';
+
+export function readDiff(text: Json<StoredDiff>): Diff {
+  const stored = fromJson(text);
+  return Array.isArray(stored) ? (diffOf(ABSENT, filledFrom(ABSENT, stored)) ?? {}) : stored;
+}
 
 export const diffsOf = (db: Database, draftId: string) => db.selectFrom('catalogDiffs').where('draftId', '=', draftId);
 
@@ -30,12 +36,13 @@ export async function* rangesOf(db: Database, draftId: string, size: number): As
 export const diffsIn = (db: Database, draftId: string, { after, last }: Range): Promise<Tables['catalogDiffs'][]> =>
   diffsOf(db, draftId).selectAll().where('itemId', '>', after).where('itemId', '<=', last).orderBy('itemId').execute();
 
-export type ItemDiff = [itemId: string, diff: Json<Diff>];
+export type ItemDiff = [itemId: string, diff: Json<StoredDiff>];
 
 /** In plain SQL: for thousands of rows, building the query would take as long as running it. */
 export async function insertDiffs(db: Database, draftId: string, diffs: ItemDiff[]): Promise<void> {
+  const lines = (part: 0 | 1): string => diffs.map((each) => each[part]).join('\n');
   const [rows, parameters] = isPostgres(db)
-    ? ['$1, * from unnest($2::text[], $3::text[])', [diffs.map(([id]) => id), diffs.map(([, diff]) => diff)]]
+    ? ['$1, * from unnest(string_to_array($2, chr(10)), string_to_array($3, chr(10)))', [lines(0), lines(1)]]
     : [`?, * from (values ${diffs.map(() => '(?, ?)').join()})`, diffs.flat()];
   const insert = `insert into "catalogDiffs" ("draftId", "itemId", diff) select ${rows}`;
   await db.executeQuery(CompiledQuery.raw(insert, [draftId, ...parameters]));

@@ -2,9 +2,10 @@ import type { Preview } from '@toyback/core/catalog/changes';
 import type { PricingRule } from '@toyback/core/pricing/rules';
 import { toJson } from '../../database/columns';
 import { newId } from '../../database/ids';
+import { renewStatistics } from '../../database/statistics';
 import type { Database } from '../../database/tables';
 import type { CatalogRow, Field, Values } from '../tables';
-import { ABSENT, diffOf, reprice } from '../values';
+import { ABSENT, diffOf, listOf, reprice } from '../values';
 import { type ItemDiff, insertDiffs } from './diffs';
 import { Tally } from './tally';
 
@@ -21,6 +22,7 @@ export class Draft {
   #rulesBefore?: PricingRule[];
   #unsaved: ItemDiff[] = [];
   #writing?: Promise<void>;
+  #written = 0;
 
   constructor(
     readonly db: Database,
@@ -46,7 +48,7 @@ export class Draft {
     }
     this.tally.count(values, diff);
     for (const field in diff) this.fields.add(field as Field);
-    if (this.id) this.#unsaved.push([stored?.id ?? newId('itm'), toJson(diff)]);
+    if (this.id) this.#unsaved.push(stored ? [stored.id, toJson(diff)] : [newId('itm'), toJson(listOf(values))]);
   }
 
   /** Call after every few thousand proposals. PostgreSQL stores them while the next are worked out. */
@@ -58,7 +60,9 @@ export class Draft {
   async #beginWrite(): Promise<void> {
     await this.#writing;
     if (!this.id) return;
-    this.#writing = insertDiffs(this.db, this.id, this.#unsaved.splice(0, ROWS_A_WRITE));
+    const diffs = this.#unsaved.splice(0, ROWS_A_WRITE);
+    this.#written += diffs.length;
+    this.#writing = insertDiffs(this.db, this.id, diffs);
     // The next write, or `finish`, throws it.
     this.#writing.catch(() => {});
   }
@@ -66,6 +70,7 @@ export class Draft {
   async finish(): Promise<Preview> {
     while (this.#unsaved.length > 0) await this.#beginWrite();
     await this.#writing;
+    if (this.#written >= ROWS_A_WRITE) await renewStatistics(this.db, 'catalogDiffs', ['draftId', 'itemId']);
     this.onProgress(1);
     return { ...this.tally.preview(), rules: this.#rulesBefore && { before: this.#rulesBefore, after: this.rules } };
   }

@@ -6,7 +6,7 @@ import { draftRules } from '../../pricing/reprice';
 import { catalogRowsById } from '../items';
 import type { CatalogRow, Diff, Field, Values } from '../tables';
 import { fieldsOf, PRICE_FIELDS } from '../values';
-import { type Range, rangesOf } from './diffs';
+import { type Range, rangesOf, readDiff } from './diffs';
 import type { Draft } from './draft';
 import { effectOf } from './moves';
 import { type Drafted, undoableChange } from './records';
@@ -55,7 +55,7 @@ async function stepsByItem(db: Database, change: Drafted, start: number, range: 
   const steps = new Map<string, Step[]>(own.map(({ itemId }) => [itemId, []]));
   for (const { itemId, diff, revision, undoneBy } of rows) {
     const order = Number(revision) - Number(change.revision);
-    steps.get(itemId)?.push({ diff: fromJson(diff), order, stands: order !== 0 && !undoneBy });
+    steps.get(itemId)?.push({ diff: readDiff(diff), order, stands: order !== 0 && !undoneBy });
   }
   return steps;
 }

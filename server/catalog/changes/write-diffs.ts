@@ -19,12 +19,20 @@ function postgresTypeOf(field: Field): string {
   return typeof ABSENT[field] === 'string' || field === 'buyLimitResetAt' ? 'text' : 'integer';
 }
 
-/** Whether the diff `d` touches a field, and the value that it gives. Only here do the engines differ. */
-function lookUp(db: Database, field: Field): Record<'isTouched' | 'value', RawBuilder<unknown>> {
+// Only in the next two do the engines differ.
+
+/** What a changed item's field becomes, given its diff `d`. */
+function changedValue(db: Database, field: Field): RawBuilder<unknown> {
   const [isTouched, value] = isPostgres(db)
     ? [`d.diff ? '${field}'`, `(d.diff #>> '{${field},1}')::${postgresTypeOf(field)}`]
     : [`json_type(d.diff, '$.${field}') is not null`, `d.diff ->> '$.${field}[1]'`];
-  return { isTouched: sql.raw(isTouched), value: sql.raw(value) };
+  return sql.raw(`case when ${isTouched} then ${value} else "${field}" end`);
+}
+
+/** A new item's field, from the list `d` of its values. */
+function listedValue(db: Database, field: Field): RawBuilder<unknown> {
+  const at = FIELDS.indexOf(field);
+  return sql.raw(isPostgres(db) ? `(d.diff ->> ${at})::${postgresTypeOf(field)}` : `d.diff ->> '$[${at}]'`);
 }
 
 /**
@@ -34,25 +42,18 @@ function lookUp(db: Database, field: Field): Record<'isTouched' | 'value', RawBu
 export async function writeDiffs(db: Database, writing: Writing, { after, last }: Range): Promise<number> {
   const { draftId, fields, revision, now } = writing;
   const parsed = sql.raw(isPostgres(db) ? 'diff::jsonb' : 'jsonb(diff)');
-  // Only a new item's diff has a SKU, and it comes first.
   const diffs = (newItems: boolean) => sql`with d as materialized (
     select "itemId", ${parsed} as diff from "catalogDiffs"
     where "draftId" = ${draftId} and "itemId" > ${after} and "itemId" <= ${last}
-      and substr(diff, 1, 6) ${sql.raw(newItems ? '=' : '<>')} '{"sku"'
+      and diff ${sql.raw(newItems ? 'like' : 'not like')} '[%'
     order by "itemId")`;
 
-  const assignments = fields.map((field) => {
-    const { isTouched, value } = lookUp(db, field);
-    return sql`${sql.ref(field)} = case when ${isTouched} then ${value} else ${sql.ref(field)} end,`;
-  });
+  const assignments = fields.map((field) => sql`${sql.ref(field)} = ${changedValue(db, field)},`);
   const updated = await sql`${diffs(false)}
     update catalog set ${sql.join(assignments, sql` `)} revision = ${revision}, "updatedAt" = ${now}
     from d where id = d."itemId" and id > ${after} and id <= ${last}`.execute(db);
 
-  const values = FIELDS.map((field) => {
-    const absent = sql.lit(ABSENT[field]);
-    return fields.includes(field) ? sql`coalesce(${lookUp(db, field).value}, ${absent})` : absent;
-  });
+  const values = FIELDS.map((field) => (fields.includes(field) ? listedValue(db, field) : sql.lit(ABSENT[field])));
   const inserted = await sql`${diffs(true)}
     insert into catalog (id, revision, "updatedAt", ${sql.join(FIELDS.map((field) => sql.ref(field)))})
     select d."itemId", ${sql.lit(revision)}, ${now}, ${sql.join(values)} from d where true

@@ -1,11 +1,10 @@
 import type { ExportQuery } from '@toyback/core/catalog/staff-routes';
 import { isLargeMove } from '@toyback/core/pricing/price';
-import { fromJson } from '../../database/columns';
 import type { Database } from '../../database/tables';
 import type { Cell } from '../../sheets/cells';
 import { writeCsv } from '../../sheets/write-csv';
 import { MAX_XLSX_ROWS, tooLongForXlsx, writeXlsx } from '../../sheets/write-xlsx';
-import { diffsIn, rangesOf } from '../changes/diffs';
+import { diffsIn, rangesOf, readDiff } from '../changes/diffs';
 import { movesOf } from '../changes/moves';
 import { catalogPages, catalogRowsById, countItems } from '../items';
 import { BUY_LIST, MARKET_VALUES } from './columns';
@@ -36,7 +35,7 @@ async function* diffRows(db: Database, draftId: string): AsyncGenerator<Cell[][]
       diffs.map(({ itemId }) => itemId),
     );
     yield diffs.flatMap(({ itemId, diff: text }) => {
-      const diff = fromJson(text);
+      const diff = readDiff(text);
       const { effect, offers, details } = movesOf(diff);
       const item = items.get(itemId);
       const lead = [item?.sku ?? diff.sku?.[1], diff.name?.[1] ?? item?.name, effect];

@@ -86,6 +86,22 @@ function faultOfUnknownSku(sku: string, withZeros: Map<string, string>): string 
   return whole && `The SKU looks like ${whole} without its leading zeros. Format the column as text.`;
 }
 
+/** Begins on each batch before it hands over the last, so that PostgreSQL works while we do. */
+async function* oneAhead<Batch, Done>(
+  batches: AsyncIterable<Batch>,
+  begin: (batch: Batch) => Promise<Done>,
+): AsyncGenerator<Done> {
+  let last: Promise<Done> | undefined;
+  for await (const batch of batches) {
+    const next = begin(batch);
+    // It is thrown in its turn.
+    next.catch(() => {});
+    if (last) yield await last;
+    last = next;
+  }
+  if (last) yield await last;
+}
+
 /** Hands `take` each row that names a SKU soundly and for the first time, and rejects the others. */
 export async function eachSkuRow(
   draft: Draft,
@@ -95,9 +111,11 @@ export async function eachSkuRow(
 ): Promise<void> {
   const withZeros = await skusWithZeros(draft);
   const firstLines = new Map<string, number>();
-  for await (const rows of sheet.batches()) {
+  const lookUp = async (rows: Row[]) => {
     const skus = rows.map(({ cells }) => tidyText(cells[skuAt] ?? ''));
-    const items = await catalogRowsBySku(draft.db, skus);
+    return { rows, skus, items: await catalogRowsBySku(draft.db, skus) };
+  };
+  for await (const { rows, skus, items } of oneAhead(sheet.batches(), lookUp)) {
     for (const [at, row] of rows.entries()) {
       const { line, cells, numbers } = row;
       const sku = skus[at] ?? '';
