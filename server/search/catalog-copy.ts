@@ -1,4 +1,5 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
+import type { Instant } from '@toyback/core/api/fields';
 import type { CatalogItem } from '@toyback/core/catalog/item';
 import { toCatalogItem } from '../catalog/items';
 import type { CatalogRow } from '../catalog/tables';
@@ -17,6 +18,8 @@ export const MANY_ROWS = 5000;
 export class CatalogCopy extends CatalogIndex {
   private lastRow: CatalogRow | undefined;
   private unsavedRows = 0;
+  /** By revision, for the rows that were taken in before they were committed. */
+  private commitTimes = new Map<number, Instant>();
 
   constructor(protected readonly installation: Installation) {
     super();
@@ -25,8 +28,7 @@ export class CatalogCopy extends CatalogIndex {
   /** The first filling: from the copy on disk where there is one, then from the database. */
   async load(): Promise<void> {
     const saved = await readSavedIndex(this.installation);
-    if (saved) this.state = saved.state;
-    this.lastRow = saved?.lastRow;
+    if (saved) ({ state: this.state, lastRow: this.lastRow, commitTimes: this.commitTimes } = saved);
     await this.catchUp();
   }
 
@@ -54,22 +56,28 @@ export class CatalogCopy extends CatalogIndex {
     while (this.titles.keySome(SLICE)) await letOthersRun();
   }
 
-  /** Takes over all that `other` holds, in an instant. `other` must not be used again. */
-  protected become(other: CatalogCopy): void {
-    this.state = other.state;
-    this.lastRow = other.lastRow;
-    this.unsavedRows = other.unsavedRows;
+  /** Takes over, in an instant, a copy whose last change has now been committed. `other` must not be used again. */
+  protected become(other: CatalogCopy, committedAt: Instant): void {
+    ({ state: this.state, commitTimes: this.commitTimes, unsavedRows: this.unsavedRows } = other);
+    this.lastRow = other.lastRow && { ...other.lastRow, updatedAt: committedAt };
+    if (this.lastRow) this.commitTimes.set(this.lastRow.revision, committedAt);
   }
 
   protected async saveIfMuchChanged(): Promise<void> {
     if (this.lastRow === undefined || this.unsavedRows < MANY_ROWS) return;
     this.unsavedRows = 0;
     await this.catchUpTitles();
-    await writeSavedIndex(this.installation, { lastRow: this.lastRow, state: this.state });
+    await writeSavedIndex(this.installation, {
+      lastRow: this.lastRow,
+      commitTimes: this.commitTimes,
+      state: this.state,
+    });
   }
 
   /** Rows are kept as the database sent them, which is smaller than an item's JSON and costs nothing to make. */
   protected override unpack(packed: string): CatalogItem {
-    return toCatalogItem(unpackRow(packed));
+    const row = unpackRow(packed);
+    row.updatedAt ||= this.commitTimes.get(row.revision) ?? '';
+    return toCatalogItem(row);
   }
 }

@@ -68,10 +68,10 @@ function valuesAfter(diff: StoredDiff, stored: string | null): unknown[] {
   return values;
 }
 
-/** What `changedRows` will give for an announced change, once it is committed. */
+/** What `changedRows` will give for an announced change, once it is committed, but for the time of that. */
 export async function comingRows(
   db: Database,
-  { draftId, revision, at }: Announcement,
+  { draftId, revision }: Announcement,
   afterId: string,
   limit: number,
 ): Promise<TravellingRow[]> {
@@ -87,7 +87,7 @@ export async function comingRows(
   return diffs.map(({ itemId, diff, stored }) => {
     const values = valuesAfter(fromJson(diff), stored);
     values[ID] = itemId;
-    values[UPDATED_AT] = at;
+    values[UPDATED_AT] = '';
     values[REVISION] = revision;
     return { row: rowFrom(values), packed: JSON.stringify(values) };
   });

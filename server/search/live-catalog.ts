@@ -1,5 +1,4 @@
-import { isDeepStrictEqual } from 'node:util';
-import { fateOf, latestAnnouncement } from '../catalog/changes/announcement';
+import { committedAt, isPending, latestAnnouncement } from '../catalog/changes/announcement';
 import { readFact } from '../database/facts';
 import { CatalogCopy } from './catalog-copy';
 import { MissTally } from './miss-tally';
@@ -58,18 +57,19 @@ export class LiveCatalog extends CatalogCopy {
 
   private async followItems(): Promise<void> {
     const { installation, rehearsal } = this;
-    const latest = await latestAnnouncement(installation.db);
+    const { db } = installation;
+    const latest = await latestAnnouncement(db);
     const coming = latest && isWorthRehearsing(latest, this.size, installation.now()) ? latest : undefined;
-    if (rehearsal) {
-      const fate = await fateOf(installation.db, rehearsal.announcement);
-      if (fate === 'pending' && isDeepStrictEqual(coming, rehearsal.announcement)) return;
-      const rehearsed = fate === 'committed' && (await rehearsal.result);
-      if (rehearsed) this.become(rehearsed);
-      await this.stopRehearsing();
-    }
+    if (rehearsal?.hears(coming) && (await isPending(db, rehearsal.announcement))) return;
+    if (rehearsal) await this.endRehearsal(rehearsal);
     await this.catchUp();
-    if (coming && (await fateOf(installation.db, coming)) === 'pending') {
-      this.rehearsal = new Rehearsal(installation, coming);
-    }
+    if (coming && (await isPending(db, coming))) this.rehearsal = new Rehearsal(installation, coming);
+  }
+
+  private async endRehearsal(rehearsal: Rehearsal): Promise<void> {
+    const at = await committedAt(this.installation.db, rehearsal.announcement);
+    const rehearsed = at && (await rehearsal.finish());
+    if (rehearsed) this.become(rehearsed, at);
+    await this.stopRehearsing();
   }
 }

@@ -1,44 +1,56 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Instant } from '@toyback/core/api/fields';
 import type { Announcement } from '../catalog/changes/announcement';
-import type { Field } from '../catalog/tables';
+import { diffsOf } from '../catalog/changes/diffs';
 import type { Installation } from '../context';
-import { after, HOUR } from '../time';
+import { after, MINUTE } from '../time';
 import { CatalogCopy, MANY_ROWS } from './catalog-copy';
 import { comingRows } from './changed-rows';
 
-const WORDED: Field[] = ['name', 'number', 'series', 'brand', 'year', 'category', 'removed'];
+/** Fewer rows than this are taken in within a second, so a second index is built for them only where it is small. */
+const SLOW_ROWS = 50_000;
 
-/** Where no word changes, fewer rows than this are taken in within a second or so, and need no second index. */
-const MANY_PRICES = 200_000;
+/** After so long, a preview has been left, or its writer has died. */
+const PATIENCE = 15 * MINUTE;
 
-/** Loading a saved index costs about as much as taking in one row for this many of its items. */
-const ITEMS_LOADED_FOR_A_ROW = 20;
+const PAUSE_MS = 50;
 
-/** A writer that has not committed after so long has died. */
-const PATIENCE = HOUR;
-
-export function isWorthRehearsing(change: Announcement, catalogSize: number, now: Instant): boolean {
-  const fewest = change.fields.some((field) => WORDED.includes(field)) ? MANY_ROWS : MANY_PRICES;
-  return change.size >= Math.max(fewest, catalogSize / ITEMS_LOADED_FOR_A_ROW) && now < after(change.at, PATIENCE);
-}
+export const isWorthRehearsing = ({ size, at }: Announcement, catalogSize: number, now: Instant): boolean =>
+  size >= Math.max(MANY_ROWS, Math.min(SLOW_ROWS, catalogSize / 2)) && now < after(at, PATIENCE);
 
 /**
- * Builds a second index, as the catalog will be after a large change, while the change is still being written.
+ * Builds a second index, as the catalog will be after a large change, while that is still being drafted and written.
  * The change can then be shown whole as soon as it is committed.
  */
 export class Rehearsal {
-  /** Nothing where it failed or was abandoned: the change is then read in the ordinary way. */
-  readonly result: Promise<CatalogCopy | undefined>;
+  private readonly result: Promise<CatalogCopy | undefined>;
+  private isWhole: boolean;
   private isAbandoned = false;
+  private lastId = '';
+  private taken = 0;
 
   constructor(
-    installation: Installation,
+    private readonly installation: Installation,
     readonly announcement: Announcement,
   ) {
-    this.result = this.build(installation).catch((err: unknown) => {
+    this.isWhole = announcement.isWhole;
+    this.result = this.build().catch((err: unknown) => {
       installation.log.warn({ err }, 'could not prepare for a change to the catalog');
       return undefined;
     });
+  }
+
+  /** Whether `news` is of this very change. */
+  hears(news: Announcement | undefined): boolean {
+    if (news?.draftId !== this.announcement.draftId || news.revision !== this.announcement.revision) return false;
+    this.isWhole ||= news.isWhole;
+    return true;
+  }
+
+  /** For a draft that is whole. Nothing where the rehearsal failed: the change is then read in the ordinary way. */
+  finish(): Promise<CatalogCopy | undefined> {
+    this.isWhole = true;
+    return this.result;
   }
 
   async abandon(): Promise<void> {
@@ -46,15 +58,36 @@ export class Rehearsal {
     await this.result;
   }
 
-  private async build(installation: Installation): Promise<CatalogCopy | undefined> {
-    const copy = new CatalogCopy(installation);
+  private async build(): Promise<CatalogCopy | undefined> {
+    const copy = new CatalogCopy(this.installation);
     await copy.load();
-    let lastId = '';
-    await copy.takeIn(async (limit) => {
-      const rows = this.isAbandoned ? [] : await comingRows(installation.db, this.announcement, lastId, limit);
-      lastId = rows.at(-1)?.row.id ?? lastId;
+    while (!this.isWhole && !this.isAbandoned) {
+      await this.readOn(copy);
+      await sleep(PAUSE_MS);
+    }
+    await this.readOn(copy);
+    // A file in another order than the catalog's puts diffs behind those that were already read.
+    if (!this.isAbandoned && this.taken < (await this.countDiffs())) {
+      this.lastId = '';
+      await this.readOn(copy);
+    }
+    return this.isAbandoned ? undefined : copy;
+  }
+
+  private readOn(copy: CatalogCopy): Promise<void> {
+    return copy.takeIn(async (limit) => {
+      const { db } = this.installation;
+      const rows = this.isAbandoned ? [] : await comingRows(db, this.announcement, this.lastId, limit);
+      this.lastId = rows.at(-1)?.row.id ?? this.lastId;
+      this.taken += rows.length;
       return rows;
     });
-    return this.isAbandoned ? undefined : copy;
+  }
+
+  private async countDiffs(): Promise<number> {
+    const counting = diffsOf(this.installation.db, this.announcement.draftId).select((eb) =>
+      eb.fn.countAll<number>().as('count'),
+    );
+    return (await counting.executeTakeFirstOrThrow()).count;
   }
 }

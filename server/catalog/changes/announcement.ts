@@ -2,15 +2,15 @@ import type { Instant } from '@toyback/core/api/fields';
 import { type Fact, readFact, writeFact } from '../../database/facts';
 import type { Database } from '../../database/tables';
 import { currentRevision } from '../revision';
-import type { Field } from '../tables';
 
-/** What a writer is about to commit, told beforehand so that servers can get their searches ready. It may never come. */
+/** A large change that may soon be committed, told beforehand so that servers can get their searches ready. */
 export interface Announcement {
   draftId: string;
-  /** How many items it touches, and in which columns. */
+  /** How many items it touches so far. */
   size: number;
-  fields: Field[];
-  /** What their rows will be stamped with, unless another change comes first. */
+  /** False while its draft is still growing. */
+  isWhole: boolean;
+  /** What its rows will be stamped with, unless another change comes first. */
   revision: number;
   at: Instant;
 }
@@ -23,16 +23,16 @@ export async function announce(db: Database, change: Omit<Announcement, 'revisio
 
 export const latestAnnouncement = (db: Database): Promise<Announcement | undefined> => readFact(db, ANNOUNCEMENT);
 
-/** While it is pending, the catalog is just as it was when it was announced. */
-export async function fateOf(
-  db: Database,
-  { draftId, revision, at }: Announcement,
-): Promise<'pending' | 'committed' | 'overtaken'> {
-  if ((await currentRevision(db)) < revision) return 'pending';
+/** While it is, the catalog is just as it was when the change was announced. */
+export const isPending = async (db: Database, { revision }: Announcement): Promise<boolean> =>
+  (await currentRevision(db)) < revision;
+
+/** Nothing unless the change was committed just as it was announced. */
+export async function committedAt(db: Database, { draftId, revision }: Announcement): Promise<Instant | undefined> {
   const applied = await db
     .selectFrom('catalogChanges')
-    .select('id')
-    .where((eb) => eb.and({ draftId, revision, at }))
+    .select('at')
+    .where((eb) => eb.and({ draftId, revision }))
     .executeTakeFirst();
-  return applied ? 'committed' : 'overtaken';
+  return applied?.at;
 }

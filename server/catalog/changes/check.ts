@@ -1,3 +1,4 @@
+import type { Instant } from '@toyback/core/api/fields';
 import { conflict } from '@toyback/core/api/refusal';
 import { outcomeOf, type Preview } from '@toyback/core/catalog/changes';
 import { toJson } from '../../database/columns';
@@ -9,6 +10,7 @@ import { draftBuyList } from '../files/buy-list';
 import { currentRevision } from '../revision';
 import type { ChangeRow, Source } from '../tables';
 import { Draft, type OnProgress } from './draft';
+import { DraftStore } from './draft-store';
 import { draftUndo } from './undo';
 
 export interface Order {
@@ -16,6 +18,7 @@ export interface Order {
   file?: Uint8Array;
   /** Null for a dry run. */
   draftId: string | null;
+  now: Instant;
 }
 
 export interface Checked {
@@ -35,8 +38,9 @@ function fill(draft: Draft, { source, file }: Order): Promise<void> {
 export async function checkChange(db: Database, order: Order, onProgress: OnProgress): Promise<Checked> {
   // Read first: whatever changes while the draft is made then has a later revision, and the commit sees that.
   const baseRevision = await currentRevision(db);
-  const { draftId } = order;
-  const draft = new Draft(db, (await storedRules(db)).rules, draftId, onProgress);
+  const { draftId, now } = order;
+  const store = draftId === null ? undefined : new DraftStore(db, draftId, now);
+  const draft = new Draft(db, (await storedRules(db)).rules, store, onProgress);
   await fill(draft, order);
   const preview = await draft.finish();
   const fields = toJson([...draft.fields]);

@@ -80,8 +80,8 @@ async function write(db: Database, id: string, now: Instant, onProgress: OnProgr
 
 /** Applies a change's draft in one transaction. Returns false, with nothing changed, where it must be drafted again. */
 export async function commitChange(db: Database, id: string, now: Instant, onProgress: OnProgress): Promise<boolean> {
-  const { draftId, preview, fields } = await draftedChange(db, id);
-  await announce(db, { draftId, size: sizeOf(fromJson(preview)), fields: fromJson(fields), at: now });
+  const { draftId, preview } = await draftedChange(db, id);
+  await announce(db, { draftId, size: sizeOf(fromJson(preview)), isWhole: true, at: now });
   try {
     await db.transaction().execute((transaction) => write(transaction, id, now, onProgress));
     return true;

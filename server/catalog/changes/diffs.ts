@@ -1,6 +1,4 @@
-import { CompiledQuery } from 'kysely';
 import { fromJson, type Json } from '../../database/columns';
-import { isPostgres } from '../../database/open';
 import type { Database, Tables } from '../../database/tables';
 import type { Diff, StoredDiff } from '../tables';
 import { ABSENT, diffOf, filledFrom } from '../values';
@@ -35,18 +33,6 @@ export async function* rangesOf(db: Database, draftId: string, size: number): As
 
 export const diffsIn = (db: Database, draftId: string, { after, last }: Range): Promise<Tables['catalogDiffs'][]> =>
   diffsOf(db, draftId).selectAll().where('itemId', '>', after).where('itemId', '<=', last).orderBy('itemId').execute();
-
-export type ItemDiff = [itemId: string, diff: Json<StoredDiff>];
-
-/** In plain SQL: for thousands of rows, building the query would take as long as running it. */
-export async function insertDiffs(db: Database, draftId: string, diffs: ItemDiff[]): Promise<void> {
-  const lines = (part: 0 | 1): string => diffs.map((each) => each[part]).join('\n');
-  const [rows, parameters] = isPostgres(db)
-    ? ['$1, * from unnest(string_to_array($2, chr(10)), string_to_array($3, chr(10)))', [lines(0), lines(1)]]
-    : [`?, * from (values ${diffs.map(() => '(?, ?)').join()})`, diffs.flat()];
-  const insert = `insert into "catalogDiffs" ("draftId", "itemId", diff) select ${rows}`;
-  await db.executeQuery(CompiledQuery.raw(insert, [draftId, ...parameters]));
-}
 
 export async function deleteDiffs(db: Database, draftId: string): Promise<void> {
   for await (const { last } of rangesOf(db, draftId, 2000)) {

@@ -58,7 +58,13 @@ async function moveOn({ db }: Context, from: ChangeRow, to: Updateable<Tables['c
 }
 
 async function check(ctx: Context, change: ChangeRow): Promise<void> {
-  const order = { config: ctx.config, id: change.id, source: fromJson(change.source), draftId: await newDraftId(ctx) };
+  const order = {
+    config: ctx.config,
+    id: change.id,
+    source: fromJson(change.source),
+    draftId: await newDraftId(ctx),
+    now: ctx.now(),
+  };
   try {
     const checked = await withProgress(ctx, change, (report) => ctx.threads.run('checkCatalogChange', order, report));
     await moveOn(ctx, change, { state: 'ready', ...checked.columns });

@@ -8,8 +8,7 @@ import { snapshot } from '../../database/transact';
 import { openFileStore } from '../../files/open';
 import type { Report } from '../../threads/tasks';
 import { exportDiffs, exportItems } from '../files/export';
-import type { Source } from '../tables';
-import { type Checked, checkChange } from './check';
+import { type Checked, checkChange, type Order } from './check';
 import { commitChange } from './commit';
 import type { OnProgress } from './draft';
 import { uploadKey } from './records';
@@ -27,11 +26,11 @@ const sharesTo =
     report({ stage, done, total: 1 });
 
 export async function checkCatalogChange(
-  { config, id, source, draftId }: { config: Config; id: string; source: Source; draftId: string },
+  { config, id, ...order }: { config: Config; id: string } & Omit<Order, 'file'>,
   report: Report,
 ): Promise<Checked> {
   const file = await (await openFileStore(config)).get(uploadKey(id));
-  return withDatabase(config, (db) => checkChange(db, { source, file, draftId }, sharesTo(report, 'checking')));
+  return withDatabase(config, (db) => checkChange(db, { ...order, file }, sharesTo(report, 'checking')));
 }
 
 export const commitCatalogChange = (
