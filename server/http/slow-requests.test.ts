@@ -58,7 +58,11 @@ test('stalled uploads give way to another, and are told why once they have sent 
   // Larger than a socket's buffers, so that the rest goes out only if the server reads it.
   const large = fileForm(`name,other\n${`Kite,${'x'.repeat(10_000)}\n`.repeat(2000)}`);
   const finishFirst = await beginPost(server, seller, '/api/collection/files', large);
-  const finishSecond = await beginPost(server, seller, '/api/collection/files', fileForm('name\nTop\n'.repeat(99)));
+  const finishers = [];
+  while (finishers.length < 7) {
+    finishers.push(await beginPost(server, seller, '/api/collection/files', fileForm('name\nTop\n'.repeat(99))));
+  }
   expect((await seller.post('/api/collection/files', fileForm('name\nComet\n'))).items).toHaveLength(1);
-  expect([await finishFirst(), await finishSecond()]).toEqual([429, 200]);
+  expect(await finishFirst()).toBe(429);
+  for (const finish of finishers) expect(await finish()).toBe(200);
 });

@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { UploadRoom } from './upload-room';
 
 const MB = 2 ** 20;
-const openRoom = () => new UploadRoom({ bytes: 10 * MB, uploadsAnAccount: 2 });
+const openRoom = (bytesAnAccount = 10 * MB) => new UploadRoom({ bytes: 10 * MB, bytesAnAccount, uploadsAnAccount: 2 });
 
 /** Sends so much and then stalls. Its outcome is the size that was worked on, or the code of the refusal. */
 function begin(room, userId, megabytes, work = async () => {}) {
@@ -53,6 +53,14 @@ test("an account's dead connections give way to its next try, but its files at w
   await expect.poll(() => job.begun).toBe(2);
   expect(await begin(room, 'ann', 1).finish()).toBe('too_many_uploads');
   expect(await begin(room, 'bob', 1).finish()).toBe(1);
+});
+
+test('one account cannot fill the room', async () => {
+  const [room, job] = [openRoom(5 * MB), longWork()];
+  begin(room, 'ann', 3, job.work).finish();
+  await expect.poll(() => job.begun).toBe(1);
+  expect(await begin(room, 'ann', 3).finish()).toBe('too_many_uploads');
+  expect([await begin(room, 'ann', 0.5).finish(), await begin(room, 'bob', 3).finish()]).toEqual([0.5, 3]);
 });
 
 test('four files are worked on at once, and the smallest of the others is next', async () => {

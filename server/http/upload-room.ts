@@ -4,6 +4,7 @@ import pLimit from 'p-limit';
 
 interface Capacity {
   bytes: number;
+  bytesAnAccount: number;
   uploadsAnAccount: number;
 }
 
@@ -56,8 +57,6 @@ export class UploadRoom {
     const stay: Stay = { userId, since: performance.now(), bytes: 0, arriving: file };
     try {
       this.#stays.add(stay);
-      const own = [...this.#stays].filter((other) => other.userId === userId);
-      if (own.length > this.capacity.uploadsAnAccount) this.#turnOutOneOf(own, tooMany());
       this.#grow(stay, OVERHEAD_BYTES);
       const chunks: Buffer[] = [];
       for await (const chunk of file) {
@@ -88,7 +87,18 @@ export class UploadRoom {
     if (!this.#stays.has(stay)) return;
     stay.bytes += bytes;
     this.#held += bytes;
+    while (this.#isOverItsShare(stay.userId)) this.#turnOutOneOf(this.#staysOf(stay.userId), tooMany());
     while (this.#held > this.capacity.bytes) this.#turnOutOneOf([...this.#stays], busy());
+  }
+
+  #staysOf(userId: string): Stay[] {
+    return [...this.#stays].filter((stay) => stay.userId === userId);
+  }
+
+  #isOverItsShare(userId: string): boolean {
+    const own = this.#staysOf(userId);
+    const bytes = own.reduce((sum, stay) => sum + stay.bytes, 0);
+    return own.length > this.capacity.uploadsAnAccount || bytes > this.capacity.bytesAnAccount;
   }
 
   /** At least one is still arriving: the one that has just come or grown. */

@@ -17,8 +17,8 @@ const tooLarge = (maxBytes: number): Refusal =>
 
 /** One server's uploads. Staff have a room of their own, so that sellers' files never hold up the warehouse. */
 export class Uploads {
-  readonly #sellers = new UploadRoom({ bytes: 250 * MB, uploadsAnAccount: 2 });
-  readonly #staff = new UploadRoom({ bytes: 500 * MB, uploadsAnAccount: 20 });
+  readonly #sellers = new UploadRoom({ bytes: 250 * MB, bytesAnAccount: 110 * MB, uploadsAnAccount: 8 });
+  readonly #staff = new UploadRoom({ bytes: 500 * MB, bytesAnAccount: 500 * MB, uploadsAnAccount: 20 });
 
   async receive<Result>(
     request: FastifyRequest,
