@@ -48,6 +48,8 @@ export async function restoreSession(): Promise<void> {
 }
 
 export async function startSession(newToken: string, user: User): Promise<void> {
+  // Or another tab would take the new token for its own account's.
+  await eraseToken();
   await wipeCache();
   await AsyncStorage.setItem(USER_KEY, JSON.stringify(user));
   token = newToken;
