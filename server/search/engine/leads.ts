@@ -3,7 +3,7 @@ import { COST } from './costs';
 import type { Reading } from './readings';
 
 /** The terms whose postings hold every item that has one reading. */
-export interface Source {
+interface Source {
   terms: number[];
   reading: Reading;
 }
