@@ -103,8 +103,10 @@ export const CatalogChange = v.object({
 });
 export type CatalogChange = v.InferOutput<typeof CatalogChange>;
 
+export const itemsTouched = ({ added, changed, removed }: Counts): number => added + changed + removed;
+
 export const changesNothing = ({ counts, rules }: Preview): boolean =>
-  counts.added + counts.changed + counts.removed === 0 && areSameRules(rules?.before, rules?.after);
+  itemsTouched(counts) === 0 && areSameRules(rules?.before, rules?.after);
 
 /** "12 items added, 3 items changed". */
 export const outcomeOf = (counts: Counts): string =>

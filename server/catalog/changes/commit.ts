@@ -1,5 +1,5 @@
 import type { Instant } from '@toyback/core/api/fields';
-import type { Preview } from '@toyback/core/catalog/changes';
+import { itemsTouched, type Preview } from '@toyback/core/catalog/changes';
 import { sql } from 'kysely';
 import { fromJson } from '../../database/columns';
 import { isPostgres } from '../../database/open';
@@ -17,8 +17,6 @@ const RANGE_ITEMS = 5000;
 
 /** Rolls the transaction back. */
 class Outdated extends Error {}
-
-const sizeOf = ({ counts }: Preview): number => counts.added + counts.changed + counts.removed;
 
 /** Whether anything that the draft rests on has changed. Edits to other items don't count. */
 async function isOutdated(db: Database, change: Drafted, preview: Preview, revision: number): Promise<boolean> {
@@ -56,7 +54,7 @@ async function write(db: Database, id: string, now: Instant, onProgress: OnProgr
 
   const { draftId } = change;
   const writing = { draftId, fields: fromJson(change.fields), revision, now };
-  const total = sizeOf(preview);
+  const total = itemsTouched(preview.counts);
   // With room for the indexes, SQLite writes each page once. A change this large has a connection of its own.
   if (total > RANGE_ITEMS && !isPostgres(db)) await sql`pragma cache_size = -256000`.execute(db);
   let written = 0;
@@ -81,7 +79,7 @@ async function write(db: Database, id: string, now: Instant, onProgress: OnProgr
 /** Applies a change's draft in one transaction. Returns false, with nothing changed, where it must be drafted again. */
 export async function commitChange(db: Database, id: string, now: Instant, onProgress: OnProgress): Promise<boolean> {
   const { draftId, preview } = await draftedChange(db, id);
-  await announce(db, { draftId, size: sizeOf(fromJson(preview)), isWhole: true, at: now });
+  await announce(db, { draftId, size: itemsTouched(fromJson(preview).counts), isWhole: true, at: now });
   try {
     await db.transaction().execute((transaction) => write(transaction, id, now, onProgress));
     return true;

@@ -1,4 +1,11 @@
-import { type ItemMoves, type NamedMoves, outcomeOf, type Preview, type Problem } from '@toyback/core/catalog/changes';
+import {
+  type ItemMoves,
+  itemsTouched,
+  type NamedMoves,
+  outcomeOf,
+  type Preview,
+  type Problem,
+} from '@toyback/core/catalog/changes';
 import { type Cents, formatDollars } from '@toyback/core/money/cents';
 import { LARGE_MOVE } from '@toyback/core/pricing/price';
 import { describeRule, droppedRules } from '@toyback/core/pricing/rules';
@@ -34,7 +41,7 @@ export function spellPreview({ counts, examples, largeMoves, badRows, warnings, 
   const offers = (['raised', 'lowered', 'started', 'stopped'] as const)
     .filter((move) => counts[move] > 0)
     .map((move) => `${formatCount(counts[move])} ${move}`);
-  const items = counts.added + counts.changed + counts.removed;
+  const items = itemsTouched(counts);
   return [
     ...section('Rules', rules?.after.map((rule, at) => `${at + 1}. ${describeRule(rule)}`) ?? []),
     ...section('Rules that go', rules ? droppedRules(rules).map(describeRule) : []),

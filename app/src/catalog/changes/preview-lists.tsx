@@ -1,4 +1,4 @@
-import type { NamedMoves, Preview, Problem } from '@toyback/core/catalog/changes';
+import { itemsTouched, type NamedMoves, type Preview, type Problem } from '@toyback/core/catalog/changes';
 import { LARGE_MOVE } from '@toyback/core/pricing/price';
 import { describeScope, describeShare, droppedRules } from '@toyback/core/pricing/rules';
 import { formatCount } from '@toyback/core/text/plural';
@@ -97,7 +97,7 @@ export function PreviewLists({ counts, rules, badRows, largeMoves, warnings, exa
         total={counts.warnings}
         rows={warnings.map(problemRow(<Icon glyph={TriangleAlert} tone="needsYou" />))}
       />
-      <Folded title="Changes" total={counts.added + counts.changed + counts.removed} rows={examples.map(itemRow)} />
+      <Folded title="Changes" total={itemsTouched(counts)} rows={examples.map(itemRow)} />
     </>
   );
 }
