@@ -14,6 +14,7 @@ import { type Box, follow, type Person } from './model';
 import { openRecords, type Records } from './records';
 
 const CRASHES_PER_STEP = 0.002;
+const REWRITE_MS = 20;
 
 interface Request {
   method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
@@ -90,6 +91,13 @@ export class World {
       },
       transformResult: async ({ result }) => result,
     });
+    // The rest after a rewrite follows from its real duration, which would make one seed give different worlds.
+    const { threads } = ctx;
+    async function run(name, ...rest) {
+      const result = await threads.run(name, ...rest);
+      return name === 'rewriteSqlite' ? REWRITE_MS : result;
+    }
+    ctx.threads = { ...threads, run };
     this.plant?.(ctx);
   }
 
